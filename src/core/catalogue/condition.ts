@@ -1,0 +1,14 @@
+import type { Tx } from '../data/transaction';
+import type { Condition } from '../records/registry';
+import { ok, type Result } from '../result';
+
+/** Every change of condition goes through here, so that each one is in the item's history. */
+export function setCondition(
+  tx: Tx,
+  { itemId, condition }: { itemId: string; condition: Condition },
+): Result<void, never> {
+  const from = tx.need('item', itemId).condition;
+  tx.edit('item', itemId, { condition }, { force: true });
+  if (from !== condition) tx.create('conditionEvent', { itemId, from, to: condition, at: tx.now });
+  return ok();
+}

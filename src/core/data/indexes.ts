@@ -1,0 +1,90 @@
+import type { RecordOf, RecordType } from '../records/registry';
+import type { Catalogue } from './catalogue';
+import { diffTable, type Table } from './table';
+
+interface IndexSpec<Row, State> {
+  start(): State;
+  add(state: State, row: Row): void;
+  remove(state: State, row: Row): void;
+}
+
+/**
+ * Derived data over a table. It is built on first use, and after that only changed rows pass
+ * through `remove` and `add`.
+ *
+ * The state is updated in place to match whichever version was last asked about. Read it at
+ * once, and hand out only values that will not be changed later.
+ */
+export function indexTable<Row, State>(spec: IndexSpec<Row, State>): (table: Table<Row>) => State {
+  const cache = new WeakMap<object, { table?: Table<Row>; state: State }>();
+  return (table) => {
+    let entry = cache.get(table.slots);
+    if (!entry) cache.set(table.slots, (entry = { state: spec.start() }));
+    const { state } = entry;
+    if (entry.table === table) return state;
+    diffTable(entry.table, table, (old, row) => {
+      if (old) spec.remove(state, old);
+      if (row) spec.add(state, row);
+    });
+    entry.table = table;
+    return state;
+  };
+}
+
+/** An `indexTable` over the live records of one type. */
+export function defineIndex<Type extends RecordType, State>(
+  type: Type,
+  { start, add, remove }: IndexSpec<RecordOf<Type>, State>,
+): (db: Catalogue) => State {
+  const index = indexTable<RecordOf<Type>, State>({
+    start,
+    add: (state, row) => row.deleted || add(state, row),
+    remove: (state, row) => row.deleted || remove(state, row),
+  });
+  return (db) => index(db[type]);
+}
+
+const NONE: readonly never[] = [];
+
+/**
+ * Live records by a key, such as items by container, in no particular order. A group's array
+ * keeps its identity until one of its members changes.
+ */
+export function groupBy<Type extends RecordType>(
+  type: Type,
+  keysOf: (row: RecordOf<Type>) => string | readonly string[] | null,
+): (db: Catalogue, key: string) => readonly RecordOf<Type>[] {
+  type Row = RecordOf<Type>;
+  // Most groups are tiny or at rest, and are arrays. One that is being changed becomes a set.
+  type Groups = Map<string, readonly Row[] | Set<Row>>;
+
+  const eachKey = (row: Row, visit: (key: string) => void): void => {
+    const keys = keysOf(row);
+    if (typeof keys === 'string') visit(keys);
+    else keys?.forEach(visit);
+  };
+  const open = (groups: Groups, key: string): Set<Row> => {
+    const group = groups.get(key);
+    if (group instanceof Set) return group;
+    const members = new Set(group);
+    groups.set(key, members);
+    return members;
+  };
+  const index = defineIndex<Type, Groups>(type, {
+    start: () => new Map(),
+    add: (groups, row) =>
+      eachKey(row, (key) =>
+        groups.has(key) ? open(groups, key).add(row) : groups.set(key, [row]),
+      ),
+    remove: (groups, row) => eachKey(row, (key) => open(groups, key).delete(row)),
+  });
+
+  return (db, key) => {
+    const groups = index(db);
+    const group = groups.get(key) ?? NONE;
+    if (!(group instanceof Set)) return group;
+    const rows = group.size > 0 ? [...group] : NONE;
+    groups.set(key, rows);
+    return rows;
+  };
+}

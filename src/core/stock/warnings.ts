@@ -1,0 +1,32 @@
+import { settingsOf } from '../catalogue/organisation';
+import type { Catalogue } from '../data/catalogue';
+import { addDays, calendarDate, type CalendarDate } from '../dates';
+import type { Item } from '../records/registry';
+import { stockOf } from './stock';
+
+export interface ExpiryWindow {
+  today: CalendarDate;
+  warnUntil: CalendarDate;
+}
+
+/** Work this out once for a whole list. "Today" is the organisation's. */
+export function expiryWindow(db: Catalogue, now: number): ExpiryWindow {
+  const { timeZone, expiryWarnDays } = settingsOf(db);
+  const today = calendarDate(now, timeZone);
+  return { today, warnUntil: addDays(today, expiryWarnDays) };
+}
+
+export function expiryWarning(
+  { expiryDate }: Item,
+  { today, warnUntil }: ExpiryWindow,
+): 'expired' | 'expiring' | null {
+  if (expiryDate === null || expiryDate > warnUntil) return null;
+  return expiryDate < today ? 'expired' : 'expiring';
+}
+
+/** How far the units on hand fall below the par level, or 0. */
+export function shortfall(db: Catalogue, item: Item): number {
+  if (item.parLevel === null) return 0;
+  const { quantity, out } = stockOf(db, item);
+  return Math.max(0, item.parLevel - (quantity - out));
+}

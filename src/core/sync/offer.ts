@@ -1,0 +1,52 @@
+import { compareStamps, type Stamp } from '../clock';
+import { specOf, type AnyRecord, type Fields } from '../records/registry';
+import { elementKey, pairOf, splitKey, type Change, type ListElement } from './change';
+
+/**
+ * Takes records apart into changes that rebuild them with their own stamps. A server restored
+ * from a backup merges these like any others, so the newest copy on any device wins.
+ */
+export function offerRecords(records: readonly AnyRecord[], batchId: string): Change[] {
+  return records
+    .flatMap(historyOf)
+    .sort((a, b) => Number(!a.create) - Number(!b.create) || compareStamps(a.stamp, b.stamp))
+    .map((change, index) => ({ ...change, changeId: `${batchId}.${index}` }));
+}
+
+function historyOf(record: AnyRecord): Omit<Change, 'changeId'>[] {
+  const { type, id, stamps } = record;
+  const spec = specOf(type);
+  const edits = new Map<Stamp, Fields>();
+  const write = (stamp: Stamp, key: string, value: unknown): void => {
+    edits.set(stamp, { ...edits.get(stamp), [key]: value });
+  };
+
+  const values: Fields = { ...record };
+  for (const list of spec.lists ?? []) {
+    values[list] = (values[list] as ListElement[]).filter((element) => {
+      const stamp = stamps[elementKey(list, element)];
+      if (stamp) write(stamp, elementKey(list, element), element);
+      return !stamp;
+    });
+  }
+  for (const [key, stamp] of Object.entries(stamps)) {
+    if (splitKey(key)[1]) write(stamp, key, edits.get(stamp)?.[key] ?? null);
+    else for (const half of pairOf(spec, key)?.fields ?? [key]) write(stamp, half, values[half]);
+  }
+
+  const start = Object.keys(spec.fields)
+    .filter((field) => values[field] !== spec.defaults[field])
+    .map((field): [string, unknown] => [field, values[field]]);
+  const by = record.updatedBy ?? record.createdBy;
+  return [
+    {
+      type,
+      id,
+      stamp: record.born,
+      fields: Object.fromEntries(start),
+      create: true,
+      by: record.createdBy,
+    },
+    ...[...edits].map(([stamp, fields]) => ({ type, id, stamp, fields, by })),
+  ];
+}

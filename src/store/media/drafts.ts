@@ -1,0 +1,73 @@
+import { rowsOf } from '@/core/data/table';
+import { fail, ok, type Result } from '@/core/result';
+import type { FileStore } from '@/services/files/types';
+import { fileChanged, jobChanged } from '../actions';
+import type { Device } from '../device';
+import type { LocalFile } from '../state';
+import { newJob } from './job';
+import { mediaPath } from './paths';
+
+export interface PickedFile {
+  kind: 'photo' | 'pdf';
+  fileName: string;
+  mimeType: string;
+  uri: string;
+  thumbUri?: string;
+}
+
+export interface Drafts {
+  /**
+   * Keeps a file on this device and gives its id. Once a command saves a record that names the id,
+   * the file becomes an attachment and is uploaded. A discarded one never leaves the device.
+   */
+  stage(file: PickedFile): Promise<Result<string, { kind: 'cannotStore' }>>;
+}
+
+export function watchDrafts(device: Device, files: FileStore): Drafts {
+  const { dispatch } = device.store;
+  const staged = new Set<LocalFile>();
+
+  // No form outlives the app, so the drafts of its last run were abandoned.
+  for (const { id, draft, localPath, thumbPath } of rowsOf(device.data().files)) {
+    if (!draft) continue;
+    for (const path of [localPath, thumbPath]) if (path) files.remove(path).catch(() => undefined);
+    dispatch(fileChanged([id, undefined]));
+  }
+
+  device.onCommit((changes) => {
+    if (staged.size === 0) return;
+    const written = JSON.stringify(changes.map(({ fields }) => fields));
+    for (const file of staged) {
+      const { id, draft, localPath, thumbPath } = file;
+      if (!draft || !localPath || !written.includes(id)) continue;
+      staged.delete(file);
+      const { mimeType, ...fields } = draft;
+      dispatch(fileChanged([id, { id, localPath, thumbPath }]));
+      dispatch(
+        jobChanged([
+          id,
+          newJob(device.now(), { id, type: 'upload', payloadPath: localPath, mimeType }),
+        ]),
+      );
+      device.run((tx) => ok(tx.create('attachment', fields, id)), undefined);
+    }
+  });
+
+  return {
+    async stage({ uri, thumbUri, ...draft }) {
+      const id = device.newId();
+      const localPath = mediaPath(id, draft.kind);
+      const thumbPath = thumbUri && mediaPath(id, 'thumb');
+      try {
+        await files.keep(uri, localPath);
+        if (thumbUri && thumbPath) await files.keep(thumbUri, thumbPath);
+      } catch {
+        return fail({ kind: 'cannotStore' });
+      }
+      const file = { id, localPath, thumbPath, draft };
+      staged.add(file);
+      dispatch(fileChanged([id, file]));
+      return ok(id);
+    },
+  };
+}

@@ -1,0 +1,138 @@
+import { z } from 'zod';
+import { doneReply, mediaReply } from '@/core/account/wire';
+import { getRow, rowsOf } from '@/core/data/table';
+import { limits } from '@/core/limits';
+import { fail, ok, type Result } from '@/core/result';
+import { readReply, type Api, type ApiResult } from '@/services/api/client';
+import type { FileStore } from '@/services/files/types';
+import { jobChanged } from '../actions';
+import type { Device } from '../device';
+import type { PendingJob } from '../state';
+import { backoffMs, createWorker, type Worker } from '../sync/worker';
+import { jobState, newJob } from './job';
+import { mediaPath } from './paths';
+
+const MOST_PAUSE_MS = 30_000;
+
+const routes = {
+  upload: { path: '/media', reply: mediaReply, timeoutMs: 10 * 60_000 },
+  receipt: {
+    path: '/ai/receipt',
+    reply: z.looseObject({ items: z.array(z.unknown()) }),
+    timeoutMs: limits.aiTimeoutMs,
+  },
+};
+
+export interface Jobs extends Worker {
+  /** Keeps a receipt's photo until the server has read it, and gives the job's id. */
+  queueReceipt(photo: {
+    uri: string;
+    mimeType: string;
+  }): Promise<Result<string, { kind: 'cannotStore' }>>;
+  /** Gives a failed job its attempts back. */
+  retry(id: string): Promise<void>;
+  /** Forgets a receipt and its photo. */
+  dismissReceipt(id: string): void;
+}
+
+export function createJobs(device: Device, api: Api, files: FileStore): Jobs {
+  const { dispatch, getState } = device.store;
+  const notBefore = new Map<string, number>();
+  const find = (id: string): PendingJob | undefined => getRow(device.data().jobs, id);
+  const pending = (): PendingJob[] =>
+    rowsOf(device.data().jobs).filter((job) => jobState(job) === 'pending');
+
+  async function send(job: PendingJob): Promise<ApiResult<unknown>> {
+    const { path, reply, timeoutMs } = routes[job.type];
+    try {
+      const uri = await files.uri(job.payloadPath);
+      if (!uri) return fail({ kind: 'refused', status: 410, code: 'file_gone', message: '' });
+      const upload = {
+        ...api.endpoint(path),
+        mimeType: job.mimeType,
+        fields: { id: job.id },
+        timeoutMs,
+      };
+      const { status, body } = await files.upload(uri, upload);
+      return readReply<unknown>(reply, status, body);
+    } catch {
+      return fail({ kind: 'offline' });
+    }
+  }
+
+  function finish(job: PendingJob, reply: unknown): void {
+    if (job.type === 'receipt') return void dispatch(jobChanged([job.id, { ...job, reply }]));
+    dispatch(jobChanged([job.id, undefined]));
+    const patch = { remoteUrl: `/media/${job.id}` };
+    device.run((tx) => ok(tx.edit('attachment', job.id, patch)), undefined);
+  }
+
+  /** Tells whether the server can still be reached. */
+  async function attempt(job: PendingJob): Promise<boolean> {
+    const result = await send(job);
+    // Dismissed meanwhile, or queued anew for a restored server.
+    if (find(job.id) !== job) return true;
+    if (result.ok) {
+      finish(job, result.value);
+      return true;
+    }
+
+    const { failure } = result;
+    if (failure.kind === 'signedOut' || failure.kind === 'removed') return false;
+    // Time offline uses no attempts. A transfer that breaks while the server answers does.
+    if (failure.kind === 'offline') {
+      const health = await api.call({ method: 'GET', path: '/health', reply: doneReply });
+      if (!health.ok || find(job.id) !== job) return health.ok;
+    }
+    const unreadable =
+      job.type === 'receipt' && failure.kind === 'refused' && failure.status !== 429;
+    const attempts = unreadable ? limits.uploadAttempts : job.attempts + 1;
+    const lastError = failure.kind === 'refused' ? failure.code : failure.kind;
+    notBefore.set(job.id, device.now() + backoffMs(attempts, MOST_PAUSE_MS) * 0.75);
+    dispatch(jobChanged([job.id, { ...job, attempts, lastError }]));
+    return true;
+  }
+
+  const worker = createWorker(async () => {
+    // Someone may be waiting on a receipt, so those go first.
+    const jobs = pending().sort(
+      (a, b) => Number(a.type === 'upload') - Number(b.type === 'upload'),
+    );
+    for (const job of jobs) {
+      if (getState().status.link !== 'online') return 'done';
+      const due = (notBefore.get(job.id) ?? 0) <= device.now();
+      if (due && find(job.id) === job && !(await attempt(job))) break;
+    }
+    return pending().length > 0 ? 'retry' : 'done';
+  }, MOST_PAUSE_MS);
+
+  return {
+    ...worker,
+    async queueReceipt({ uri, mimeType }) {
+      const id = device.newId();
+      const payloadPath = mediaPath(id, 'photo');
+      try {
+        await files.keep(uri, payloadPath);
+      } catch {
+        return fail({ kind: 'cannotStore' });
+      }
+      dispatch(
+        jobChanged([id, newJob(device.now(), { id, type: 'receipt', payloadPath, mimeType })]),
+      );
+      void worker.poke();
+      return ok(id);
+    },
+    retry(id) {
+      const job = find(id);
+      if (job) dispatch(jobChanged([id, { ...job, attempts: 0, lastError: null }]));
+      notBefore.delete(id);
+      return worker.poke();
+    },
+    dismissReceipt(id) {
+      const job = find(id);
+      if (job?.type !== 'receipt') return;
+      dispatch(jobChanged([id, undefined]));
+      files.remove(job.payloadPath).catch(() => undefined);
+    },
+  };
+}

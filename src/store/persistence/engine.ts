@@ -2,10 +2,7 @@ import { inBatches } from '@/core/batches';
 import type { KeyValueStore } from '@/services/storage/types';
 import type { DeviceData } from '../state';
 import { replayQueue } from '../sync/rebase';
-import { decode, EMPTY_ENTRY, encode } from './entries';
-
-/** SQLite on older Android takes at most 999 values in a statement. */
-const BATCH_KEYS = 990;
+import { BATCH_KEYS, decode, EMPTY_ENTRY, encode } from './entries';
 
 /** A redux-persist storage engine that writes only the pages that changed. */
 export interface Engine {
@@ -34,7 +31,7 @@ export function createEngine(
 
   async function write(data: DeviceData): Promise<void> {
     let batches = 0;
-    for (const batch of inBatches(encode(stored, data, storedKeys), BATCH_KEYS)) {
+    for (const batch of encode(stored, data, storedKeys)) {
       if (batches++ > 0) unfinished = data;
       await storage.setMany(Object.fromEntries(batch));
       for (const [key] of batch) storedKeys.add(key);

@@ -17,9 +17,12 @@ export const EMPTY_ENTRY = '[]';
 /** At three bytes a character this stays under 1 MB. Android cannot read an entry over 2 MB. */
 const ENTRY_LENGTH = 330_000;
 
+/** SQLite on older Android takes at most 999 values in a statement. */
+export const BATCH_KEYS = 990;
+
 export class NewerFormatError extends Error {}
 
-export type Entry = [key: string, value: string];
+type Entry = [key: string, value: string];
 
 const storedFormat = z.object({ format: z.int() });
 const storedRows = z.array(z.unknown());
@@ -48,28 +51,34 @@ function tablesOf({
   return { refusals, files, jobs, queue, ...db };
 }
 
-/** The entries that take storage from `before` to `after`, made one at a time. */
+/** The batches that take storage from `before` to `after`. A page's parts are never parted. */
 export function* encode(
   before: DeviceData | undefined,
   after: DeviceData,
   storedKeys: ReadonlySet<string>,
-): Generator<Entry> {
+): Generator<Entry[]> {
   const oldTables = before && tablesOf(before);
+  let batch: Entry[] = [];
   for (const [name, table] of Object.entries(tablesOf(after))) {
     const oldPages = oldTables?.[name]?.pages ?? [];
     if (oldPages === table.pages) continue;
     for (let index = 0; index < Math.max(oldPages.length, table.pages.length); index++) {
       if (oldPages[index] === table.pages[index]) continue;
-      const parts = encodePage(name, table.pages[index] ?? []);
       const key = (part: number): string => `${name}/${index}/${part}`;
+      const parts = encodePage(name, table.pages[index] ?? []);
       // A batch cannot both set and remove keys, so parts that are left over are emptied.
-      for (let part = 0; part < parts.length || storedKeys.has(key(part)); part++) {
-        yield [key(part), parts[part] ?? EMPTY_ENTRY];
+      while (storedKeys.has(key(parts.length))) parts.push(EMPTY_ENTRY);
+      if (batch.length + parts.length >= BATCH_KEYS) {
+        yield batch;
+        batch = [];
       }
+      parts.forEach((text, part) => batch.push([key(part), text]));
     }
   }
-  if (before?.meta !== after.meta)
-    yield [META_KEY, JSON.stringify({ format: FORMAT, ...after.meta })];
+  if (before?.meta !== after.meta) {
+    batch.push([META_KEY, JSON.stringify({ format: FORMAT, ...after.meta })]);
+  }
+  if (batch.length > 0) yield batch;
 }
 
 function encodePage(table: string, page: Page<unknown>): string[] {

@@ -15,3 +15,12 @@ export interface Host {
   /** Calls back when the network changes or the app comes to the foreground. */
   onWake(listener: () => void): () => void;
 }
+
+/** `insecure` is plain HTTP to another machine, where browsers give no lock, camera or offline start. */
+export type TabState = 'checking' | 'held' | 'waiting' | 'insecure';
+
+/** Two tabs would overwrite each other's stored data, so only the one that holds this opens it. */
+export interface TabLock {
+  getState(): TabState;
+  subscribe(listener: () => void): () => void;
+}

@@ -1,0 +1,36 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { fail, ok, type Result } from '@/core/result';
+import { shrink } from './shrink';
+import { PHOTO_EDGE, THUMB_EDGE } from './sizes';
+
+/** Resized, upright and without a position, but not yet kept. */
+export interface PreparedPhoto {
+  kind: 'photo';
+  fileName: string;
+  mimeType: string;
+  uri: string;
+  thumbUri: string;
+}
+
+/** The addresses of up to `most` pictures from the system's picker, which needs no permission. */
+export async function choosePhotos(most: number): Promise<string[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: most > 1,
+    selectionLimit: most,
+  });
+  return assets?.map(({ uri }) => uri) ?? [];
+}
+
+export async function preparePhoto(
+  sourceUri: string,
+  longEdge: number = PHOTO_EDGE,
+): Promise<Result<PreparedPhoto, { kind: 'unreadablePhoto' }>> {
+  try {
+    const uri = await shrink(sourceUri, longEdge);
+    const thumbUri = await shrink(uri, THUMB_EDGE);
+    return ok({ kind: 'photo', fileName: 'photo.jpg', mimeType: 'image/jpeg', uri, thumbUri });
+  } catch {
+    return fail({ kind: 'unreadablePhoto' });
+  }
+}

@@ -23,4 +23,5 @@ export const limits = {
   fileBytes: 50 * MB,
   uploadAttempts: 5,
   aiTimeoutMs: 20_000,
+  linesPerReceipt: 200,
 } as const;

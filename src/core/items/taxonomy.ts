@@ -2,14 +2,12 @@ import { ensureNamed, findNamed, type Named, type NamedType } from '../catalogue
 import { getLive, listLive, type Catalogue } from '../data/catalogue';
 import { groupBy } from '../data/indexes';
 import type { Tx } from '../data/transaction';
-import { limits } from '../limits';
 import type { Item } from '../records/registry';
 import { fail, ok, type Result } from '../result';
-import { nameKey, sortByText, tidy } from '../text/fold';
+import { checkName, type NameFailure } from '../storage/names';
+import { nameKey, sortByText } from '../text/fold';
 
-export interface NameFailure {
-  kind: 'nameRequired' | 'nameTooLong' | 'nameTaken';
-}
+export type NamedFailure = NameFailure | { kind: 'nameTaken' };
 type Target = Pick<Named, 'type' | 'id'>;
 
 const itemIndexes = {
@@ -33,16 +31,10 @@ export function listNamed(db: Catalogue, type: NamedType): readonly Named[] {
   return list;
 }
 
-function checkName(typed: string): Result<string, NameFailure> {
-  const name = tidy(typed);
-  if (!name) return fail({ kind: 'nameRequired' });
-  return name.length > limits.nameLength ? fail({ kind: 'nameTooLong' }) : ok(name);
-}
-
 export function addNamed(
   tx: Tx,
   { type, name }: { type: NamedType; name: string },
-): Result<Named, NameFailure> {
+): Result<Named, NamedFailure> {
   const checked = checkName(name);
   if (!checked.ok) return checked;
   return findNamed(tx.db, type, name)

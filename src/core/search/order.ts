@@ -1,9 +1,10 @@
 import { getRecord, type Catalogue } from '../data/catalogue';
+import { joinedIndex } from '../data/joinedIndex';
 import { diffTable } from '../data/table';
 import { newestStamp, type Item } from '../records/registry';
 import { stockOf } from '../stock/stock';
 import { sortKey } from '../text/fold';
-import { perCatalogue, slotOf } from './slots';
+import { slotOf } from './slots';
 
 export const itemSorts = ['title', 'newest', 'changed', 'most', 'fewest', 'expiry'] as const;
 export type ItemSort = (typeof itemSorts)[number];
@@ -22,7 +23,6 @@ interface Sorting {
 }
 
 interface KeptOrder extends Order {
-  db?: Catalogue;
   keyBySlot: string[];
   itemBySlot: (Item | undefined)[];
 }
@@ -32,41 +32,44 @@ const MIDPOINT = 5e9;
 /** Past this many changes, one sort costs less than moving each item. */
 const FEW = 200;
 
-const sortings: Record<ItemSort, Sorting> = {
-  title: { keyOf: (item) => sortKey(item.title) },
-  newest: { keyOf: (item) => item.born, descending: true },
-  changed: { keyOf: newestStamp, descending: true },
-  most: {
+const orders: Record<ItemSort, (db: Catalogue) => Order> = {
+  title: keepInOrder({ keyOf: (item) => sortKey(item.title) }),
+  newest: keepInOrder({ keyOf: (item) => item.born, descending: true }),
+  changed: keepInOrder({ keyOf: newestStamp, descending: true }),
+  most: keepInOrder({
     keyOf: (item, db) => MIDPOINT - stockOf(db, item).quantity + sortKey(item.title),
     followsStock: true,
-  },
-  fewest: {
+  }),
+  fewest: keepInOrder({
     keyOf: (item, db) => MIDPOINT + stockOf(db, item).available + sortKey(item.title),
     followsStock: true,
-  },
-  expiry: { keyOf: (item) => (item.expiryDate ?? 'never') + sortKey(item.title) },
+  }),
+  expiry: keepInOrder({ keyOf: (item) => (item.expiryDate ?? 'never') + sortKey(item.title) }),
 };
 
-const ordersOf = perCatalogue((): Partial<Record<ItemSort, KeptOrder>> => ({}));
+export function orderOf(db: Catalogue, sort: ItemSort): Order {
+  return orders[sort](db);
+}
 
 /** Sorts once. After that only the items that changed are put in their places. */
-export function orderOf(db: Catalogue, sort: ItemSort): Order {
-  const sorting = sortings[sort];
-  const order = (ordersOf(db)[sort] ??= { items: [], slots: [], keyBySlot: [], itemBySlot: [] });
-  const changed = new Map<number, Item | undefined>();
-  const note = (id: string, item: Item | undefined): void =>
-    void changed.set(slotOf(db, id), item?.deleted ? undefined : item);
+function keepInOrder(sorting: Sorting): (db: Catalogue) => Order {
+  return joinedIndex<KeptOrder>(
+    () => ({ items: [], slots: [], keyBySlot: [], itemBySlot: [] }),
+    (order, before, db) => {
+      const changed = new Map<number, Item | undefined>();
+      const note = (id: string, item: Item | undefined): void =>
+        void changed.set(slotOf(db, id), item?.deleted ? undefined : item);
 
-  diffTable(order.db?.item, db.item, (old, item) => note((item ?? old)!.id, item));
-  if (sorting.followsStock && order.db) {
-    diffTable(order.db.movement, db.movement, (old, movement) => {
-      const item = getRecord(db, 'item', (movement ?? old)?.itemId);
-      if (item) note(item.id, item);
-    });
-  }
-  order.db = db;
-  if (changed.size > 0) rearrange(order, changed, sorting, db);
-  return order;
+      diffTable(before?.item, db.item, (old, item) => note((item ?? old)!.id, item));
+      if (sorting.followsStock && before) {
+        diffTable(before.movement, db.movement, (old, movement) => {
+          const item = getRecord(db, 'item', (movement ?? old)?.itemId);
+          if (item) note(item.id, item);
+        });
+      }
+      if (changed.size > 0) rearrange(order, changed, sorting, db);
+    },
+  );
 }
 
 function rearrange(

@@ -5,11 +5,12 @@
  */
 import { placementIn, placeTrail, type Place } from '../catalogue/places';
 import { getLive, type Catalogue } from '../data/catalogue';
+import { joinedIndex } from '../data/joinedIndex';
 import { diffTable } from '../data/table';
 import type { Item } from '../records/registry';
 import { fold } from '../text/fold';
 import { addText, emptyLexicon, type Lexicon } from './lexicon';
-import { perCatalogue, slotOf } from './slots';
+import { slotOf } from './slots';
 
 /** A new object whenever anything searchable has changed. */
 export interface TextIndex {
@@ -23,17 +24,27 @@ export interface TextIndex {
 type Postings = Map<string, number[]>;
 
 interface Kept {
-  db?: Catalogue;
   index: TextIndex;
   postings: Record<keyof TextIndex, Postings>;
 }
 
 const LINKED = ['category', 'tag', 'location', 'container'] as const;
 
-const keptOf = perCatalogue((): Kept => ({
-  index: { titles: emptyLexicon(), details: emptyLexicon(), links: emptyLexicon() },
-  postings: { titles: new Map(), details: new Map(), links: new Map() },
-}));
+const keptOf = joinedIndex<Kept>(
+  () => ({
+    index: { titles: emptyLexicon(), details: emptyLexicon(), links: emptyLexicon() },
+    postings: { titles: new Map(), details: new Map(), links: new Map() },
+  }),
+  (kept, before, db) => {
+    const renamed = LINKED.some((type) => before?.[type] !== db[type]);
+    if (!renamed && before?.item === db.item) return;
+    const linkCount = kept.postings.links.size;
+    followItems(kept, before, db);
+    const relinked = renamed || kept.postings.links.size > linkCount;
+    const links = relinked ? nameLinks(db, kept.postings.links) : kept.index.links;
+    kept.index = { ...kept.index, links };
+  },
+);
 
 export function wordsOf(text: string): string[] {
   const folded = fold(text);
@@ -47,26 +58,20 @@ export function foldedName(record: { name: string }): string {
   return foldedNames.get(record)!;
 }
 
-export function foldedPath(db: Catalogue, place: Place): string {
+function foldedPath(db: Catalogue, place: Place): string {
   return placeTrail(db, placementIn(place)).map(foldedName).join(' ');
 }
 
 /** Built on first use. After that only changed items are read. */
 export function textIndexOf(db: Catalogue): TextIndex {
-  const kept = keptOf(db);
-  const renamed = LINKED.some((type) => kept.db?.[type] !== db[type]);
-  if (!renamed && kept.db?.item === db.item) return kept.index;
-
-  const linkCount = kept.postings.links.size;
-  followItems(kept, db);
-  const relinked = renamed || kept.postings.links.size > linkCount;
-  const links = relinked ? nameLinks(db, kept.postings.links) : kept.index.links;
-  kept.db = db;
-  kept.index = { ...kept.index, links };
-  return kept.index;
+  return keptOf(db).index;
 }
 
-function followItems({ db: before, index, postings }: Kept, db: Catalogue): void {
+function followItems(
+  { index, postings }: Kept,
+  before: Catalogue | undefined,
+  db: Catalogue,
+): void {
   // Removals wait until the end: an edit puts most words straight back, and a bulk edit then
   // passes over each list once.
   const leaving = new Map<number[], Set<number>>();

@@ -1,15 +1,9 @@
-import {
-  containersIn,
-  locationsIn,
-  placementIn,
-  placeTrail,
-  type Place,
-} from '../catalogue/places';
+import { containersIn, locationsIn, type Place } from '../catalogue/places';
 import { getLive, listLive, type Catalogue } from '../data/catalogue';
 import { groupBy } from '../data/indexes';
 import { joinedIndex } from '../data/joinedIndex';
 import type { Location } from '../records/registry';
-import { fold, sortByText } from '../text/fold';
+import { sortByText } from '../text/fold';
 import { fitsIn } from './hierarchy';
 
 export interface TreeRow {
@@ -19,22 +13,15 @@ export interface TreeRow {
   state: 'leaf' | 'closed' | 'open';
 }
 
-type Filter = (place: Place) => boolean;
+const sortedGroups = new WeakMap<readonly Place[], Place[]>();
 
-const everything: Filter = () => true;
-
-/** Records and index groups keep their identity until they change, so each is worked on once. */
-function once<Key extends object, Value>(work: (key: Key) => Value): (key: Key) => Value {
-  const known = new WeakMap<Key, Value>();
-  return (key) => {
-    if (!known.has(key)) known.set(key, work(key));
-    return known.get(key) as Value;
-  };
+/** An index group keeps its identity until it changes, so each is sorted once. */
+function byName(places: readonly Place[]): Place[] {
+  const sorted = sortedGroups.get(places) ?? sortByText(places, ({ name }) => name);
+  sortedGroups.set(places, sorted);
+  return sorted;
 }
 
-const byName = once((places: readonly Place[]) => sortByText(places, ({ name }) => name));
-const foldedName = once(({ name }: Place) => fold(name));
-const foldedCode = once(({ qrCode }: Place) => fold(qrCode ?? ''));
 const locationsOfKind = groupBy('location', ({ kind }) => kind);
 
 export function unitsOf(db: Catalogue): readonly Location[] {
@@ -74,7 +61,7 @@ export function treeRows(
   db: Catalogue,
   roots: readonly Place[],
   open: ReadonlySet<string>,
-  shows: Filter = everything,
+  shows: (place: Place) => boolean = () => true,
 ): TreeRow[] {
   const rows: TreeRow[] = [];
   const visit = (place: Place, depth: number): void => {
@@ -85,30 +72,4 @@ export function treeRows(
   };
   for (const root of roots.filter(shows)) visit(root, 0);
   return rows;
-}
-
-/**
- * Places whose path holds every word, one of them in the place's own name, or whose code is the
- * query. Those that match by their own name alone come first.
- */
-export function searchPlaces(db: Catalogue, query: string, shows: Filter = everything): Place[] {
-  const phrase = fold(query);
-  if (!phrase) return [];
-  const words = phrase.split(' ');
-  const direct: Place[] = [];
-  const byPath: Place[] = [];
-  for (const type of ['location', 'container'] as const) {
-    for (const place of byName(listLive(db, type))) {
-      if (!shows(place)) continue;
-      const name = foldedName(place);
-      const unmet = words.filter((word) => !name.includes(word));
-      if (unmet.length === 0 || foldedCode(place) === phrase) {
-        direct.push(place);
-      } else if (unmet.length < words.length) {
-        const path = placeTrail(db, placementIn(place)).map(foldedName).join(' ');
-        if (unmet.every((word) => path.includes(word))) byPath.push(place);
-      }
-    }
-  }
-  return [...direct, ...byPath];
 }

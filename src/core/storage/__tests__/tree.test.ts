@@ -3,13 +3,14 @@ import { itemsIn, NOWHERE, placeTrail, type Place } from '@/core/catalogue/place
 import { listLive, type Catalogue } from '@/core/data/catalogue';
 import { derivedId } from '@/core/ids';
 import { ok } from '@/core/result';
+import { searchPlaces } from '@/core/search/search';
 import { createCrew, type Phone } from '@/testing/crew';
 import { countsIn } from '../counts';
 import { kindsInside } from '../hierarchy';
 import { kitGaps } from '../kit';
 import { ensurePlace, findLocationPath } from '../paths';
 import { addPlace, deletePlace, movePlace } from '../places';
-import { loosePlaces, placesIn, searchPlaces, treeRows, unitsOf } from '../tree';
+import { loosePlaces, placesIn, treeRows, unitsOf } from '../tree';
 
 const ensure = (phone: Phone, path: string, container?: string) =>
   phone.must((tx) => ok(ensurePlace(tx, { path: path.split('/'), container })), undefined);
@@ -65,11 +66,11 @@ describe('the tree', () => {
     const phone = createCrew().phone();
     ensure(phone, 'Dépôt/Linen/Top');
     ensure(phone, 'Van/Left/Top');
-    expect(names(searchPlaces(phone.db, 'DEPOT'))).toEqual(['Dépôt']);
-    expect(searchPlaces(phone.db, 'top')).toHaveLength(2);
+    expect(names(searchPlaces(phone.db, 'DEPOT', 9))).toEqual(['Dépôt']);
+    expect(searchPlaces(phone.db, 'top', 9)).toHaveLength(2);
     const top = findLocationPath(phone.db, ['Van', 'Left', 'Top'])!;
-    expect(searchPlaces(phone.db, 'van top')).toEqual([top]);
-    expect(searchPlaces(phone.db, top.qrCode!.toLowerCase())).toEqual([top]);
+    expect(searchPlaces(phone.db, 'van top', 9)).toEqual([top]);
+    expect(searchPlaces(phone.db, top.qrCode!.toLowerCase(), 9)).toEqual([top]);
   });
 });
 

@@ -1,9 +1,12 @@
-import type { Catalogue } from '../data/catalogue';
+import type { Place } from '../catalogue/places';
+import { listLive, type Catalogue } from '../data/catalogue';
+import { findByCode } from '../catalogue/codes';
 import type { Item } from '../records/registry';
+import { sortByText } from '../text/fold';
 import { applyFilters, type ItemFilters } from './filters';
 import { rankMatches } from './match';
 import { orderOf, type ItemSort } from './order';
-import { foldedName, textIndexOf, wordsOf } from './textIndex';
+import { foldedName, foldedPath, textIndexOf, wordsOf } from './textIndex';
 
 export type ItemQuery = { text?: string; sort?: ItemSort } & (
   | { filters?: undefined; now?: number }
@@ -24,11 +27,37 @@ export function prepareSearch(db: Catalogue): void {
   textIndexOf(db);
 }
 
+/** The place with this code, or those with a term in their name and the rest in their path. */
+export function searchPlaces(db: Catalogue, text: string, most: number): Place[] {
+  const terms = wordsOf(text);
+  if (terms.length === 0) return [];
+  const coded = findByCode(db, text);
+  if (coded && coded.type !== 'item') return [coded];
+
+  const startsWord = (name: string, term: string): boolean =>
+    name.startsWith(term) || name.includes(` ${term}`);
+  const byName: Place[] = [];
+  const byPath: Place[] = [];
+  for (const place of [...listLive(db, 'location'), ...listLive(db, 'container')]) {
+    const name = foldedName(place);
+    if (!terms.some((term) => name.includes(term))) continue;
+    if (terms.every((term) => startsWord(name, term))) byName.push(place);
+    else if (byPath.length < most && containsAll(foldedPath(db, place), terms)) byPath.push(place);
+  }
+  // The shortest name is the closest match: "Bay 1" before "Bay 12".
+  const closest = byName.sort((a, b) => a.name.length - b.name.length).slice(0, most);
+  return [...sortByText(closest, ({ name }) => name), ...byPath].slice(0, most);
+}
+
+function containsAll(folded: string, terms: readonly string[]): boolean {
+  return terms.every((term) => folded.includes(term));
+}
+
 /** Narrows a short list, such as categories, by the same rules as item search. */
 export function searchNames<Row extends { name: string }>(
   rows: readonly Row[],
   text: string,
 ): Row[] {
   const terms = wordsOf(text);
-  return rows.filter((row) => terms.every((term) => foldedName(row).includes(term)));
+  return rows.filter((row) => containsAll(foldedName(row), terms));
 }

@@ -58,7 +58,7 @@ export function foldedName(record: { name: string }): string {
   return foldedNames.get(record)!;
 }
 
-function foldedPath(db: Catalogue, place: Place): string {
+export function foldedPath(db: Catalogue, place: Place): string {
   return placeTrail(db, placementIn(place)).map(foldedName).join(' ');
 }
 

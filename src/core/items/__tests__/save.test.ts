@@ -150,7 +150,8 @@ describe('saving the editor', () => {
     const phone = createCrew().phone();
     const containerId = phone.create('container', { name: 'Crate' }).id;
     const draft = { title: 'Chair', quantity: 9, qrCode: 'S-1', category: 'Seats', containerId };
-    const form = copyForm(phone.db, phone.must(createItem, draft));
+    const item = phone.must(createItem, draft);
+    const form = copyForm(phone.db, item);
     expect(phone.must(saveItemForm, { form })).toMatchObject({
       title: 'Chair',
       qrCode: null,

@@ -25,6 +25,8 @@ export const borrowLine = defineRecord(
   {
     sessionId: field.id,
     itemId: field.id,
+    /** The box or kit that it went out with, as a group. */
+    containerId: field.optional(field.id),
     qtyPlanned: field.count.default(0),
     unitPrice: field.optional(field.amount),
     rentalUnit: field.optional(field.rentalUnit),
@@ -38,6 +40,11 @@ const entry = {
   at: field.instant,
   note: field.notes,
   reverses: field.optional(field.id),
+  /** A version vector: how many entries of its line or ledger it had seen from each device. */
+  seen: z
+    .array(z.tuple([z.string().max(64), field.count]))
+    .max(limits.linksPerRecord)
+    .default([]),
 };
 
 export const movement = defineRecord(
@@ -50,6 +57,41 @@ export const movement = defineRecord(
     photoId: field.optional(field.id),
     /** The loss that a found or repaired movement makes good. */
     resolves: field.optional(field.id),
+    /** On an undo: a corrected movement takes the place of the one undone. */
+    retyped: field.flag,
   },
   { appendOnly: true, parents: ['itemId'] },
+);
+
+export const extension = defineRecord(
+  { ...entry, newDue: field.instant, fee: field.signedAmount.default(0) },
+  { appendOnly: true },
+);
+
+export const charge = defineRecord(
+  {
+    ...entry,
+    kind: z.enum(['late', 'damage', 'loss', 'other', 'discount', 'credit']),
+    amount: field.signedAmount,
+    /** What it was proposed for: a movement, or the session itself when it ran late. */
+    sourceId: field.optional(field.id),
+    /** How much of its source it settles, whatever was charged: units, or late rent. */
+    covers: z.int().default(0),
+  },
+  { appendOnly: true },
+);
+
+export const payment = defineRecord(
+  {
+    ...entry,
+    kind: z.enum(['payment', 'refund', 'deposit', 'depositApplied', 'depositRefunded']),
+    amount: field.signedAmount,
+  },
+  { appendOnly: true },
+);
+
+/** Someone has looked at two entries that seemed to be one, so they are flagged no more. */
+export const dismissal = defineRecord(
+  { sessionId: field.id, entryIds: z.tuple([field.id, field.id]) },
+  { appendOnly: true },
 );

@@ -13,6 +13,12 @@ export interface ItemTally {
   readonly broken: number;
 }
 
+export interface SessionTally {
+  readonly out: number;
+  /** How many times something was lent. It never falls, not even on an undo. */
+  readonly lends: number;
+}
+
 interface Loss {
   movement?: Movement;
   /** Its units, less those undone, found or repaired. */
@@ -22,6 +28,7 @@ interface Loss {
 interface Tallies {
   lines: Map<string, LineTally>;
   items: Map<string, ItemTally>;
+  sessions: Map<string, SessionTally>;
   losses: Map<string, Loss>;
 }
 
@@ -35,6 +42,12 @@ const NO_MOVEMENTS: LineTally = {
   repaired: 0,
 };
 const ALL_IN: ItemTally = { out: 0, missing: 0, broken: 0 };
+const NOTHING_LENT: SessionTally = { out: 0, lends: 0 };
+
+/** Missing and broken units leave the stock. Damaged ones stay in it. */
+export function isLoss({ kind }: Movement): boolean {
+  return kind === 'missing' || kind === 'broken';
+}
 
 /** Units that came back, in any condition. */
 export function qtyReturned(line: LineTally): number {
@@ -46,7 +59,12 @@ export function stillOut(line: LineTally): number {
   return Math.max(0, line.lend - qtyReturned(line) - line.missing);
 }
 
-const start = (): Tallies => ({ lines: new Map(), items: new Map(), losses: new Map() });
+const start = (): Tallies => ({
+  lines: new Map(),
+  items: new Map(),
+  sessions: new Map(),
+  losses: new Map(),
+});
 
 function bump({ items }: Tallies, itemId: string, figure: keyof ItemTally, by: number): void {
   if (by === 0) return;
@@ -60,14 +78,18 @@ function count(tallies: Tallies, movement: Movement, sign: 1 | -1): void {
   const after = { ...before };
   after[movement.kind] += sign * movement.qty;
   tallies.lines.set(movement.lineId, after);
-  bump(tallies, movement.itemId, 'out', stillOut(after) - stillOut(before));
+
+  const wentOut = stillOut(after) - stillOut(before);
+  const lent = movement.kind === 'lend' && movement.reverses === null ? sign : 0;
+  const { out, lends } = tallies.sessions.get(movement.sessionId) ?? NOTHING_LENT;
+  tallies.sessions.set(movement.sessionId, { out: out + wentOut, lends: lends + lent });
+  bump(tallies, movement.itemId, 'out', wentOut);
   countLoss(tallies, movement, sign);
 }
 
 /** Each loss is floored on its own, so finding one chair twice cannot cancel another's loss. */
 function countLoss(tallies: Tallies, movement: Movement, sign: 1 | -1): void {
-  const isLoss = movement.kind === 'missing' || movement.kind === 'broken';
-  const lossId = isLoss ? (movement.reverses ?? movement.id) : movement.resolves;
+  const lossId = isLoss(movement) ? (movement.reverses ?? movement.id) : movement.resolves;
   if (lossId === null) return;
 
   const loss = tallies.losses.get(lossId) ?? { units: 0 };
@@ -77,7 +99,7 @@ function countLoss(tallies: Tallies, movement: Movement, sign: 1 | -1): void {
     bump(tallies, loss.movement.itemId, figure, direction * Math.max(0, loss.units));
   };
   weigh(-1);
-  loss.units += (isLoss ? sign : -sign) * movement.qty;
+  loss.units += (isLoss(movement) ? sign : -sign) * movement.qty;
   if (lossId === movement.id) loss.movement = sign > 0 ? movement : undefined;
   weigh(1);
   tallies.losses.set(lossId, loss);
@@ -95,6 +117,10 @@ export function lineTally(db: Catalogue, lineId: string): LineTally {
 
 export function itemTally(db: Catalogue, itemId: string): ItemTally {
   return talliesOf(db).items.get(itemId) ?? ALL_IN;
+}
+
+export function sessionTally(db: Catalogue, sessionId: string): SessionTally {
+  return talliesOf(db).sessions.get(sessionId) ?? NOTHING_LENT;
 }
 
 /** The units of a missing or broken movement that are still lost. */

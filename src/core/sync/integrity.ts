@@ -1,5 +1,6 @@
 /** The rules between records that no single device can keep, since each sees only its own work. */
 import { heldCodeKey } from '../catalogue/codeKey';
+import { standing } from '../lending/entries';
 import { parentIdOf, type AnyRecord, type Fields } from '../records/registry';
 import { unitsOutAfter } from '../stock/tally';
 import type { WorkingSet } from './workingSet';
@@ -25,9 +26,11 @@ export function withoutTakenCode(
 export async function isInUse(set: WorkingSet, record: AnyRecord): Promise<boolean> {
   const children = set.childrenOf(record.id);
   if (record.type !== 'item') return children.length > 0;
-  if (unitsOutAfter(children.filter((child) => child.type === 'movement')) > 0) return true;
+  const movements = children.filter((child) => child.type === 'movement');
+  if (unitsOutAfter(movements) > 0) return true;
+  const moved = new Set(standing(movements).map(({ lineId }) => lineId));
   for (const line of children) {
-    if (line.type !== 'borrowLine') continue;
+    if (line.type !== 'borrowLine' || (line.qtyPlanned === 0 && !moved.has(line.id))) continue;
     const session = await set.fetch(line.sessionId);
     if (session?.type === 'borrowSession' && !session.deleted && session.closedAt === null) {
       return true;

@@ -1,0 +1,102 @@
+import type { Catalogue } from '../data/catalogue';
+import type { BorrowLine, BorrowSession, Charge, Extension, Payment } from '../records/registry';
+import { byAge, chargesOf, extensionsOf, paymentsOf, standing } from './entries';
+import { countsOf, linesOf } from './lines';
+import { sumOf } from './lists';
+import { rentalDays } from './periods';
+
+const TAX_SCALE = 100_000;
+
+export interface BillLine {
+  line: BorrowLine;
+  qty: number;
+  amount: number;
+}
+
+export interface Deposit {
+  taken: number;
+  applied: number;
+  refunded: number;
+  held: number;
+}
+
+/** Amounts are whole hundredths. */
+export interface Bill {
+  days: number;
+  lines: BillLine[];
+  /** The rent on what is planned and not lent yet. It is no part of any total. */
+  plannedRent: number;
+  extensions: Extension[];
+  rentalTotal: number;
+  charges: Charge[];
+  subtotal: number;
+  tax: number;
+  total: number;
+  /** Payments and refunds. The deposit stands apart until it is applied. */
+  payments: Payment[];
+  deposit: Deposit;
+  /** Below 0, it is owed to the borrower. */
+  balance: number;
+}
+
+export function rentFor(line: BorrowLine, qty: number, days: number): number {
+  return qty * (line.unitPrice ?? 0) * (line.rentalUnit === 'event' ? 1 : days);
+}
+
+/** What more days cost. A price per event is paid once, however long the event runs. */
+export function extraRent(line: BorrowLine, qty: number, days: number): number {
+  return line.rentalUnit === 'event' ? 0 : rentFor(line, qty, days);
+}
+
+/** What a charge or payment adds to the balance. */
+export function effectOf({ kind, amount }: Pick<Charge | Payment, 'kind' | 'amount'>): number {
+  return kind === 'discount' || kind === 'credit' || kind === 'payment' ? 0 - amount : amount;
+}
+
+export function depositOf(db: Catalogue, sessionId: string): Deposit {
+  const payments = standing(paymentsOf(db, sessionId));
+  const total = (wanted: Payment['kind']): number =>
+    sumOf(payments, ({ kind, amount }) => (kind === wanted ? amount : 0));
+  const taken = total('deposit');
+  const refunded = total('depositRefunded');
+  // One phone may apply what another has handed back. The cash that left is the fact.
+  const kept = Math.max(0, taken - refunded);
+  const applied = Math.min(total('depositApplied'), kept);
+  return { taken, applied, refunded, held: kept - applied };
+}
+
+export function billOf(db: Catalogue, session: BorrowSession): Bill {
+  const days = rentalDays(session.startAt, session.dueAt, session.timeZone);
+  const lines = linesOf(db, session.id).map((line) => {
+    const qty = countsOf(db, line).qtyOut;
+    return { line, qty, amount: rentFor(line, qty, days) };
+  });
+  const extensions = standing(extensionsOf(db, session.id)).sort(byAge);
+  const rentalTotal = sumOf(lines, ({ amount }) => amount) + sumOf(extensions, ({ fee }) => fee);
+
+  const charges = standing(chargesOf(db, session.id))
+    .filter(({ amount }) => amount > 0)
+    .sort(byAge);
+  const subtotal = rentalTotal + sumOf(charges, effectOf);
+  const tax = Math.round((Math.max(0, subtotal) * session.taxRate) / TAX_SCALE);
+  const total = subtotal + tax;
+
+  const payments = standing(paymentsOf(db, session.id))
+    .filter(({ kind }) => kind === 'payment' || kind === 'refund')
+    .sort(byAge);
+  const deposit = depositOf(db, session.id);
+  return {
+    days,
+    lines: lines.filter(({ qty }) => qty > 0),
+    plannedRent: sumOf(lines, ({ line }) => rentFor(line, countsOf(db, line).toLend, days)),
+    extensions,
+    rentalTotal,
+    charges,
+    subtotal,
+    tax,
+    total,
+    payments,
+    deposit,
+    balance: total + sumOf(payments, effectOf) - deposit.applied,
+  };
+}

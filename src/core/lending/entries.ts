@@ -1,0 +1,83 @@
+/** The append-only records of a session, and what they share: undo, and who had seen what. */
+import { compareStamps, stampDevice } from '../clock';
+import type { Catalogue } from '../data/catalogue';
+import { groupBy } from '../data/indexes';
+import type { Tx } from '../data/transaction';
+import { derivedId, isDerivedId } from '../ids';
+import type { Charge, Extension, Movement, Payment } from '../records/registry';
+import { gather } from './lists';
+
+export type Entry = Movement | Extension | Charge | Payment;
+
+const bySession = ({ sessionId }: { sessionId: string }): string => sessionId;
+
+export const movementsOf = groupBy('movement', bySession);
+export const extensionsOf = groupBy('extension', bySession);
+export const chargesOf = groupBy('charge', bySession);
+export const paymentsOf = groupBy('payment', bySession);
+export const dismissalsOf = groupBy('dismissal', bySession);
+
+export function entriesOf(db: Catalogue, sessionId: string): Entry[] {
+  return [movementsOf, extensionsOf, chargesOf, paymentsOf].flatMap<Entry>((ledger) =>
+    ledger(db, sessionId),
+  );
+}
+
+export function byAge(a: { born: string }, b: { born: string }): number {
+  return compareStamps(a.born, b.born);
+}
+
+export function deviceOf(entry: Entry): string {
+  return stampDevice(entry.born);
+}
+
+/** The entries that count: neither an undo, nor undone. */
+export function standing<Row extends Entry>(entries: readonly Row[]): Row[] {
+  const undone = new Set(entries.map(({ reverses }) => reverses));
+  return entries.filter(({ id, reverses }) => reverses === null && !undone.has(id));
+}
+
+/**
+ * The version vector for a new entry that follows these. An entry with a derived id is left out:
+ * it belongs to no one device, and cannot be doubled.
+ */
+export function seenOf(entries: readonly Entry[]): Entry['seen'] {
+  const own = entries.filter(({ id }) => !isDerivedId(id));
+  return gather(own, deviceOf).map((made) => [deviceOf(made[0]), made.length]);
+}
+
+function hadSeen(viewer: Entry, other: Entry): boolean {
+  const device = deviceOf(other);
+  const countIn = ({ seen }: Entry): number => seen.find(([id]) => id === device)?.[1] ?? 0;
+  return countIn(viewer) > countIn(other);
+}
+
+/** For two entries of one line or ledger. */
+export function madeUnaware(a: Entry, b: Entry): boolean {
+  return deviceOf(a) !== deviceOf(b) && !hadSeen(a, b) && !hadSeen(b, a);
+}
+
+/** What one tap wrote shares this key. */
+export function actionKey(entry: Entry): string {
+  return `${entry.type} ${entry.at} ${deviceOf(entry)}`;
+}
+
+export function undoId(entry: Entry): string {
+  return derivedId('undo', entry.id);
+}
+
+export function reverse(tx: Tx, entry: Entry, { retyped = false } = {}): void {
+  const undo = { sessionId: entry.sessionId, at: tx.now, reverses: entry.id };
+  if (entry.type === 'movement') {
+    const { kind, lineId, itemId, resolves, qty } = entry;
+    const draft = { ...undo, kind, lineId, itemId, resolves, retyped, qty: -qty };
+    tx.create('movement', draft, undoId(entry));
+  } else if (entry.type === 'extension') {
+    // Subtracting from 0 avoids -0, which JSON would turn into 0 on other devices only.
+    tx.create('extension', { ...undo, newDue: entry.newDue, fee: 0 - entry.fee }, undoId(entry));
+  } else if (entry.type === 'charge') {
+    tx.create('charge', { ...undo, kind: entry.kind, amount: 0 - entry.amount }, undoId(entry));
+  } else {
+    tx.create('payment', { ...undo, kind: entry.kind, amount: 0 - entry.amount }, undoId(entry));
+  }
+}

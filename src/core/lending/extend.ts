@@ -1,0 +1,37 @@
+import type { Catalogue } from '../data/catalogue';
+import type { BorrowSession, Extension } from '../records/registry';
+import { fail, ok, type Result } from '../result';
+import { extraRent } from './bill';
+import { extensionsOf, seenOf } from './entries';
+import { whileOpen, type OnSession } from './lifecycle';
+import { countsOf, linesOf } from './lines';
+import { sumOf } from './lists';
+import type { NoAmount } from './money';
+import { rentalDays } from './periods';
+import { dueOf } from './sessions';
+
+export type ExtendFailure = NoAmount | { kind: 'notLater' };
+
+/** The rent on what is still out, for the added days. */
+export function proposedFee(db: Catalogue, session: BorrowSession, newDue: number): number {
+  const due = dueOf(db, session);
+  if (!session.isRental || newDue <= due) return 0;
+  const days = rentalDays(due, newDue, session.timeZone);
+  return sumOf(linesOf(db, session.id), (line) =>
+    extraRent(line, countsOf(db, line).stillOut, days),
+  );
+}
+
+/** An extension adds its fee and nothing else: the days first agreed stay as they were billed. */
+export const extend = whileOpen(
+  (
+    tx,
+    terms: OnSession & { newDue: number; fee: number; note?: string },
+  ): Result<Extension, ExtendFailure> => {
+    const session = tx.need('borrowSession', terms.sessionId);
+    if (terms.newDue <= dueOf(tx.db, session)) return fail({ kind: 'notLater' });
+    if (terms.fee < 0) return fail({ kind: 'noAmount' });
+    const seen = seenOf(extensionsOf(tx.db, session.id));
+    return ok(tx.create('extension', { ...terms, at: tx.now, seen }));
+  },
+);

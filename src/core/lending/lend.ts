@@ -1,0 +1,92 @@
+import { itemsIn } from '../catalogue/places';
+import type { Tx } from '../data/transaction';
+import type { BorrowLine, Item, Movement } from '../records/registry';
+import { fail, ok, type Result } from '../result';
+import { stockOf } from '../stock/stock';
+import { sortByText } from '../text/fold';
+import { whileOpen, type OnSession } from './lifecycle';
+import { countsOf, ensureLine, findLine, linesOf, move } from './lines';
+import { undoEntries, type UndoFailure } from './undo';
+
+export interface OnLine extends OnSession {
+  itemId: string;
+}
+export type NoUnits = { kind: 'noUnits' };
+export type LendFailure =
+  { kind: 'notAvailable'; available: number } | { kind: 'flagged' } | NoUnits | UndoFailure;
+
+/** What a box, a kit or a plan moved, and what it should have moved but could not. */
+export interface GroupOutcome {
+  movements: Movement[];
+  short: { item: Item; qty: number }[];
+}
+
+interface Lend extends OnLine {
+  qty: number;
+  /** Scans that this quantity takes the place of: scan once, then type 180. */
+  replaces?: readonly Movement[];
+}
+
+export const lend = whileOpen(
+  (tx, { sessionId, itemId, qty, replaces = [] }: Lend): Result<Movement, LendFailure> => {
+    if (qty < 1) return fail({ kind: 'noUnits' });
+    const undone = undoEntries(tx, { entries: replaces, retyped: true });
+    if (!undone.ok) return undone;
+    const item = tx.need('item', itemId);
+    const { available } = stockOf(tx.db, item);
+    if (qty > available) return fail({ kind: 'notAvailable', available });
+    const line = ensureLine(tx, sessionId, item);
+    // Surplus returns would swallow this lend, and its units would seem to be on the shelf.
+    if (countsOf(tx.db, line).excess > 0) return fail({ kind: 'flagged' });
+    return ok(move(tx, line, { kind: 'lend', qty }));
+  },
+);
+
+function lendWhatIsThere(
+  tx: Tx,
+  sessionId: string,
+  wanted: readonly { item: Item; qty: number }[],
+  containerId?: string,
+): Result<GroupOutcome, LendFailure> {
+  const outcome: GroupOutcome = { movements: [], short: [] };
+  for (const { item, qty } of wanted) {
+    const there = Math.min(qty, stockOf(tx.db, item).available);
+    if (there < qty) outcome.short.push({ item, qty: qty - there });
+    if (there < 1) continue;
+    ensureLine(tx, sessionId, item, containerId);
+    const lent = lend(tx, { sessionId, itemId: item.id, qty: there });
+    if (!lent.ok) return lent;
+    outcome.movements.push(lent.value);
+  }
+  return ok(outcome);
+}
+
+/** Lends all that a box or kit holds, or as much of it as the session has planned. */
+export const lendContainer = whileOpen(
+  (tx, { sessionId, containerId }: OnSession & { containerId: string }) => {
+    const wanted = sortByText(itemsIn(tx.db, containerId), ({ title }) => title).map((item) => {
+      const line = findLine(tx.db, sessionId, item.id);
+      if (line?.qtyPlanned) return { item, qty: countsOf(tx.db, line).toLend };
+      // Units lost since the last count still belong in the kit, so the crew is told of them.
+      const complete = Math.max(item.quantity, stockOf(tx.db, item).quantity);
+      return { item, qty: complete - (line ? countsOf(tx.db, line).stillOut : 0) };
+    });
+    return lendWhatIsThere(tx, sessionId, wanted, containerId);
+  },
+);
+
+export const lendPlanned = whileOpen((tx, { sessionId }: OnSession) => {
+  const wanted = linesOf(tx.db, sessionId).map((line) => ({
+    item: tx.need('item', line.itemId),
+    qty: countsOf(tx.db, line).toLend,
+  }));
+  return lendWhatIsThere(tx, sessionId, wanted);
+});
+
+/** A plan is never refused for want of stock: a clash is a warning. 0 takes it off the plan. */
+export const plan = whileOpen(
+  (tx, { sessionId, itemId, qty }: OnLine & { qty: number }): Result<BorrowLine, never> => {
+    const line = ensureLine(tx, sessionId, tx.need('item', itemId));
+    return ok(tx.edit('borrowLine', line.id, { qtyPlanned: qty }));
+  },
+);

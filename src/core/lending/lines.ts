@@ -1,0 +1,87 @@
+import { getRecord, type Catalogue } from '../data/catalogue';
+import { groupBy } from '../data/indexes';
+import type { Tx } from '../data/transaction';
+import { derivedId } from '../ids';
+import type { BorrowLine, DraftOf, Item, Movement } from '../records/registry';
+import { lineTally, qtyReturned, stillOut } from '../stock/tally';
+import { byAge, movementsOf, seenOf } from './entries';
+
+export interface LineCounts {
+  /** Every unit lent, whether or not it is back. */
+  qtyOut: number;
+  qtyReturned: number;
+  qtyMissing: number;
+  stillOut: number;
+  /** Planned, and not lent yet. */
+  toLend: number;
+  /** Returned or lost beyond what was lent, which offline crews can cause. */
+  excess: number;
+}
+
+const linesBySession = groupBy('borrowLine', ({ sessionId }) => sessionId);
+const linesByItem = groupBy('borrowLine', ({ itemId }) => itemId);
+
+export function countsOf(db: Catalogue, line: BorrowLine): LineCounts {
+  const tally = lineTally(db, line.id);
+  return {
+    qtyOut: tally.lend,
+    qtyReturned: qtyReturned(tally),
+    qtyMissing: tally.missing,
+    stillOut: stillOut(tally),
+    toLend: Math.max(0, line.qtyPlanned - tally.lend),
+    excess: Math.max(0, qtyReturned(tally) + tally.missing - tally.lend),
+  };
+}
+
+/** A line is never deleted, since another phone may be lending on it. An empty one is hidden. */
+function isUsed(db: Catalogue, line: BorrowLine): boolean {
+  const tally = lineTally(db, line.id);
+  return line.qtyPlanned + tally.lend + qtyReturned(tally) + tally.missing > 0;
+}
+
+/** In the order they were added. */
+export function linesOf(db: Catalogue, sessionId: string): BorrowLine[] {
+  return linesBySession(db, sessionId)
+    .filter((line) => isUsed(db, line))
+    .sort(byAge);
+}
+
+export function linesOfItem(db: Catalogue, itemId: string): BorrowLine[] {
+  return linesByItem(db, itemId).filter((line) => isUsed(db, line));
+}
+
+export function lineId(sessionId: string, itemId: string): string {
+  return derivedId('line', sessionId, itemId);
+}
+
+export function findLine(db: Catalogue, sessionId: string, itemId: string): BorrowLine | undefined {
+  return getRecord(db, 'borrowLine', lineId(sessionId, itemId));
+}
+
+/** A new line copies the item's price, so that a later change of price leaves the bill alone. */
+export function ensureLine(
+  tx: Tx,
+  sessionId: string,
+  item: Item,
+  containerId: string | null = null,
+): BorrowLine {
+  const price = {
+    unitPrice: item.rentalPrice,
+    rentalUnit: item.rentalPrice === null ? null : (item.rentalUnit ?? 'day'),
+  };
+  const draft = { sessionId, itemId: item.id, containerId, ...price };
+  return tx.create('borrowLine', draft, lineId(sessionId, item.id));
+}
+
+export function movementsOn(db: Catalogue, line: BorrowLine): Movement[] {
+  return movementsOf(db, line.sessionId).filter((movement) => movement.lineId === line.id);
+}
+
+type MovementDetails = Pick<DraftOf<'movement'>, 'kind' | 'qty'> & Partial<DraftOf<'movement'>>;
+
+export function move(tx: Tx, line: BorrowLine, details: MovementDetails, id?: string): Movement {
+  const { sessionId, itemId } = line;
+  const seen = id ? [] : seenOf(movementsOn(tx.db, line));
+  const draft = { sessionId, itemId, lineId: line.id, at: tx.now, seen, ...details };
+  return tx.create('movement', draft, id);
+}

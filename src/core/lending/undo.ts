@@ -1,0 +1,57 @@
+import { setCondition } from '../catalogue/condition';
+import { getRecord } from '../data/catalogue';
+import type { Tx } from '../data/transaction';
+import type { Movement } from '../records/registry';
+import { fail, ok, type Result } from '../result';
+import { isLoss, lineTally, stillLost, stillOut } from '../stock/tally';
+import { depositOf } from './bill';
+import { liftCondition } from './conditions';
+import { byAge, reverse, undoId, type Entry } from './entries';
+import type { SessionClosed } from './lifecycle';
+import { isClosed } from './sessions';
+
+export type UndoFailure =
+  SessionClosed | { kind: 'alreadyReturned' | 'alreadyRecovered' | 'depositUsed' };
+
+/** Undoes an entry, and the change of condition that came with it. */
+export function retract(tx: Tx, entry: Entry, options?: { retyped: boolean }): void {
+  reverse(tx, entry, options);
+  if (entry.type !== 'movement') return;
+  if (entry.resolves === null) return liftCondition(tx, entry);
+  const condition = entry.kind === 'found' ? 'missing' : 'broken';
+  setCondition(tx, { itemId: entry.itemId, condition });
+}
+
+function movementObstacle({ db }: Tx, movement: Movement): UndoFailure | undefined {
+  if (movement.kind === 'lend' && stillOut(lineTally(db, movement.lineId)) < movement.qty) {
+    return { kind: 'alreadyReturned' };
+  }
+  const recovered = isLoss(movement) && stillLost(db, movement.id) < movement.qty;
+  return recovered ? { kind: 'alreadyRecovered' } : undefined;
+}
+
+function obstacleTo(tx: Tx, entry: Entry): UndoFailure | undefined {
+  // Payments, finds and repairs come after closing, so they can be undone after it too.
+  if (entry.type === 'payment') {
+    const used = entry.kind === 'deposit' && depositOf(tx.db, entry.sessionId).held < entry.amount;
+    return used ? { kind: 'depositUsed' } : undefined;
+  }
+  if (entry.type === 'movement' && entry.resolves !== null) return undefined;
+  if (isClosed(tx.db, entry.sessionId)) return { kind: 'sessionClosed' };
+  return entry.type === 'movement' ? movementObstacle(tx, entry) : undefined;
+}
+
+/** With `retyped`, the caller writes what takes their place, and the timeline shows only that. */
+export function undoEntries(
+  tx: Tx,
+  { entries, retyped = false }: { entries: readonly Entry[]; retyped?: boolean },
+): Result<void, UndoFailure> {
+  for (const { type, id } of [...entries].sort(byAge).reverse()) {
+    const entry = tx.need(type, id);
+    if (entry.reverses !== null || getRecord(tx.db, type, undoId(entry))) continue;
+    const obstacle = obstacleTo(tx, entry);
+    if (obstacle) return fail(obstacle);
+    retract(tx, entry, { retyped });
+  }
+  return ok();
+}

@@ -1,0 +1,68 @@
+import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { z } from 'zod';
+import { derivedId } from '@/core/ids';
+import * as field from '@/core/records/fields';
+import { checked, collect } from '../http/input';
+import type { FilePart } from '../http/multipart';
+import { failure } from '../log';
+import type { Services } from '../services';
+import { fileTypeOf, SIGNATURE_BYTES, supportedFile, type FileType } from './fileTypes';
+import type { StoredFile } from './store';
+
+export const uploadFields = z.object({ id: field.id.optional() });
+
+/** The folder of uploads within the store. All else there can be made again. */
+export const ORIGINALS = 'full';
+
+type Size = typeof ORIGINALS | 'thumb';
+
+const keyOf = (size: Size, orgId: string, id: string): string =>
+  `${size}/${orgId}/${id.toLowerCase()}`;
+
+/** Gives the file's id: the sender's, or else one that follows from the content. */
+export async function keepUpload(
+  { media }: Services,
+  orgId: string,
+  part: FilePart,
+): Promise<string> {
+  const content = createHash('sha256');
+  async function* hashed(): AsyncGenerator<Buffer> {
+    for await (const chunk of supportedFile(part)) {
+      content.update(chunk);
+      yield chunk;
+    }
+  }
+  let id = '';
+  await media.put(hashed(), () => {
+    id = checked(uploadFields, part.fields).id ?? derivedId('media', orgId, content.digest('hex'));
+    return keyOf(ORIGINALS, orgId, id);
+  });
+  return id;
+}
+
+/** A thumbnail is made when first asked for. What cannot be shrunk is given as it is. */
+export async function findFile(
+  { media, thumbnail, log }: Services,
+  orgId: string,
+  id: string,
+  size: Size,
+): Promise<(StoredFile & FileType) | undefined> {
+  const find = async (wanted: Size): Promise<(StoredFile & FileType) | undefined> => {
+    const file = await media.find(keyOf(wanted, orgId, id));
+    return file && { ...file, ...fileTypeOf(await collect(file.read(SIGNATURE_BYTES))) };
+  };
+  const ready = await find(size);
+  if (ready || size === ORIGINALS) return ready;
+
+  const original = await find(ORIGINALS);
+  if (original?.kind !== 'photo') return original;
+  try {
+    const small = await thumbnail(await collect(original.read()));
+    await media.put(Readable.from([small]), () => keyOf(size, orgId, id));
+  } catch (error) {
+    log(failure('thumbnail', error));
+    return original;
+  }
+  return find(size);
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream, existsSync, statSync } from 'node:fs';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+
+export interface StoredFile {
+  size: number;
+  /** The whole file, or its first `length` bytes. */
+  read(length?: number): Readable;
+}
+
+/** Files by key. A file appears whole or not at all, and the first one under a key stays. */
+export interface MediaStore {
+  /** The key is asked for last, since it may depend on the content or follow it in a request. */
+  put(chunks: AsyncIterable<Uint8Array>, key: () => string): Promise<void>;
+  find(key: string): Promise<StoredFile | undefined>;
+}
+
+export function folderStore(folder: string): MediaStore {
+  return {
+    async put(chunks, key) {
+      const partial = join(folder, 'partial', randomUUID());
+      await mkdir(dirname(partial), { recursive: true });
+      try {
+        await writeFile(partial, chunks, { flush: true });
+        const path = join(folder, key());
+        if (existsSync(path)) return;
+        await mkdir(dirname(path), { recursive: true });
+        await rename(partial, path);
+        await flushFolder(dirname(path));
+      } finally {
+        await rm(partial, { force: true });
+      }
+    },
+    async find(key) {
+      const path = join(folder, key);
+      const size = statSync(path, { throwIfNoEntry: false })?.size;
+      if (size === undefined) return undefined;
+      return { size, read: (length = Infinity) => createReadStream(path, { end: length - 1 }) };
+    },
+  };
+}
+
+/** Makes a new name survive a power cut. Windows has no such call. */
+async function flushFolder(folder: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}

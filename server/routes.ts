@@ -1,0 +1,24 @@
+import { doneReply } from '@/core/account/wire';
+import { authRoutes } from './auth/routes';
+import { DONE, route, type Route } from './http/route';
+import { mediaRoutes } from './media/routes';
+import { syncRoutes } from './sync/routes';
+import { teamRoutes } from './team/routes';
+
+export const routes: Route[] = [
+  route({
+    method: 'GET',
+    path: '/health',
+    summary: 'Check that the server and its database answer',
+    access: 'anyone',
+    reply: doneReply,
+    async handle({ db }) {
+      await db.selectFrom('organisations').select('id').limit(1).execute();
+      return DONE;
+    },
+  }),
+  ...authRoutes,
+  ...teamRoutes,
+  ...syncRoutes,
+  ...mediaRoutes,
+];

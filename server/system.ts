@@ -1,0 +1,24 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { openPostgres } from './db/postgres';
+import { openSqlite } from './db/sqlite';
+import type { Database } from './db/tables';
+import type { Services } from './services';
+import type { Settings } from './settings';
+
+/** The real clock, and randomness that nobody can predict. */
+export const system: Pick<Services, 'now' | 'random'> = {
+  now: () => Date.now(),
+  random: { int: (below) => randomInt(below), uuid: () => randomUUID() },
+};
+
+/** A data folder and a backup are laid out alike. */
+export function layoutOf(folder: string): { database: string; media: string } {
+  return { database: join(folder, 'catalogue.db'), media: join(folder, 'media') };
+}
+
+export async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings): Promise<Database> {
+  await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
+  return DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(layoutOf(DATA_DIR).database);
+}

@@ -1,10 +1,17 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { startServiceWorker } from './serviceWorker.web';
 import { sharedHost } from './sharedHost';
+import { tabLock } from './tabLock';
 import type { Host } from './types';
 
 const KEY = 'sign-in';
 
 const secrets = createAsyncStorage('secrets');
+
+// Only the working tab may switch versions. Offline the attempt fails, and the last version stays.
+tabLock.subscribe(() => {
+  if (!__DEV__ && tabLock.getState() === 'held') startServiceWorker().catch(() => undefined);
+});
 
 export const host: Host = {
   ...sharedHost,

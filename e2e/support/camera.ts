@@ -1,0 +1,35 @@
+import { writeFile } from 'node:fs/promises';
+import { toBuffer } from 'qrcode';
+import sharp from 'sharp';
+
+const WIDTH = 640;
+const HEIGHT = 480;
+const HEADER = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`);
+const NO_COLOUR = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
+const BARE_WALL = Buffer.alloc(WIDTH * HEIGHT, 110);
+
+/** A video file of one frame, which Chromium takes for a camera and reads anew for each frame. */
+export interface FakeCamera {
+  flags: string[];
+  /** Holds a QR image of `code` before the lens, or with null takes it away. */
+  show(code: string | null): Promise<void>;
+}
+
+async function pictureOf(code: string): Promise<Buffer> {
+  return sharp(await toBuffer(code, { width: HEIGHT, margin: 22 }))
+    .resize(WIDTH, HEIGHT, { fit: 'contain', background: 'white' })
+    .extractChannel(0)
+    .raw()
+    .toBuffer();
+}
+
+export async function createCamera(file: string): Promise<FakeCamera> {
+  const write = (picture: Buffer, flag: string): Promise<void> =>
+    writeFile(file, Buffer.concat([HEADER, picture, NO_COLOUR]), { flag });
+  await write(BARE_WALL, 'w');
+  return {
+    flags: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${file}`],
+    // Written in place, since Chromium holds the file open.
+    show: async (code) => write(code === null ? BARE_WALL : await pictureOf(code), 'r+'),
+  };
+}

@@ -8,6 +8,7 @@ export const limits = {
   noteManualLength: 50_000,
   stepLength: 2_000,
   codeLength: 512,
+  labelsPerPrint: 5_000,
   quantity: 1_000_000,
   /** In hundredths. */
   amount: 10_000_000_000,

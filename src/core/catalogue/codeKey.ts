@@ -1,13 +1,16 @@
 import type { AnyRecord } from '../records/registry';
+import { codeInLink } from './appLink';
 
 /** Crockford's alphabet: no I, L, O or U, which are misread. */
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 const MINTED = new RegExp(`^[TBPX](?:[ -]?[${CODE_ALPHABET}]{5}){2}$`, 'i');
 
-/** A code as it is stored: scanners add line ends and separators that are no part of it. */
+/** A code as it is stored: without an app link around it, or a scanner's line ends and separators. */
 export function cleanCode(code: string): string {
-  return code.replace(/[\u0000-\u001f\u007f]/g, '').trim();
+  return codeInLink(code.trim())
+    .replace(/[\u0000-\u001f\u007f]/g, '')
+    .trim();
 }
 
 /**

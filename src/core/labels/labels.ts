@@ -1,0 +1,59 @@
+import { codedTypes, mintCode, nameOf, type Coded } from '../catalogue/codes';
+import { itemsIn, placeTrail, type Place } from '../catalogue/places';
+import { getLive, type Catalogue } from '../data/catalogue';
+import type { Tx } from '../data/transaction';
+import { ok, type Result } from '../result';
+import { placesIn } from '../storage/tree';
+import { sortByText } from '../text/fold';
+
+export interface Label {
+  code: string;
+  /** Empty on a blank label. */
+  name: string;
+  caption: string;
+}
+
+/** In the order given, less what has been deleted. */
+export function findCoded(db: Catalogue, ids: readonly string[]): Coded[] {
+  return ids.flatMap((id) => codedTypes.flatMap((type) => getLive(db, type, id) ?? []));
+}
+
+/** A place and all that is in it, in the order in which someone would walk it. */
+export function withContents(db: Catalogue, place: Place): Coded[] {
+  return [
+    place,
+    ...sortByText(itemsIn(db, place.id), nameOf),
+    ...placesIn(db, place).flatMap((inner) => withContents(db, inner)),
+  ];
+}
+
+/** Every bay has a "Shelf 1", so a location says where it is. What travels says whose it is. */
+export function labelFor(db: Catalogue, record: Coded, code: string, owner: string): Label {
+  const above = record.type === 'location' ? placeTrail(db, { locationId: record.parentId }) : [];
+  const caption = above.map(({ name }) => name).join(' › ') || owner;
+  return { code, name: nameOf(record), caption };
+}
+
+/** Gives a code to each record that lacks one. */
+export function prepareLabels(
+  tx: Tx,
+  { ids, owner }: { ids: readonly string[]; owner: string },
+): Result<Label[], never> {
+  const { db } = tx;
+  return ok(
+    findCoded(db, ids).map((record) => {
+      const qrCode = record.qrCode ?? mintCode(record.type, tx.newId());
+      if (!record.qrCode) tx.edit(record.type, record.id, { qrCode });
+      return labelFor(db, record, qrCode, owner);
+    }),
+  );
+}
+
+/** These codes are stored nowhere until someone scans one and assigns it. */
+export function blankLabels(count: number, owner: string, newId: () => string): Label[] {
+  return Array.from({ length: count }, () => ({
+    code: mintCode('blank', newId()),
+    name: '',
+    caption: owner,
+  }));
+}

@@ -1,0 +1,43 @@
+export { ActionBar } from './ActionBar';
+export { Badge } from './Badge';
+export { Button, IconButton, type Action } from './Button';
+export { Card, Group, SectionHeading } from './Card';
+export { Chip, Chips } from './Chip';
+export { Fact } from './Fact';
+export { ChoiceField } from './fields/ChoiceField';
+export { DateField, DateTimeField } from './fields/DateField';
+export { Field, type FieldProps } from './fields/Field';
+export { SearchField } from './fields/SearchField';
+export { SelectField } from './fields/SelectField';
+export { Stepper } from './fields/Stepper';
+export { CountField, MoneyField, TextField } from './fields/TextField';
+export { CheckRow, SwitchRow } from './fields/toggles';
+export { rules, type Rule } from './forms/rules';
+export { useForm, type Form } from './forms/useForm';
+export { Icon, IconTile, type IconName } from './Icon';
+export { Column, Inline, useIsWide } from './layout';
+export { List, Scroll } from './List';
+export { Notice } from './Notice';
+export { ActionSheet, Menu } from './overlays/Menu';
+export { useConfirm, useToast } from './overlays/messages';
+export { OptionPicker, type Option } from './overlays/OptionPicker';
+export { Sheet } from './overlays/Sheet';
+export { ProgressBar } from './ProgressBar';
+export { Row } from './Row';
+export { Segments } from './Segments';
+export { Empty, Failed, Loading } from './states';
+export { Text } from './Text';
+export {
+  contentColumn,
+  fixedColors,
+  placeTint,
+  radii,
+  sizes,
+  space,
+  tones,
+  typeScale,
+  useColors,
+  type Tint,
+  type Tone,
+} from './theme';
+export { Touchable } from './Touchable';

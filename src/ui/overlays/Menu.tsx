@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { common } from '@/i18n/common';
+import { IconButton, type Action } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { sizes, space, type Paint } from '../theme';
+import { Touchable } from '../Touchable';
+import { Sheet } from './Sheet';
+
+/** iOS drops a picker or a second sheet that is presented while this one is still leaving. */
+const DISMISSAL_MS = 60;
+
+interface SheetProps {
+  title: string;
+  actions: readonly Action[];
+  onClose(): void;
+}
+
+export function ActionSheet({ title, actions, onClose }: SheetProps): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View style={styles.actions}>
+        {actions.map(({ label, icon, danger, disabled, onPress }) => (
+          <Touchable
+            key={label}
+            label={label}
+            disabled={disabled}
+            style={styles.action}
+            onPress={() => {
+              onClose();
+              setTimeout(onPress, DISMISSAL_MS);
+            }}
+          >
+            {icon && <Icon name={icon} color={danger ? 'red' : 'quiet'} />}
+            <Text variant="strong" color={danger ? 'red' : 'ink'} grow>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+interface MenuProps extends Omit<SheetProps, 'onClose'> {
+  label?: string;
+  color?: Paint;
+}
+
+/** Three dots that open the less common actions on what `title` names. */
+export function Menu({
+  title,
+  actions,
+  label = `${common.moreActions}, ${title}`,
+  color = 'quiet',
+}: MenuProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="dots-vertical" label={label} color={color} onPress={() => setOpen(true)} />
+      {open && <ActionSheet title={title} actions={actions} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginHorizontal: -space.lg },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: sizes.target + space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+});

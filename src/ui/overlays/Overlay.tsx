@@ -1,0 +1,76 @@
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FlatRows, useCardSurface } from '../Card';
+import { space, useColors } from '../theme';
+
+/** How many overlays lie under this point of the tree. */
+export const OverlayDepth = createContext(0);
+
+interface Props {
+  label: string;
+  onClose(): void;
+  centred: boolean;
+  maxWidth: number;
+  tall?: boolean;
+  children: ReactNode;
+}
+
+/** A panel over a dimmed screen, clear of the keyboard and the system's bars. */
+export function Overlay({
+  label,
+  onClose,
+  centred,
+  maxWidth,
+  tall,
+  children,
+}: Props): ReactElement {
+  const { scrim } = useColors();
+  const insets = useSafeAreaInsets();
+  const surface = useCardSurface();
+  const offset = useSharedValue<number>(space.xxl);
+  useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);
+  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const docked = !centred && [styles.docked, { paddingBottom: insets.bottom }];
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: scrim }]}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[styles.stage, centred && styles.centred, { paddingTop: insets.top + space.xl }]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[surface, styles.panel, { maxWidth }, docked, tall && styles.tall, rise]}
+          >
+            <OverlayDepth value={use(OverlayDepth) + 1}>
+              <FlatRows value={false}>{children}</FlatRows>
+            </OverlayDepth>
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center', padding: space.xl },
+  panel: { width: '100%', flexShrink: 1, overflow: 'hidden' },
+  docked: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  tall: { height: 720 },
+});

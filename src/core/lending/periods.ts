@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import { calendarDate, type CalendarDate } from '../dates';
+import { instantAt, timeOfDay } from '../timeOfDay';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -12,15 +13,6 @@ function wallClock(instant: number, timeZone: string): number {
 /** By the wall clock, so a change of the clocks adds no day. Rounded up, and at least 1. */
 export function rentalDays(from: number, to: number, timeZone: string): number {
   return Math.max(1, Math.ceil((wallClock(to, timeZone) - wallClock(from, timeZone)) / DAY_MS));
-}
-
-/** `10:00` */
-export function timeOfDay(instant: number, timeZone: string): string {
-  return moment.tz(instant, timeZone).format('HH:mm');
-}
-
-export function instantAt(date: CalendarDate, time: string, timeZone: string): number {
-  return moment.tz(`${date} ${time}`, timeZone).valueOf();
 }
 
 /** Keeps the time of day, so three days on is three days. The same day runs to its end. */

@@ -28,11 +28,11 @@ export function prepareSearch(db: Catalogue): void {
 }
 
 /** The place with this code, or those with a term in their name and the rest in their path. */
-export function searchPlaces(db: Catalogue, text: string, most: number): Place[] {
+export function searchPlaces(db: Catalogue, text: string, most: number, wanted: (place: Place) => boolean = () => true): Place[] {
   const terms = wordsOf(text);
   if (terms.length === 0) return [];
   const coded = findByCode(db, text);
-  if (coded && coded.type !== 'item') return [coded];
+  if (coded && coded.type !== 'item') return [coded].filter(wanted);
 
   const startsWord = (name: string, term: string): boolean =>
     name.startsWith(term) || name.includes(` ${term}`);
@@ -40,7 +40,7 @@ export function searchPlaces(db: Catalogue, text: string, most: number): Place[]
   const byPath: Place[] = [];
   for (const place of [...listLive(db, 'location'), ...listLive(db, 'container')]) {
     const name = foldedName(place);
-    if (!terms.some((term) => name.includes(term))) continue;
+    if (!terms.some((term) => name.includes(term)) || !wanted(place)) continue;
     if (terms.every((term) => startsWord(name, term))) byName.push(place);
     else if (byPath.length < most && containsAll(foldedPath(db, place), terms)) byPath.push(place);
   }

@@ -15,8 +15,8 @@ export function isLocationKind(kind: PlaceKind): kind is LocationKind {
 }
 
 /** A container may stand in any location, or in none. */
-export function fitsIn(kind: PlaceKind, parent: Place | null): boolean {
-  if (parent?.type === 'container') return false;
+export function fitsIn(kind: PlaceKind, parent: { kind: PlaceKind } | null): boolean {
+  if (parent && !isLocationKind(parent.kind)) return false;
   return !isLocationKind(kind) || PARENT_KIND[kind] === (parent?.kind ?? null);
 }
 

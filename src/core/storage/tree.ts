@@ -4,7 +4,8 @@ import { groupBy } from '../data/indexes';
 import { joinedIndex } from '../data/joinedIndex';
 import type { Location } from '../records/registry';
 import { sortByText } from '../text/fold';
-import { fitsIn } from './hierarchy';
+import { fitsIn, type PlaceKind } from './hierarchy';
+import { nextInSeries } from './names';
 
 export interface TreeRow {
   place: Place;
@@ -28,12 +29,19 @@ export function unitsOf(db: Catalogue): readonly Location[] {
   return byName(locationsOfKind(db, 'unit')) as Location[];
 }
 
-/** The locations, then the containers, that stand directly in a place. */
-export function placesIn(db: Catalogue, parent: Place): Place[] {
+/** The locations, then the containers, that stand directly in a place, or in none. */
+export function placesIn(db: Catalogue, parent: Place | null): Place[] {
+  if (!parent) return [...unitsOf(db), ...loosePlaces(db)];
   return [
     ...byName(locationsIn(db, parent.id)).filter(({ kind }) => fitsIn(kind, parent)),
     ...byName(containersIn(db, parent.id)).filter(({ kind }) => fitsIn(kind, parent)),
   ];
+}
+
+/** "Bay 4" for a new bay beside Bays 1 to 3. Blank where the names form no series. */
+export function proposeName(db: Catalogue, parent: Place | null, kind: PlaceKind): string {
+  const siblings = placesIn(db, parent).filter((place) => place.kind === kind);
+  return siblings.reduceRight((proposal, { name }) => proposal || nextInSeries(name), '');
 }
 
 const loose = joinedIndex(

@@ -1,0 +1,55 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { placeTrail, type Placement } from '@/core/catalogue/places';
+import { useCatalogueValue } from '@/hooks/useCatalogue';
+import { placeText } from '@/i18n/places';
+import { Badge, Icon, Inline, placeTint, sizes, Text } from '@/ui';
+import { placeIcons } from './icons';
+import { placeHref } from './links';
+
+/** Every step from the unit down. Each opens its place. */
+export function PlacePath({ placement }: { placement: Partial<Placement> }): ReactElement {
+  const router = useRouter();
+  const trail = useCatalogueValue((db) => placeTrail(db, placement));
+  if (trail.length === 0) {
+    return (
+      <Inline gap="xs">
+        <Icon name="map-marker-off-outline" size={sizes.smallIcon} />
+        <Text color="quiet">{placeText.none}</Text>
+      </Inline>
+    );
+  }
+  return (
+    <Inline gap="none" wrap>
+      {trail.map((place, index) => (
+        <Pressable
+          key={place.id}
+          role="link"
+          aria-label={placeText.open(place.name)}
+          onPress={() => router.push(placeHref(place))}
+          style={({ pressed }) => [styles.step, pressed && styles.pressed]}
+        >
+          <Inline gap="none">
+            {index > 0 && <Icon name="chevron-right" size={sizes.smallIcon} />}
+            <Inline style={styles.name}>
+              <Badge
+                large
+                label={place.name}
+                icon={placeIcons[place.kind]}
+                tone="accent"
+                tint={index === 0 ? placeTint(place.id) : undefined}
+              />
+            </Inline>
+          </Inline>
+        </Pressable>
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { minHeight: sizes.target, maxWidth: '100%', justifyContent: 'center' },
+  name: { flexShrink: 1 },
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,58 @@
+import { nameOf } from '@/core/catalogue/codes';
+import type { Place } from '@/core/catalogue/places';
+import type { Catalogue } from '@/core/data/catalogue';
+import type { CommonFailure } from '@/core/data/transaction';
+import { limits } from '@/core/limits';
+import { countedKinds, countsIn, type PlaceCounts } from '@/core/storage/counts';
+import { kindsInside, type PlaceKind } from '@/core/storage/hierarchy';
+import type { PlaceFailure } from '@/core/storage/places';
+import { describeFailure, fieldText, plural } from '@/i18n/common';
+import { placeFailures, placeKinds, placeText } from '@/i18n/places';
+import type { Option } from '@/ui';
+import { placeIcons } from './icons';
+
+/** `Warehouse › Bay 1 › Shelf A` */
+export function pathText(trail: readonly Place[]): string {
+  return trail.map(({ name }) => name).join(' › ');
+}
+
+/** `['2 bays', '14 items']`, leaving out what there is none of. */
+export function countPhrases(counts: PlaceCounts, kinds = countedKinds): string[] {
+  return kinds
+    .filter((kind) => counts[kind] > 0)
+    .map((kind) =>
+      kind === 'item'
+        ? plural(counts.item, kind)
+        : plural(counts[kind], placeKinds[kind].one, placeKinds[kind].many),
+    );
+}
+
+/** `3 shelves · 2 boxes · 14 items`, or `Empty`. */
+export function contentsText(db: Catalogue, place: Place): string {
+  const phrases = countPhrases(countsIn(db, place.id), [...kindsInside(place), 'item']);
+  return phrases.join(' · ') || placeText.empty;
+}
+
+export function kindOptions<Kind extends PlaceKind>(kinds: readonly Kind[]): Option<Kind>[] {
+  return kinds.map((value) => ({ value, label: placeKinds[value].name, icon: placeIcons[value] }));
+}
+
+export function describePlaceFailure(failure: PlaceFailure | CommonFailure): string {
+  switch (failure.kind) {
+    case 'nameRequired':
+      return fieldText.required;
+    case 'nameTooLong':
+      return fieldText.tooLong(limits.nameLength);
+    case 'codeTooLong':
+      return fieldText.tooLong(limits.codeLength);
+    case 'nameTaken':
+      return placeFailures.nameTaken(placeKinds[failure.holder.kind].one, failure.holder.name);
+    case 'duplicateCode':
+      return placeFailures.duplicateCode(nameOf(failure.holder));
+    case 'placeGone':
+    case 'wrongParent':
+      return placeFailures[failure.kind];
+    default:
+      return describeFailure(failure);
+  }
+}

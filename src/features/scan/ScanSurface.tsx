@@ -1,0 +1,97 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { cleanCode } from '@/core/catalogue/codeKey';
+import { watchSightings } from '@/core/scan/sightings';
+import { scanText } from '@/i18n/scan';
+import { buzz } from '@/services/device/haptics';
+import { KeyboardScanner } from '@/services/scanner/KeyboardScanner';
+import { contentColumn, fixedColors, space } from '@/ui';
+import { CameraHelp } from '../camera/CameraHelp';
+import { useCamera } from '../camera/useCamera';
+import { ScanBanner, type ScanFeedback } from './ScanBanner';
+import { TypedCode } from './TypedCode';
+import { Viewfinder } from './Viewfinder';
+
+export type { ScanFeedback };
+
+const signals = {
+  green: { buzz: 'success', shownMs: 5_000 },
+  amber: { buzz: 'warning', shownMs: 12_000 },
+  red: { buzz: 'error', shownMs: 12_000 },
+} as const;
+
+interface Props {
+  hint: string;
+  /** Called once for each code, however it came. What it returns is shown, spoken and felt. */
+  onCode(code: string): ScanFeedback | null;
+  /** Set while a sheet or a question lies over the scanner. */
+  paused?: boolean;
+  /** Fills the room under the camera: a `List` or a `Scroll`. */
+  children?: ReactNode;
+}
+
+/** The camera, typed entry and hardware scanners as one source of codes. It fills its parent. */
+export function ScanSurface({ hint, onCode, paused = false, children }: Props): ReactElement {
+  const camera = useCamera();
+  const focused = useIsFocused();
+  // Kept while the screen is covered, so a label still in view is not scanned again on return.
+  const [sightings] = useState(watchSightings);
+  const [last, setLast] = useState<{ serial: number; feedback: ScanFeedback | null }>({
+    serial: 0,
+    feedback: null,
+  });
+  const live = camera.state === 'allowed' || camera.state === 'checking';
+  const shared = children !== undefined;
+
+  useEffect(() => {
+    if (!last.feedback) return;
+    const { shownMs } = signals[last.feedback.tone];
+    const timer = setTimeout(() => setLast({ ...last, feedback: null }), shownMs);
+    return () => clearTimeout(timer);
+  }, [last]);
+
+  function receive(text: string): void {
+    const code = cleanCode(text);
+    if (!code) return;
+    const feedback = onCode(code);
+    buzz(signals[feedback?.tone ?? 'green'].buzz);
+    setLast(({ serial }) => ({ serial: serial + 1, feedback }));
+  }
+
+  return (
+    <View style={styles.fill}>
+      <View
+        style={[
+          styles.stage,
+          !shared && styles.fill,
+          shared && (live ? styles.strip : styles.help),
+          live && styles.dark,
+        ]}
+      >
+        {camera.state === 'allowed' && focused && (
+          <Viewfinder hint={hint} paused={paused} sightings={sightings} onCode={receive} onMountError={camera.onMountError} />
+        )}
+        <CameraHelp camera={camera} need={scanText.need} compact={shared} />
+        {last.feedback && (
+          <View style={styles.feedback}>
+            <ScanBanner key={last.serial} {...last.feedback} />
+          </View>
+        )}
+      </View>
+      <TypedCode onCode={receive} />
+      {shared && <View style={styles.below}>{children}</View>}
+      {focused && !paused && <KeyboardScanner onCode={receive} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { justifyContent: 'flex-end', overflow: 'hidden' },
+  strip: { flex: 2, maxHeight: 300 },
+  help: { maxHeight: '50%' },
+  dark: { backgroundColor: fixedColors.black },
+  feedback: { ...contentColumn, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  below: { flex: 3 },
+});

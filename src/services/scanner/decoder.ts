@@ -1,0 +1,2 @@
+/** Phones have a decoder built in. */
+export function prepareDecoder(): void {}

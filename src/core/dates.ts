@@ -30,3 +30,8 @@ export function formatDate(date: CalendarDate): string {
 export function formatInstant(instant: number, timeZone: string): string {
   return moment.tz(instant, timeZone).format('ddd D MMM YYYY, HH:mm');
 }
+
+/** Zones that are named after a place, and UTC. */
+export function timeZoneNames(): string[] {
+  return ['UTC', ...moment.tz.names().filter((name) => /^(?!Etc).*\//.test(name))];
+}

@@ -67,3 +67,14 @@ export function formatMoney(hundredths: number): string {
     .replace(/\B(?=(\d{3})+\.)/g, ',')
     .replace('-', '−');
 }
+
+/** A percentage, in thousandths. No rate reaches 1,000, so any mark is the decimal one. Blank is 0. */
+export function parseTaxRate(text: string): ParsedNumber {
+  const mark = text.includes(',') ? ',' : '.';
+  return parseScaled(text.replace('%', '').trim() || '0', { decimals: 3, most: 100_000, mark });
+}
+
+/** `8.875`, or nothing for no tax. */
+export function plainTaxRate(thousandths: number): string {
+  return thousandths === 0 ? '' : String(thousandths / 1000);
+}

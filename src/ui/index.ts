@@ -13,7 +13,7 @@ export { Stepper } from './fields/Stepper';
 export { CountField, MoneyField, TextField } from './fields/TextField';
 export { CheckRow, SwitchRow } from './fields/toggles';
 export { rules, type Rule } from './forms/rules';
-export { useForm, type Form } from './forms/useForm';
+export { useForm, type Binding, type Form } from './forms/useForm';
 export { Icon, IconTile, type IconName } from './Icon';
 export { Column, Inline, useIsWide } from './layout';
 export { List, Scroll } from './List';

@@ -24,6 +24,7 @@ export const email = z.string().trim().toLowerCase().max(254).regex(z.regexes.ht
 export const role = z.enum(['admin', 'member']);
 export const condition = z.enum(['ok', 'damaged', 'broken', 'missing']);
 export const rentalUnit = z.enum(['day', 'event']);
+export const warnDays = z.int().min(0).max(3650).default(14);
 /** Thousandths of a percent: 8.875% is 8875. */
 export const taxRate = z.int().min(0).max(100_000).default(0);
 

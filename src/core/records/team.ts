@@ -6,7 +6,7 @@ import * as field from './fields';
 export const organisation = defineRecord(
   {
     name: field.name,
-    expiryWarnDays: z.int().min(0).max(3650).default(14),
+    expiryWarnDays: field.warnDays,
     lowStockWarn: z.boolean().default(true),
     currency: field.currency.default('USD'),
     timeZone: field.timeZone.default('UTC'),

@@ -14,7 +14,7 @@ type Parsed<Values, Rules> = {
     : Values[Name];
 };
 
-interface Binding<Value> {
+export interface Binding<Value> {
   value: Value;
   onChange(value: Value): void;
   error: string | undefined;

@@ -1,0 +1,3 @@
+export { TabsLayout as default } from '@/features/tabs/TabsLayout';
+
+export const unstable_settings = { anchor: 'items' };

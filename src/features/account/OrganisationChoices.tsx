@@ -1,0 +1,60 @@
+import { useEffect, type ReactElement } from 'react';
+import { useAccount } from '@/hooks/useAccount';
+import { joinText as text } from '@/i18n/account';
+import { roleNames } from '@/i18n/team';
+import { Badge, Button, Card, Column, Group, Notice, Row, Text } from '@/ui';
+import { useServerCall } from './useServerCall';
+
+/** Someone who waits for an invite is often standing beside the admin who sends it. */
+const RECHECK_MS = 5_000;
+
+/** The user's invites and organisations, kept fresh while they are on screen. */
+export function OrganisationChoices(): ReactElement | null {
+  const { state, manager } = useAccount();
+  const call = useServerCall();
+  useEffect(() => {
+    void manager.refresh();
+    const timer = setInterval(manager.refresh, RECHECK_MS);
+    return () => clearInterval(timer);
+  }, [manager]);
+  if (!('account' in state)) return null;
+  const { invites, memberships, orgId } = state.account;
+
+  return (
+    <>
+      {call.error && <Notice tone="red" message={call.error} />}
+      {invites.map(({ id, orgName, role }) => (
+        <Card key={id}>
+          <Column gap="xs">
+            <Text variant="heading">{orgName}</Text>
+            <Text color="quiet">{text.invitedAs[role]}</Text>
+          </Column>
+          <Button
+            label={text.accept}
+            accessibilityLabel={`${text.accept}, ${orgName}`}
+            disabled={call.busy}
+            onPress={() => call.send(() => manager.acceptInvite(id))}
+          />
+        </Card>
+      ))}
+      {memberships.length > 0 && (
+        <Group title={text.yours}>
+          {memberships.map((seat) => (
+            <Row
+              key={seat.id}
+              icon="domain"
+              title={seat.orgName}
+              meta={roleNames[seat.role]}
+              trailing={seat.orgId === orgId && <Badge label={text.current} tone="accent" />}
+              onPress={
+                seat.orgId === orgId
+                  ? undefined
+                  : () => call.send(() => manager.chooseOrganisation(seat.orgId))
+              }
+            />
+          ))}
+        </Group>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { InTabs } from '@/features/shell/Screen';
+import { useIsWide } from '@/ui';
+import { TabBar } from './TabBar';
+
+export function TabsLayout(): ReactElement {
+  const wide = useIsWide();
+  return (
+    <InTabs value>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        tabBar={({ state, navigation }) => (
+          <TabBar current={state.routes[state.index]?.name} onPick={navigation.navigate} />
+        )}
+      />
+    </InTabs>
+  );
+}

@@ -54,6 +54,8 @@ export const fixedColors = {
   black: '#000000',
   ink: light.ink,
   veil: 'rgba(0, 0, 0, 0.6)',
+  /** Lightens a place's colour. */
+  glaze: 'rgba(255, 255, 255, 0.28)',
 };
 
 export type Tone = 'neutral' | 'accent' | 'red' | 'amber' | 'green';

@@ -27,8 +27,16 @@ export function prepareSearch(db: Catalogue): void {
   textIndexOf(db);
 }
 
+/** Past this many, typing on is quicker than scrolling. */
+export const MOST_PLACE_MATCHES = 200;
+
 /** The place with this code, or those with a term in their name and the rest in their path. */
-export function searchPlaces(db: Catalogue, text: string, most: number, wanted: (place: Place) => boolean = () => true): Place[] {
+export function searchPlaces(
+  db: Catalogue,
+  text: string,
+  most: number,
+  wanted: (place: Place) => boolean = () => true,
+): Place[] {
   const terms = wordsOf(text);
   if (terms.length === 0) return [];
   const coded = findByCode(db, text);

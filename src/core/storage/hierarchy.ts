@@ -23,3 +23,9 @@ export function fitsIn(kind: PlaceKind, parent: { kind: PlaceKind } | null): boo
 export function kindsInside(parent: Place | null): PlaceKind[] {
   return [...locationKinds, ...containerKinds].filter((kind) => fitsIn(kind, parent));
 }
+
+/** What a place can be turned into where it stands, its own kind included. */
+export function kindsLike(kind: PlaceKind): readonly PlaceKind[] {
+  if (!isLocationKind(kind)) return containerKinds;
+  return locationKinds.filter((other) => PARENT_KIND[other] === PARENT_KIND[kind]);
+}

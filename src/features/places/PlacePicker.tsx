@@ -1,19 +1,28 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { placementIn, placeTrail, type Place, type Placement } from '@/core/catalogue/places';
-import { searchPlaces } from '@/core/search/search';
+import { MOST_PLACE_MATCHES, searchPlaces } from '@/core/search/search';
 import { fitsIn, kindsInside, type PlaceKind } from '@/core/storage/hierarchy';
 import { placesIn } from '@/core/storage/tree';
 import { tidy } from '@/core/text/fold';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { placePickerText as text, placeText } from '@/i18n/places';
-import { Button, Column, Icon, IconButton, Inline, List, SearchField, Sheet, space, Text } from '@/ui';
+import {
+  Button,
+  Column,
+  Icon,
+  IconButton,
+  Inline,
+  List,
+  SearchField,
+  Sheet,
+  space,
+  Text,
+} from '@/ui';
 import { FlatRows } from '@/ui/Card';
 import { AddPlaceSheet } from './AddPlaceSheet';
 import { PlaceRow } from './PlaceRow';
 import { pathText } from './wording';
-
-const MOST_MATCHES = 100;
 
 interface Props {
   title: string;
@@ -108,7 +117,9 @@ export function PlacePicker({
   );
   const choose = here
     ? fits(here) && <Button label={text.choose(here.name)} grow onPress={() => pick(here)} />
-    : !!noneLabel && <Button label={noneLabel} variant="secondary" grow onPress={() => pick(null)} />;
+    : !!noneLabel && (
+        <Button label={noneLabel} variant="secondary" grow onPress={() => pick(null)} />
+      );
   const emptyLevel = here ? text.nothingInside : text.noPlaces;
 
   return (
@@ -145,7 +156,7 @@ export function PlacePicker({
           // Each level starts at its top.
           key={sought ? 'matches' : here?.id}
           flush
-          data={sought ? searchPlaces(db, sought, MOST_MATCHES, fits) : inside(here)}
+          data={sought ? searchPlaces(db, sought, MOST_PLACE_MATCHES, fits) : inside(here)}
           keyOf={({ id }) => id}
           renderRow={renderPlace}
           empty={

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { placementIn, placeTrail, type Place } from '@/core/catalogue/places';
+import { countsIn } from '@/core/storage/counts';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { placeKinds } from '@/i18n/places';
 import { Row } from '@/ui';
@@ -19,7 +20,7 @@ export function PlaceRow({ place, amongSiblings, ...row }: Props): ReactElement 
   const router = useRouter();
   const meta = useCatalogueValue((db) => {
     const above = amongSiblings ? [] : placeTrail(db, placementIn(place)).slice(0, -1);
-    return pathText(above) || contentsText(db, place);
+    return pathText(above) || contentsText(place, countsIn(db, place.id));
   });
   return (
     <Row

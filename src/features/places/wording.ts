@@ -1,9 +1,8 @@
 import { nameOf } from '@/core/catalogue/codes';
 import type { Place } from '@/core/catalogue/places';
-import type { Catalogue } from '@/core/data/catalogue';
 import type { CommonFailure } from '@/core/data/transaction';
 import { limits } from '@/core/limits';
-import { countedKinds, countsIn, type PlaceCounts } from '@/core/storage/counts';
+import { countedKinds, type PlaceCounts } from '@/core/storage/counts';
 import { kindsInside, type PlaceKind } from '@/core/storage/hierarchy';
 import type { PlaceFailure } from '@/core/storage/places';
 import { describeFailure, fieldText, plural } from '@/i18n/common';
@@ -28,8 +27,8 @@ export function countPhrases(counts: PlaceCounts, kinds = countedKinds): string[
 }
 
 /** `3 shelves · 2 boxes · 14 items`, or `Empty`. */
-export function contentsText(db: Catalogue, place: Place): string {
-  const phrases = countPhrases(countsIn(db, place.id), [...kindsInside(place), 'item']);
+export function contentsText(place: Place, counts: PlaceCounts): string {
+  const phrases = countPhrases(counts, [...kindsInside(place), 'item']);
   return phrases.join(' · ') || placeText.empty;
 }
 

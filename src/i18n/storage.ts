@@ -1,0 +1,86 @@
+import { formatCount, plural } from './common';
+
+/** `a, b and c` */
+function listOf(phrases: readonly string[]): string {
+  return [phrases.slice(0, -1).join(', '), ...phrases.slice(-1)].filter(Boolean).join(' and ');
+}
+
+export const storageText = {
+  title: 'Storage',
+  unplaced: (count: number): string =>
+    count > 0 ? `${plural(count, 'item')} to put away` : 'Nothing is waiting',
+  putAway: 'Put away',
+  noMatches: 'No places found',
+  showAll: 'Show all places',
+  loose: 'Not in any unit',
+  expand: (name: string): string => `Expand ${name}`,
+  collapse: (name: string): string => `Collapse ${name}`,
+  addBay: 'Add a bay',
+  addBayOrBox: 'Add a bay or a container',
+  empty: {
+    title: 'Where do you keep your stock?',
+    message:
+      'Start with a unit, such as a warehouse or a van. Units hold bays, and bays hold shelves and floor zones.',
+  },
+  presetsTitle: 'Add a unit with one tap',
+  presets: ['Warehouse', 'Lock-up', 'Van', 'Workshop', 'Showroom', 'Trailer'],
+  addPreset: (name: string): string => `Add ${name}`,
+};
+
+export const placeActionText = {
+  addInside: 'Add a place inside',
+  move: 'Move',
+  moveTitle: (name: string): string => `Move ${name}`,
+  moved: (what: string, to: string | undefined): string =>
+    to ? `Moved ${what} to ${to}` : `${what} now has no location`,
+  printLabels: 'Print labels',
+  deleted: (name: string): string => `Deleted ${name}`,
+  notEmpty: {
+    title: (name: string): string => `${name} cannot be deleted`,
+    message: (contents: readonly string[]): string =>
+      `It still holds ${listOf(contents)}. Move or delete what is inside first.`,
+    dismiss: 'OK',
+  },
+};
+
+export const placeScreenText = {
+  location: 'Location',
+  holds: 'Holds',
+  places: 'Places',
+  items: 'Items',
+  addPlace: 'Add place',
+  addItem: 'Add item',
+  addItemTo: (name: string): string => `Add to ${name}`,
+  newItem: 'New item',
+  existingItems: 'Move items here',
+  scanIn: 'Scan things in',
+  empty: {
+    title: 'Nothing here yet',
+    message: 'Add a new item, move some here, or scan things in.',
+  },
+};
+
+export const kitText = {
+  complete: 'Kit complete',
+  allHere: 'Nothing is out or missing.',
+  incomplete: 'Kit incomplete',
+  partsShort: (short: number, parts: number): string =>
+    `${formatCount(short)} of ${plural(parts, 'part')} ${short === 1 ? 'is' : 'are'} not all here.`,
+  gaps: 'Out or missing',
+  present: 'All here',
+  out: (count: number, borrowers: readonly string[]): string =>
+    `${formatCount(count)} out${borrowers.length > 0 ? ` with ${listOf(borrowers)}` : ''}`,
+  missing: (count: number): string => `${formatCount(count)} missing`,
+  broken: (count: number): string => `${formatCount(count)} broken`,
+  flags: { missing: 'Marked missing', broken: 'Marked broken', noStock: 'None in stock' },
+};
+
+export const containerText = {
+  newTitle: 'New container',
+  editTitle: 'Edit container',
+  photos: 'Photos',
+  kindHints: {
+    box: 'A box, crate or case that items are kept in.',
+    structureKit: 'The parts of one build. A kit shows what is out or missing from it.',
+  },
+};

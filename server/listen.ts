@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { createServer as createSecureServer } from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
+import { createAssistant } from './ai';
 import { createApp } from './app';
 import { forgetSignIns } from './auth/tokens';
 import { networkOf } from './http/address';
@@ -65,6 +66,7 @@ export async function startServer(env: Environment): Promise<RunningServer> {
       const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
       await closed;
       [tidying, closing, deadline].forEach(clearTimeout);
+      await services.assistant.close();
       await services.db.destroy();
     },
   };
@@ -75,6 +77,7 @@ async function openServices(settings: Settings): Promise<Services> {
   return {
     ...system,
     thumbnail,
+    assistant: createAssistant(settings),
     log: consoleLog(settings.LOG_REQUESTS),
     mailer: url ? smtpMailer({ url, from, appUrl }) : consoleMailer,
     media: folderStore(layoutOf(settings.DATA_DIR).media),

@@ -1,4 +1,5 @@
 import { doneReply } from '@/core/account/wire';
+import { assistRoutes } from './ai/routes';
 import { authRoutes } from './auth/routes';
 import { DONE, route, type Route } from './http/route';
 import { mediaRoutes } from './media/routes';
@@ -21,4 +22,5 @@ export const routes: Route[] = [
   ...teamRoutes,
   ...syncRoutes,
   ...mediaRoutes,
+  ...assistRoutes,
 ];

@@ -1,3 +1,4 @@
+import type { Assistant } from './ai/types';
 import type { Database } from './db/tables';
 import type { Log } from './log';
 import type { Mailer } from './mail';
@@ -8,6 +9,7 @@ export interface Services {
   db: Database;
   media: MediaStore;
   mailer: Mailer;
+  assistant: Assistant;
   log: Log;
   /** Shrinks a photo to the size of a list row. */
   thumbnail(photo: Buffer): Promise<Buffer>;

@@ -21,11 +21,20 @@ const schema = z
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
     TLS_CERT: path.optional(),
     TLS_KEY: path.optional(),
+    VISION_URL: z
+      .url({ protocol: /^https?$/, error: 'Must start with http:// or https://' })
+      .optional(),
+    VISION_MODEL: z.string().optional(),
+    VISION_API_KEY: z.string().optional(),
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
     LOG_REQUESTS: z.enum(['all', 'refused']).default('refused'),
   })
   .refine(({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY, {
     path: ['TLS_CERT and TLS_KEY'],
+    message: 'Set both or neither',
+  })
+  .refine(({ VISION_URL, VISION_MODEL }) => !VISION_URL === !VISION_MODEL, {
+    path: ['VISION_URL and VISION_MODEL'],
     message: 'Set both or neither',
   });
 

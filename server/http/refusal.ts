@@ -20,6 +20,7 @@ export const refusals = {
   rate_limited: [429, 'Too many requests. Try again later.'],
   server_error: [500, 'The server could not finish this request. Try again.'],
   mail_failed: [503, 'The server could not send e-mail. Try again, or tell whoever runs it.'],
+  assistant_unavailable: [503, 'Photos cannot be read at the moment. Try again later.'],
 } satisfies Record<string, [ContentfulStatusCode, string]>;
 
 /** Ends a request, and rolls back its transaction, from any depth. */

@@ -23,6 +23,7 @@ export const limits = {
   pushBytes: 16 * MB,
   fileBytes: 50 * MB,
   uploadAttempts: 5,
+  assistPhotoBytes: 20 * MB,
   aiTimeoutMs: 20_000,
   linesPerReceipt: 200,
 } as const;

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { createAssistant } from '@server/ai';
 import { createApp, type AppOptions } from '@server/app';
 import { backUpDatabase, restoreDatabase } from '@server/backup/database';
 import { openSqlite } from '@server/db/sqlite';
@@ -36,6 +37,7 @@ export async function createMemoryServer(
     // Far from the seeds that tests give their devices, whose ids must differ from the server's.
     random: seededRandom(-7_654_321),
     media: memoryMedia(files),
+    assistant: createAssistant({}),
     thumbnail: async (photo) => photo,
     log: (entry) => entry.event === 'failure' && console.error(entry),
     mailer: {
@@ -73,6 +75,7 @@ export async function createMemoryServer(
     async close() {
       closed = true;
       app.release();
+      await services.assistant.close();
       for (const db of [services.db, ...backups]) await db.destroy();
     },
   };

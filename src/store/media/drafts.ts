@@ -1,4 +1,5 @@
 import { rowsOf } from '@/core/data/table';
+import type { Note } from '@/core/guides/manuals';
 import { fail, ok, type Result } from '@/core/result';
 import type { FileStore } from '@/services/files/types';
 import { fileChanged, jobChanged } from '../actions';
@@ -21,11 +22,15 @@ export interface Drafts {
    * the file becomes an attachment and is uploaded. A discarded one never leaves the device.
    */
   stage(file: PickedFile): Promise<Result<string, { kind: 'cannotStore' }>>;
+  /** The same for a written note. With an `id` it replaces that draft. */
+  stageNote(note: Note, id?: string): string;
+  noteOf(id: string): Note | undefined;
 }
 
 export function watchDrafts(device: Device, files: FileStore): Drafts {
   const { dispatch } = device.store;
   const staged = new Set<LocalFile>();
+  const notes = new Map<string, Note>();
 
   // No form outlives the app, so the drafts of its last run were abandoned.
   for (const { id, draft, localPath, thumbPath } of rowsOf(device.data().files)) {
@@ -35,8 +40,13 @@ export function watchDrafts(device: Device, files: FileStore): Drafts {
   }
 
   device.onCommit((changes) => {
-    if (staged.size === 0) return;
+    if (staged.size + notes.size === 0) return;
     const written = JSON.stringify(changes.map(({ fields }) => fields));
+    for (const [id, note] of notes) {
+      if (!written.includes(id)) continue;
+      notes.delete(id);
+      device.run((tx) => ok(tx.create('attachment', { kind: 'note', ...note }, id)), undefined);
+    }
     for (const file of staged) {
       const { id, draft, localPath, thumbPath } = file;
       if (!draft || !localPath || !written.includes(id)) continue;
@@ -54,6 +64,11 @@ export function watchDrafts(device: Device, files: FileStore): Drafts {
   });
 
   return {
+    stageNote(note, id = device.newId()) {
+      notes.set(id, note);
+      return id;
+    },
+    noteOf: (id) => notes.get(id),
     async stage({ uri, thumbUri, ...draft }) {
       const id = device.newId();
       const localPath = mediaPath(id, draft.kind);

@@ -1,0 +1,23 @@
+export const manualsText = {
+  heading: 'Manuals',
+  noun: 'manual',
+  attachPdf: 'Attach PDF',
+  writeNote: 'Write note',
+  editNote: 'Edit note',
+  noteTitle: 'Note title',
+  noteBody: 'Note text',
+  addNote: 'Add note',
+  saveNote: 'Save note',
+  link: 'Link a manual',
+  remove: (name: string): string => `Remove ${name}`,
+  full: (most: number): string => `There is room for ${most} manuals. Remove one to add another.`,
+  states: {
+    note: 'Note',
+    here: 'PDF · On this device',
+    onServer: 'PDF · Not downloaded',
+    notUploaded: 'PDF · Not uploaded yet',
+  },
+  tooLarge: (megabytes: number): string => `A manual can be at most ${megabytes} MB.`,
+  notAPdf: 'That file is not a PDF. Choose another.',
+  cannotStore: 'The file could not be kept. Free some space on this device and try again.',
+};

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { settingsOf } from '@/core/catalogue/organisation';
 import { parseCount } from '@/core/numbers';
-import { warnDays } from '@/core/records/team';
+import { warnDays } from '@/core/records/fields';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { warningText as text } from '@/i18n/settings';
 import { CountField, rules, SwitchRow, Text, useForm } from '@/ui';

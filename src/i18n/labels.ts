@@ -11,7 +11,7 @@ export const labelText = {
   replace: 'Replace the code',
   mintHelp: 'Made by the app, ready to print',
   scanHelp: 'Use a label that is already printed',
-  withContents: 'Labels for everything inside',
+  withContents: 'Label everything inside',
   copies: 'Copies',
 };
 
@@ -48,7 +48,7 @@ export const sheetText = {
     `${plural(labels, 'label')} on ${plural(sheets, 'sheet')}. Print at 100% scale.`,
   print: 'Print',
   share: 'Share PDF',
-  savePdf: 'To share a file, choose “Save as PDF” in the print dialog.',
+  savePdf: 'Save as PDF',
   tooDense: (name: string): string =>
     `The code of “${name}” is too long to scan at this size. Choose a larger label.`,
   failed: 'The labels could not be prepared. Try again, or try fewer at a time.',

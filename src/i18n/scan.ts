@@ -21,7 +21,6 @@ export const scanText = {
   submit: 'Enter',
   unknownTitle: 'Unknown code',
   unknown: 'Nothing on this device has this code.',
-  maybeUnsynced: 'If a colleague has just assigned it, it will be known after the next sync.',
   nearMatches: 'Did you mean',
   assignToItem: 'Assign to an item',
   assignToPlace: 'Assign to a container or location',
@@ -39,12 +38,13 @@ export const codeText = {
   duplicate: (type: CodedType, name: string): string =>
     `This code is already on the ${type} “${name}”.`,
   tooLong: 'This code is too long to keep. Use another sticker.',
-  replaceQuestion: (code: string) => ({
-    title: 'Replace the code?',
-    message: `Labels already printed with ${shortCode(code)} will stop working.`,
-    confirmLabel: 'Replace',
-    danger: true,
-  }) as const,
+  replaceQuestion: (code: string) =>
+    ({
+      title: 'Replace the code?',
+      message: `Labels already printed with ${shortCode(code)} will stop working.`,
+      confirmLabel: 'Replace',
+      danger: true,
+    }) as const,
 };
 
 export const putAwayText = {
@@ -57,7 +57,6 @@ export const putAwayText = {
   filling: (place: string): string => `Now filling ${place}`,
   fill: (place: string): string => `Fill ${place}`,
   placeFirst: (name: string): string => `Scan a shelf or a box first, then ${name}`,
-  unknown: (code: string): string => `Unknown code ${shortCode(code)}`,
   moved: (name: string, place: string): string => `${name} is now in ${place}`,
   into: (place: string): string => `In ${place}`,
   tally: (count: number): string => `${plural(count, 'thing')} put away`,

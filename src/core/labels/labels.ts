@@ -1,6 +1,6 @@
-import { codedTypes, mintCode, nameOf, type Coded } from '../catalogue/codes';
+import { codedTypes, mintCode, nameOf, type Coded, type CodedType } from '../catalogue/codes';
 import { itemsIn, placeTrail, type Place } from '../catalogue/places';
-import { getLive, type Catalogue } from '../data/catalogue';
+import { getLive, listLive, type Catalogue } from '../data/catalogue';
 import type { Tx } from '../data/transaction';
 import { ok, type Result } from '../result';
 import { placesIn } from '../storage/tree';
@@ -25,6 +25,21 @@ export function withContents(db: Catalogue, place: Place): Coded[] {
     ...sortByText(itemsIn(db, place.id), nameOf),
     ...placesIn(db, place).flatMap((inner) => withContents(db, inner)),
   ];
+}
+
+function locationsUnder(db: Catalogue, parent: Place | null): Coded[] {
+  return placesIn(db, parent).flatMap((place) =>
+    place.type === 'location' ? [place, ...locationsUnder(db, place)] : [],
+  );
+}
+
+export type LabelGroup = CodedType | 'uncoded';
+
+/** Locations come in walking order, and the rest by name. */
+export function labelGroup(db: Catalogue, group: LabelGroup): Coded[] {
+  if (group === 'location') return locationsUnder(db, null);
+  if (group === 'uncoded') return labelGroup(db, 'item').filter(({ qrCode }) => !qrCode);
+  return sortByText<Coded>(listLive(db, group), nameOf);
 }
 
 /** Every bay has a "Shelf 1", so a location says where it is. What travels says whose it is. */

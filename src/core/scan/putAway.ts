@@ -15,7 +15,7 @@ export interface Stowed {
 }
 
 /** What does not go into the target is the next place to fill. */
-export function goesInto(scanned: Coded, target: Place): boolean {
+export function goesInto(scanned: Coded, target: Place): scanned is Movable {
   return scanned.type === 'item' || (scanned.type === 'container' && target.type === 'location');
 }
 

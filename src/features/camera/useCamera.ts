@@ -7,7 +7,7 @@ type CameraState = 'checking' | 'unasked' | 'denied' | 'broken' | 'allowed';
 export interface CameraAccess {
   state: CameraState;
   ask(): void;
-  onMountError(): void;
+  onBroken(): void;
 }
 
 // By `status` alone, since browsers say that they can ask again when they cannot.
@@ -36,6 +36,6 @@ export function useCamera(): CameraAccess {
       void Camera.requestCameraPermissionsAsync()
         .then(stateOf, (): CameraState => 'broken')
         .then(setState),
-    onMountError: () => setState('broken'),
+    onBroken: () => setState('broken'),
   };
 }

@@ -66,7 +66,11 @@ export function Gallery({ photoIds, label, first = 0, onEnlarge }: Props): React
       </ScrollView>
       {count > 1 && (
         <Inline justify="space-between" style={styles.controls}>
-          <VeiledButton icon="chevron-left" label={text.previous} onPress={() => turnTo(shown - 1)} />
+          <VeiledButton
+            icon="chevron-left"
+            label={text.previous}
+            onPress={() => turnTo(shown - 1)}
+          />
           <VeiledText>{text.position(shown, count)}</VeiledText>
           <VeiledButton icon="chevron-right" label={text.next} onPress={() => turnTo(shown + 1)} />
         </Inline>
@@ -80,7 +84,9 @@ function Photo({ id, label }: { id: string; label: string }): ReactElement | nul
   const { inset } = useColors();
   if (uri === undefined) return null;
   if (uri) {
-    return <Image source={{ uri }} accessibilityLabel={label} resizeMode="contain" style={styles.fill} />;
+    return (
+      <Image source={{ uri }} accessibilityLabel={label} resizeMode="contain" style={styles.fill} />
+    );
   }
   return (
     <Column grow gap="sm" align="center" justify="center" style={{ backgroundColor: inset }}>

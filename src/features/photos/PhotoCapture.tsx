@@ -1,12 +1,23 @@
-import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { common } from '@/i18n/common';
 import { photoText as text } from '@/i18n/photos';
+import { Lens } from '@/services/camera/Lens';
+import type { Shutter } from '@/services/camera/types';
 import { buzz } from '@/services/device/haptics';
 import type { PreparedPhoto } from '@/services/photos/photos';
-import { Button, Column, fixedColors, Inline, Notice, radii, space, Touchable, useColors } from '@/ui';
+import {
+  Button,
+  Column,
+  fixedColors,
+  Inline,
+  Notice,
+  radii,
+  space,
+  Touchable,
+  useColors,
+} from '@/ui';
 import { CameraHelp } from '../camera/CameraHelp';
 import { TorchButton, VeiledButton, VeiledText } from '../camera/overPicture';
 import { useCamera } from '../camera/useCamera';
@@ -27,7 +38,7 @@ interface Props {
 export function PhotoCapture({ title, longEdge, most = 1, onPhoto, onClose }: Props): ReactElement {
   const camera = useCamera();
   const { page } = useColors();
-  const lens = useRef<CameraView>(null);
+  const lens = useRef<Shutter>(null);
   const [ready, setReady] = useState(false);
   const [lit, setLit] = useState(false);
   const [added, setAdded] = useState(0);
@@ -41,12 +52,12 @@ export function PhotoCapture({ title, longEdge, most = 1, onPhoto, onClose }: Pr
 
   async function take(): Promise<void> {
     setReady(false);
-    const picture = await lens.current?.takePictureAsync({ quality: 0.9 }).catch(() => undefined);
+    const picture = await lens.current?.takePicture().catch(() => undefined);
     setReady(true);
     queue.setFailure(picture ? null : 'notTaken');
     if (!picture) return;
     buzz('success');
-    if ((await queue.add([picture.uri])) >= room) onClose();
+    if ((await queue.add([picture])) >= room) onClose();
   }
 
   async function choose(): Promise<void> {
@@ -61,28 +72,35 @@ export function PhotoCapture({ title, longEdge, most = 1, onPhoto, onClose }: Pr
       onClose={finish}
       control={live && <TorchButton lit={lit} onChange={setLit} />}
     >
-      <View style={[styles.stage, !live && camera.state !== 'checking' && { backgroundColor: page }]}>
+      <View
+        style={[styles.stage, !live && camera.state !== 'checking' && { backgroundColor: page }]}
+      >
         {live && (
-          <CameraView
-            ref={lens}
-            facing="back"
-            enableTorch={lit}
-            onCameraReady={() => setReady(true)}
-            onMountError={camera.onMountError}
-            style={StyleSheet.absoluteFill}
-          />
+          <Lens ref={lens} lit={lit} onReady={() => setReady(true)} onBroken={camera.onBroken} />
         )}
         <CameraHelp camera={camera} need={text.need} />
         <Column gap="sm" style={styles.notes}>
           {queue.failure && <Notice tone="red" message={text.failures[queue.failure]} />}
-          {most > 1 && taken > 0 && <VeiledText style={styles.tally}>{text.taken(taken)}</VeiledText>}
+          {most > 1 && taken > 0 && (
+            <VeiledText style={styles.tally}>{text.taken(taken)}</VeiledText>
+          )}
         </Column>
       </View>
       <Inline style={styles.controls}>
         <Column grow align="center">
-          <VeiledButton icon="image-multiple-outline" label={text.library} disabled={room <= 0} onPress={choose} />
+          <VeiledButton
+            icon="image-multiple-outline"
+            label={text.library}
+            disabled={room <= 0}
+            onPress={choose}
+          />
         </Column>
-        <Touchable label={text.shutter} disabled={!live || !ready || room <= 0} onPress={take} style={styles.shutter}>
+        <Touchable
+          label={text.shutter}
+          disabled={!live || !ready || room <= 0}
+          onPress={take}
+          style={styles.shutter}
+        >
           <View style={styles.release}>
             {queue.waiting > 0 && <ActivityIndicator color={fixedColors.ink} aria-hidden />}
           </View>

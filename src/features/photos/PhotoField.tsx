@@ -6,7 +6,20 @@ import { useLatest } from '@/hooks/useLatest';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { photoText as text } from '@/i18n/photos';
 import type { PreparedPhoto } from '@/services/photos/photos';
-import { Button, Field, Icon, Inline, radii, Sheet, space, Text, Touchable, useColors, type Action, type IconName } from '@/ui';
+import {
+  Button,
+  Field,
+  Icon,
+  Inline,
+  radii,
+  Sheet,
+  space,
+  Text,
+  Touchable,
+  useColors,
+  type Action,
+  type IconName,
+} from '@/ui';
 import { Gallery } from './Gallery';
 import { PhotoCapture } from './PhotoCapture';
 import { Thumbnail } from './Thumbnail';
@@ -22,7 +35,12 @@ interface Props {
 }
 
 /** A form's photos. They stay on this device until the form saves a record that names them. */
-export function PhotoField({ label, value, onChange, most = limits.photosPerRecord }: Props): ReactElement {
+export function PhotoField({
+  label,
+  value,
+  onChange,
+  most = limits.photosPerRecord,
+}: Props): ReactElement {
   const { drafts } = useWorkspace();
   const { inset } = useColors();
   const form = useLatest({ value, onChange });
@@ -56,7 +74,12 @@ export function PhotoField({ label, value, onChange, most = limits.photosPerReco
     >
       <Inline wrap align="stretch">
         {value.map((id, index) => (
-          <Touchable key={id} label={text.numbered(index)} onPress={() => setOpened(id)} style={styles.photo}>
+          <Touchable
+            key={id}
+            label={text.numbered(index)}
+            onPress={() => setOpened(id)}
+            style={styles.photo}
+          >
             <Thumbnail photoId={id} size={TILE} />
           </Touchable>
         ))}
@@ -68,12 +91,21 @@ export function PhotoField({ label, value, onChange, most = limits.photosPerReco
         {room > 0 && (
           <>
             <AddTile icon="camera-outline" label={text.take} onPress={() => setCapturing(room)} />
-            <AddTile icon="image-outline" label={text.choose} onPress={() => queue.addFromLibrary(room)} />
+            <AddTile
+              icon="image-outline"
+              label={text.choose}
+              onPress={() => queue.addFromLibrary(room)}
+            />
           </>
         )}
       </Inline>
       {capturing > 0 && (
-        <PhotoCapture title={label} most={capturing} onPhoto={keep} onClose={() => setCapturing(0)} />
+        <PhotoCapture
+          title={label}
+          most={capturing}
+          onPhoto={keep}
+          onClose={() => setCapturing(0)}
+        />
       )}
       {opened && (
         <Sheet
@@ -81,7 +113,13 @@ export function PhotoField({ label, value, onChange, most = limits.photosPerReco
           onClose={() => setOpened(null)}
           footer={
             <Inline wrap>
-              <Button grow danger variant="secondary" label={text.remove} onPress={() => change(others)} />
+              <Button
+                grow
+                danger
+                variant="secondary"
+                label={text.remove}
+                onPress={() => change(others)}
+              />
               {opened !== value[0] && (
                 <Button grow label={text.makeCover} onPress={() => change([opened, ...others])} />
               )}

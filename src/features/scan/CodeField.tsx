@@ -58,18 +58,25 @@ export function CodeField({ value, onChange, type, error }: Props): ReactElement
         />
       )}
       <Inline wrap>
-        <Button grow compact variant="secondary" icon="line-scan" label={text.scan} onPress={afterAsking(() => setScanning(true))} />
-        <Button grow compact variant="secondary" icon="qrcode-plus" label={text.mint} onPress={afterAsking(() => onChange(mintCode(type, device.newId())))} />
+        <Button
+          grow
+          compact
+          variant="secondary"
+          icon="line-scan"
+          label={text.scan}
+          onPress={afterAsking(() => setScanning(true))}
+        />
+        <Button
+          grow
+          compact
+          variant="secondary"
+          icon="qrcode-plus"
+          label={text.mint}
+          onPress={afterAsking(() => onChange(mintCode(type, device.newId())))}
+        />
       </Inline>
       {scanning && (
-        <StickerSheet
-          ownerId={owner?.id}
-          onCode={(code) => {
-            setScanning(false);
-            onChange(code);
-          }}
-          onClose={() => setScanning(false)}
-        />
+        <StickerSheet ownerId={owner?.id} onCode={onChange} onClose={() => setScanning(false)} />
       )}
     </Column>
   );

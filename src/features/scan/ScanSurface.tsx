@@ -2,8 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cleanCode } from '@/core/catalogue/codeKey';
+import { limits } from '@/core/limits';
 import { watchSightings } from '@/core/scan/sightings';
-import { scanText } from '@/i18n/scan';
+import { codeText, scanText } from '@/i18n/scan';
 import { buzz } from '@/services/device/haptics';
 import { KeyboardScanner } from '@/services/scanner/KeyboardScanner';
 import { contentColumn, fixedColors, space } from '@/ui';
@@ -20,6 +21,8 @@ const signals = {
   amber: { buzz: 'warning', shownMs: 12_000 },
   red: { buzz: 'error', shownMs: 12_000 },
 } as const;
+
+const TOO_LONG: ScanFeedback = { tone: 'red', message: codeText.tooLong };
 
 interface Props {
   hint: string;
@@ -54,7 +57,7 @@ export function ScanSurface({ hint, onCode, paused = false, children }: Props): 
   function receive(text: string): void {
     const code = cleanCode(text);
     if (!code) return;
-    const feedback = onCode(code);
+    const feedback = code.length > limits.codeLength ? TOO_LONG : onCode(code);
     buzz(signals[feedback?.tone ?? 'green'].buzz);
     setLast(({ serial }) => ({ serial: serial + 1, feedback }));
   }
@@ -70,7 +73,13 @@ export function ScanSurface({ hint, onCode, paused = false, children }: Props): 
         ]}
       >
         {camera.state === 'allowed' && focused && (
-          <Viewfinder hint={hint} paused={paused} sightings={sightings} onCode={receive} onMountError={camera.onMountError} />
+          <Viewfinder
+            hint={hint}
+            paused={paused}
+            sightings={sightings}
+            onCode={receive}
+            onBroken={camera.onBroken}
+          />
         )}
         <CameraHelp camera={camera} need={scanText.need} compact={shared} />
         {last.feedback && (

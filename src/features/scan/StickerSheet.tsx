@@ -9,25 +9,25 @@ import { ScanSurface, type ScanFeedback } from './ScanSurface';
 interface Props {
   /** The record that the sticker is for, which may already hold it. */
   ownerId?: string;
-  paused?: boolean;
   onCode(code: string): void;
   onClose(): void;
 }
 
-/** Scans until it meets a code that nothing else holds. */
-export function StickerSheet({ ownerId, paused, onCode, onClose }: Props): ReactElement {
+/** Scans until it meets a code that nothing else holds, then closes. */
+export function StickerSheet({ ownerId, onCode, onClose }: Props): ReactElement {
   const { device } = useWorkspace();
 
   function check(code: string): ScanFeedback | null {
     const checked = checkCode(device.data().db, code, ownerId);
     if (!checked.ok) return { tone: 'red', message: describeCodeFailure(checked.failure) };
+    onClose();
     onCode(code);
     return null;
   }
 
   return (
     <Sheet title={codeText.scan} scroll={false} onClose={onClose}>
-      <ScanSurface hint={codeText.scanHint} paused={paused} onCode={check} />
+      <ScanSurface hint={codeText.scanHint} onCode={check} />
     </Sheet>
   );
 }

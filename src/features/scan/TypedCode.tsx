@@ -1,7 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { scanText as text } from '@/i18n/scan';
-import { Button, contentColumn, Icon, Inline, radii, sizes, space, typeScale, useColors } from '@/ui';
+import {
+  Button,
+  contentColumn,
+  Icon,
+  Inline,
+  radii,
+  sizes,
+  space,
+  typeScale,
+  useColors,
+} from '@/ui';
 
 /** For a torn label or a device with no camera. It keeps the focus, ready for the next code. */
 export function TypedCode({ onCode }: { onCode(code: string): void }): ReactElement {
@@ -33,7 +43,13 @@ export function TypedCode({ onCode }: { onCode(code: string): void }): ReactElem
           blurOnSubmit={false}
           style={[styles.input, { color: colors.ink, borderColor: colors.control }]}
         />
-        <Button variant="secondary" compact label={text.submit} disabled={!typed.trim()} onPress={() => submit(typed)} />
+        <Button
+          variant="secondary"
+          compact
+          label={text.submit}
+          disabled={!typed.trim()}
+          onPress={() => submit(typed)}
+        />
       </Inline>
     </View>
   );

@@ -1,36 +1,27 @@
-import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TICK_MS, type Sightings } from '@/core/scan/sightings';
-import { useLatest } from '@/hooks/useLatest';
-import { prepareDecoder } from '@/services/scanner/decoder';
+import { Lens } from '@/services/camera/Lens';
 import { fixedColors, Inline, space } from '@/ui';
 import { TorchButton, VeiledText } from '../camera/overPicture';
-
-prepareDecoder();
-
-// prettier-ignore
-const BARCODES: BarcodeSettings = {
-  barcodeTypes: ['qr', 'datamatrix', 'aztec', 'code128', 'code39', 'code93', 'ean13', 'ean8', 'upc_a', 'upc_e', 'itf14'],
-};
 
 interface Props {
   hint: string;
   paused: boolean;
   sightings: Sightings;
   onCode(code: string): void;
-  onMountError(): void;
+  onBroken(): void;
 }
 
-/** The live picture, behind whatever its parent holds. The camera is in use while this is mounted. */
-export function Viewfinder({ hint, paused, sightings, onCode, onMountError }: Props): ReactElement {
+/** The live picture, behind whatever its parent holds. */
+export function Viewfinder({ hint, paused, sightings, onCode, onBroken }: Props): ReactElement {
   const [ready, setReady] = useState(false);
   const [lit, setLit] = useState(false);
-  // In a browser the camera keeps the first callback that it is given.
-  const sight = useLatest((code: string) => {
+
+  function sight(code: string): void {
     if (paused) sightings.hold(code);
     else if (sightings.isNew(code)) onCode(code);
-  });
+  }
 
   useEffect(() => {
     if (!ready) return;
@@ -40,15 +31,7 @@ export function Viewfinder({ hint, paused, sightings, onCode, onMountError }: Pr
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.centred]}>
-      <CameraView
-        facing="back"
-        enableTorch={lit}
-        barcodeScannerSettings={BARCODES}
-        onBarcodeScanned={({ data, raw }) => sight.current(raw || data)}
-        onCameraReady={() => setReady(true)}
-        onMountError={onMountError}
-        style={StyleSheet.absoluteFill}
-      />
+      <Lens lit={lit} onSight={sight} onReady={() => setReady(true)} onBroken={onBroken} />
       <View style={styles.target} />
       <Inline justify="space-between" style={styles.top}>
         <VeiledText>{hint}</VeiledText>

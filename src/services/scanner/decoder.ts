@@ -1,2 +1,0 @@
-/** Phones have a decoder built in. */
-export function prepareDecoder(): void {}

@@ -1,13 +1,7 @@
-import { startServer } from './listen';
+import { runCommand } from './cli/commands';
+import { UsageError } from './cli/help';
 
-async function serve(): Promise<void> {
-  const server = await startServer(process.env);
-  console.log(`Listening on ${server.url}`);
-  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-  await server.stop();
-}
-
-serve().catch((error: Error) => {
+runCommand(process.argv.slice(2), process.env).catch((error: Error) => {
   console.error(error.message);
-  process.exit(1);
+  process.exit(error instanceof UsageError ? 2 : 1);
 });

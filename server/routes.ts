@@ -1,10 +1,14 @@
+import { z } from 'zod';
 import { doneReply } from '@/core/account/wire';
 import { assistRoutes } from './ai/routes';
 import { authRoutes } from './auth/routes';
+import { describeApi } from './http/openapi';
 import { DONE, route, type Route } from './http/route';
 import { mediaRoutes } from './media/routes';
 import { syncRoutes } from './sync/routes';
 import { teamRoutes } from './team/routes';
+
+let openApi: Record<string, unknown> | undefined;
 
 export const routes: Route[] = [
   route({
@@ -17,6 +21,14 @@ export const routes: Route[] = [
       await db.selectFrom('organisations').select('id').limit(1).execute();
       return DONE;
     },
+  }),
+  route({
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'Read this description of the API',
+    access: 'anyone',
+    reply: z.looseObject({}),
+    handle: async () => (openApi ??= describeApi(routes)),
   }),
   ...authRoutes,
   ...teamRoutes,

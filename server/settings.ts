@@ -3,31 +3,40 @@ import { z } from 'zod';
 
 const path = z.string().transform((given) => resolve(given));
 
-const schema = z
+/** The descriptions are what `--help` prints. */
+export const settingsSchema = z
   .object({
-    PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
-    HOST: z.string().default('127.0.0.1'),
-    DATA_DIR: path.prefault('data'),
-    WEB_DIR: path.optional(),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(8080).describe('Default 8080'),
+    HOST: z.string().default('127.0.0.1').describe('Default 127.0.0.1; 0.0.0.0 lets others in'),
+    DATA_DIR: path.prefault('data').describe('Holds the database and files; default ./data'),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://')
-      .optional(),
+      .optional()
+      .describe('postgres://user:password@host/name, in place of SQLite'),
     SMTP_URL: z
       .string()
       .regex(/^smtps?:\/\//, 'Must start with smtp:// or smtps://')
-      .optional(),
-    MAIL_FROM: z.string().default('inventory@localhost'),
-    PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-    TLS_CERT: path.optional(),
-    TLS_KEY: path.optional(),
-    VISION_URL: z
-      .url({ protocol: /^https?$/, error: 'Must start with http:// or https://' })
-      .optional(),
-    VISION_MODEL: z.string().optional(),
-    VISION_API_KEY: z.string().optional(),
-    TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
-    LOG_REQUESTS: z.enum(['all', 'refused']).default('refused'),
+      .optional()
+      .describe('smtps://user:password@host; without it, codes go to the console'),
+    MAIL_FROM: z.string().default('inventory@localhost').describe('The sender of mail'),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/ })
+      .optional()
+      .describe('The address given in invites'),
+    TLS_CERT: path.optional().describe('A PEM certificate chain, to serve HTTPS'),
+    TLS_KEY: path.optional().describe('Its PEM private key'),
+    TRUSTED_PROXIES: z.coerce
+      .number()
+      .int()
+      .min(0)
+      .default(0)
+      .describe('How many proxies stand in front; default 0'),
+    LOG_REQUESTS: z
+      .enum(['all', 'refused'])
+      .default('refused')
+      .describe('all, or refused (the default)'),
+    WEB_DIR: path.optional().describe('The web build to serve'),
   })
   .refine(({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY, {
     path: ['TLS_CERT and TLS_KEY'],
@@ -38,13 +47,13 @@ const schema = z
     message: 'Set both or neither',
   });
 
-export type Settings = z.infer<typeof schema>;
+export type Settings = z.infer<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
 
 /** An empty variable counts as unset. */
 export function readSettings(env: Environment): Settings {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
-  const parsed = schema.safeParse(Object.fromEntries(given));
+  const parsed = settingsSchema.safeParse(Object.fromEntries(given));
   if (parsed.success) return parsed.data;
   throw new Error(
     parsed.error.issues.map((issue) => `${issue.path.join()}: ${issue.message}`).join('\n'),

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { openPostgres } from './db/postgres';
 import { openSqlite } from './db/sqlite';
 import type { Database } from './db/tables';
+import { explained } from './explain';
 import type { Services } from './services';
 import type { Settings } from './settings';
 
@@ -13,12 +14,17 @@ export const system: Pick<Services, 'now' | 'random'> = {
   random: { int: (below) => randomInt(below), uuid: () => randomUUID() },
 };
 
+export const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
+
 /** A data folder and a backup are laid out alike. */
 export function layoutOf(folder: string): { database: string; media: string } {
   return { database: join(folder, 'catalogue.db'), media: join(folder, 'media') };
 }
 
 export async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings): Promise<Database> {
-  await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
-  return DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(layoutOf(DATA_DIR).database);
+  await explained('Cannot use DATA_DIR', () => mkdir(DATA_DIR, PRIVATE_FOLDER));
+  const { database } = layoutOf(DATA_DIR);
+  return DATABASE_URL
+    ? explained('Cannot use DATABASE_URL', () => openPostgres(DATABASE_URL))
+    : explained(`Cannot use ${database}`, () => openSqlite(database));
 }

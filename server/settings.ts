@@ -36,6 +36,12 @@ export const settingsSchema = z
       .enum(['all', 'refused'])
       .default('refused')
       .describe('all, or refused (the default)'),
+    VISION_URL: z
+      .url({ protocol: /^https?$/, error: 'Must start with http:// or https://' })
+      .optional()
+      .describe('An OpenAI-compatible server that reads photos'),
+    VISION_MODEL: z.string().optional().describe('The model to ask there'),
+    VISION_API_KEY: z.string().optional().describe('Its key, if it needs one'),
     WEB_DIR: path.optional().describe('The web build to serve'),
   })
   .refine(({ TLS_CERT, TLS_KEY }) => !TLS_CERT === !TLS_KEY, {

@@ -61,10 +61,14 @@ function lendWhatIsThere(
   return ok(outcome);
 }
 
+function contentsOf(tx: Tx, containerId: string): Item[] {
+  return sortByText(itemsIn(tx.db, containerId), ({ title }) => title);
+}
+
 /** Lends all that a box or kit holds, or as much of it as the session has planned. */
 export const lendContainer = whileOpen(
   (tx, { sessionId, containerId }: OnSession & { containerId: string }) => {
-    const wanted = sortByText(itemsIn(tx.db, containerId), ({ title }) => title).map((item) => {
+    const wanted = contentsOf(tx, containerId).map((item) => {
       const line = findLine(tx.db, sessionId, item.id);
       if (line?.qtyPlanned) return { item, qty: countsOf(tx.db, line).toLend };
       // Units lost since the last count still belong in the kit, so the crew is told of them.
@@ -88,5 +92,16 @@ export const plan = whileOpen(
   (tx, { sessionId, itemId, qty }: OnLine & { qty: number }): Result<BorrowLine, never> => {
     const line = ensureLine(tx, sessionId, tx.need('item', itemId));
     return ok(tx.edit('borrowLine', line.id, { qtyPlanned: qty }));
+  },
+);
+
+/** Plans all that a box or kit holds. */
+export const planContainer = whileOpen(
+  (tx, { sessionId, containerId }: OnSession & { containerId: string }): Result<void, never> => {
+    for (const item of contentsOf(tx, containerId)) {
+      ensureLine(tx, sessionId, item, containerId);
+      plan(tx, { sessionId, itemId: item.id, qty: stockOf(tx.db, item).quantity });
+    }
+    return ok();
   },
 );

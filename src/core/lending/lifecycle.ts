@@ -3,6 +3,7 @@ import type { Command, Tx } from '../data/transaction';
 import type { BorrowSession, DraftOf } from '../records/registry';
 import { fail, ok, type Result } from '../result';
 import { sessionTally } from '../stock/tally';
+import { paymentsOf, standing } from './entries';
 import { sessionFlags } from './flags';
 import { isClosed } from './sessions';
 
@@ -11,6 +12,7 @@ export interface OnSession {
 }
 export type SessionClosed = { kind: 'sessionClosed' };
 export type TermsFailure = { kind: 'dueBeforeStart' };
+export type EditFailure = TermsFailure | SessionClosed | { kind: 'hasMoney' };
 export type CloseFailure = { kind: 'unitsStillOut'; out: number } | { kind: 'flagged' };
 export type SessionTerms = Pick<
   DraftOf<'borrowSession'>,
@@ -38,9 +40,12 @@ export function startSession(tx: Tx, terms: SessionTerms): Result<BorrowSession,
 export function editSession(
   tx: Tx,
   { base, terms }: { base: BorrowSession; terms: SessionTerms },
-): Result<BorrowSession, TermsFailure | SessionClosed> {
+): Result<BorrowSession, EditFailure> {
   if (isClosed(tx.db, base.id)) return fail({ kind: 'sessionClosed' });
   if (terms.dueAt <= terms.startAt) return fail({ kind: 'dueBeforeStart' });
+  // A plain loan shows no money, so a deposit on one would be forgotten.
+  const paid = standing(paymentsOf(tx.db, base.id)).length > 0;
+  if (paid && base.isRental && terms.isRental === false) return fail({ kind: 'hasMoney' });
   return ok(tx.edit('borrowSession', base.id, terms, { base }));
 }
 

@@ -46,6 +46,19 @@ export function linesOf(db: Catalogue, sessionId: string): BorrowLine[] {
     .sort(byAge);
 }
 
+export function totalsOf(db: Catalogue, sessionId: string): LineCounts {
+  const counts = linesOf(db, sessionId).map((line) => countsOf(db, line));
+  const total = (figure: keyof LineCounts): number => sumOf(counts, (line) => line[figure]);
+  return {
+    qtyOut: total('qtyOut'),
+    qtyReturned: total('qtyReturned'),
+    qtyMissing: total('qtyMissing'),
+    stillOut: total('stillOut'),
+    toLend: total('toLend'),
+    excess: total('excess'),
+  };
+}
+
 export function linesOfItem(db: Catalogue, itemId: string): BorrowLine[] {
   return linesByItem(db, itemId).filter((line) => isUsed(db, line));
 }

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { calendarDate, type CalendarDate } from '../dates';
+import { addDays, calendarDate, daysBetween, type CalendarDate } from '../dates';
 import { instantAt, timeOfDay } from '../timeOfDay';
 
 const MINUTE_MS = 60_000;
@@ -19,4 +19,31 @@ export function rentalDays(from: number, to: number, timeZone: string): number {
 export function dueOn(date: CalendarDate, from: number, timeZone: string): number {
   const sameDay = date === calendarDate(from, timeZone);
   return instantAt(date, sameDay ? DAY_END : timeOfDay(from, timeZone), timeZone);
+}
+
+interface Dates {
+  startAt: number;
+  dueAt: number;
+}
+
+/** From this minute until the same time tomorrow. Seconds would tip three days into four. */
+export function defaultDates(now: number, timeZone: string): Dates {
+  const startAt = now - (now % MINUTE_MS);
+  return { startAt, dueAt: daysOn(startAt, 1, timeZone) };
+}
+
+export function daysOn(from: number, days: number, timeZone: string): number {
+  return dueOn(addDays(calendarDate(from, timeZone), days), from, timeZone);
+}
+
+/**
+ * The due date after a change of start. It keeps its day while that is still ahead, and otherwise
+ * the session keeps its length. A time of day that followed the start's goes on following it.
+ */
+export function dueAfterMove({ startAt, dueAt }: Dates, newStart: number, timeZone: string): number {
+  const dueDate = calendarDate(dueAt, timeZone);
+  const follows = timeOfDay(dueAt, timeZone) === timeOfDay(startAt, timeZone);
+  const kept = follows ? instantAt(dueDate, timeOfDay(newStart, timeZone), timeZone) : dueAt;
+  if (kept > newStart) return kept;
+  return daysOn(newStart, daysBetween(calendarDate(startAt, timeZone), dueDate), timeZone);
 }

@@ -1,0 +1,80 @@
+import { listLive, type Catalogue } from '../data/catalogue';
+import type { BorrowSession } from '../records/registry';
+import { wordsOf } from '../search/textIndex';
+import { fold, nameKey } from '../text/fold';
+import { billOf } from './bill';
+import { byAge } from './entries';
+import { gather } from './lists';
+import { dueOf, statusOf, type SessionStatus } from './sessions';
+import { stillOutByItem, type ItemOut } from './stillOut';
+
+const STATUSES = ['overdue', 'open', 'upcoming', 'closed'] as const;
+
+/** `unsettled` is a rental with a balance either way, or with a deposit still held. */
+export const sessionFilters = ['all', ...STATUSES, 'unsettled'] as const;
+export type SessionFilter = (typeof sessionFilters)[number];
+
+interface Section {
+  status: SessionStatus;
+  sessions: BorrowSession[];
+}
+
+const foldedTexts = new WeakMap<BorrowSession, string>();
+
+function textOf(session: BorrowSession): string {
+  const text = foldedTexts.get(session) ?? fold(`${session.borrowerName} ${session.contactNote}`);
+  foldedTexts.set(session, text);
+  return text;
+}
+
+function matching<Row>(rows: readonly Row[], text: string, foldedOf: (row: Row) => string): Row[] {
+  const terms = wordsOf(text);
+  return rows.filter((row) => terms.every((term) => foldedOf(row).includes(term)));
+}
+
+function isUnsettled(db: Catalogue, session: BorrowSession): boolean {
+  if (!session.isRental) return false;
+  const { balance, deposit } = billOf(db, session);
+  return balance !== 0 || deposit.held > 0;
+}
+
+/** Within each status, what needs someone soonest comes first, and what closed last. */
+export function sessionSections(
+  db: Catalogue,
+  { text, filter, now }: { text: string; filter: SessionFilter; now: number },
+): Section[] {
+  const rank = (session: BorrowSession, status: SessionStatus): number => {
+    if (status === 'closed') return -(session.closedAt ?? 0);
+    return status === 'upcoming' ? session.startAt : dueOf(db, session);
+  };
+  const found = matching(listLive(db, 'borrowSession'), text, textOf).filter(
+    (session) => filter !== 'unsettled' || isUnsettled(db, session),
+  );
+  return STATUSES.filter((status) => [status, 'all', 'unsettled'].includes(filter))
+    .map((status) => ({
+      status,
+      sessions: found
+        .filter((session) => statusOf(db, session, now) === status)
+        .sort((a, b) => rank(a, status) - rank(b, status) || byAge(a, b)),
+    }))
+    .filter(({ sessions }) => sessions.length > 0);
+}
+
+/** By the item's title or code, or by who has it. */
+export function searchStillOut(db: Catalogue, text: string): ItemOut[] {
+  return matching(stillOutByItem(db), text, ({ item, holdings }) => {
+    const holders = holdings.map(({ session }) => textOf(session));
+    return [fold(`${item.title} ${item.qrCode ?? ''}`), ...holders].join(' ');
+  });
+}
+
+/** The latest session of each borrower, latest first. */
+export function recentBorrowers(db: Catalogue): BorrowSession[] {
+  const latestFirst = [...listLive(db, 'borrowSession')].sort(byAge).reverse();
+  return gather(latestFirst, ({ borrowerName }) => nameKey(borrowerName)).map(([latest]) => latest);
+}
+
+/** A name that is already typed in full is not offered. */
+export function suggestBorrowers(recent: readonly BorrowSession[], typed: string): BorrowSession[] {
+  return matching(recent, typed, textOf).filter(({ borrowerName }) => borrowerName !== typed);
+}

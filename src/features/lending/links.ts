@@ -1,0 +1,10 @@
+import type { Href } from 'expo-router';
+import type { ScanMode } from '@/core/lending/scan';
+
+export function sessionHref(id: string): Href {
+  return `/session/${id}`;
+}
+
+export function scanHref(id: string, mode: ScanMode): Href {
+  return `/session/${id}/scan?mode=${mode}`;
+}

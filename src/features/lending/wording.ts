@@ -1,0 +1,50 @@
+/** Phrases that several lending screens and documents put together from records. */
+import { getRecord, type Catalogue } from '@/core/data/catalogue';
+import { calendarDate, formatDate, formatInstant } from '@/core/dates';
+import type { Clash } from '@/core/lending/availability';
+import { countsOf } from '@/core/lending/lines';
+import { dueOf, statusOf, type SessionStatus } from '@/core/lending/sessions';
+import { formatMoney } from '@/core/numbers';
+import type { BorrowLine, BorrowSession, RentalUnit } from '@/core/records/registry';
+import { countText, joinParts, outText, planText, sessionText } from '@/i18n/lending';
+import { priceText } from '@/i18n/lendingBill';
+
+export function titleOf(db: Catalogue, { itemId }: { itemId: string }): string {
+  return getRecord(db, 'item', itemId)?.title ?? sessionText.unknownItem;
+}
+
+export function dayOf(instant: number, { timeZone }: BorrowSession): string {
+  return formatDate(calendarDate(instant, timeZone));
+}
+
+/** The date that matters now: when it starts, is due or was closed. */
+export function keyDateOf(db: Catalogue, session: BorrowSession, status: SessionStatus): string {
+  const { startAt, closedAt, timeZone } = session;
+  if (status === 'closed') return outText.closed(dayOf(closedAt ?? startAt, session));
+  if (status === 'upcoming') return outText.starts(formatInstant(startAt, timeZone));
+  return outText.due(formatInstant(dueOf(db, session), timeZone));
+}
+
+export function describeCounts(db: Catalogue, line: BorrowLine): string {
+  const { qtyOut, qtyReturned, qtyMissing, toLend } = countsOf(db, line);
+  const moved = qtyOut + qtyReturned > 0;
+  return joinParts(
+    toLend > 0 && countText.planned(line.qtyPlanned),
+    moved && countText.lent(qtyOut),
+    moved && countText.returned(qtyReturned),
+    qtyMissing > 0 && countText.missing(qtyMissing),
+  );
+}
+
+export function describeRate(price: number | null, unit: RentalUnit | null): string {
+  return price === null ? priceText.none : priceText.rate(formatMoney(price), unit ?? 'day');
+}
+
+export function describeClash(db: Catalogue, { item, short, rivals }: Clash, now: number): string {
+  const names = rivals.map((rival) => {
+    const days = new Set([rival.startAt, dueOf(db, rival)].map((at) => dayOf(at, rival)));
+    const overdue = statusOf(db, rival, now) === 'overdue';
+    return planText.rival(rival.borrowerName, overdue ? planText.overdueRival : [...days].join(' – '));
+  });
+  return planText.clash(item.title, short, names);
+}

@@ -1,0 +1,89 @@
+import { formatCount, plural } from './common';
+
+export const chargeNames = {
+  late: 'Late fee',
+  damage: 'Damage',
+  loss: 'Loss',
+  other: 'Other charge',
+  discount: 'Discount',
+  credit: 'Credit',
+};
+
+export const paymentNames = {
+  payment: 'Payment',
+  refund: 'Refund',
+  deposit: 'Deposit',
+  depositApplied: 'Deposit applied',
+  depositRefunded: 'Deposit refunded',
+};
+
+export const billText = {
+  rent: 'Rent',
+  nothingLent: 'Rent is counted on what has been lent.',
+  perDay: (qty: number, price: string, days: number): string =>
+    `${formatCount(qty)} × ${price} × ${plural(days, 'day')}`,
+  perEvent: (qty: number, price: string): string => `${formatCount(qty)} × ${price} per event`,
+  unpriced: (qty: number): string => `${plural(qty, 'unit')}, no price`,
+  allLines: (count: number): string => `Show all ${plural(count, 'line')}`,
+  extension: 'Extension',
+  until: (when: string): string => `Until ${when}`,
+  rentalTotal: 'Rental total',
+  plannedRent: 'Planned rent',
+  plannedNote: (amount: string): string => `What is planned adds ${amount} once it is lent.`,
+  charges: 'Charges and payments',
+  tax: (percent: string): string => `Tax at ${percent}%`,
+  taxOn: (amount: string): string => `On ${amount}`,
+  total: 'Total',
+  balance: 'Balance',
+  owedToBorrower: 'Owed to the borrower',
+  addCharge: 'Add charge',
+  addPayment: 'Add payment',
+  remove: 'Take off the bill',
+  removed: (name: string): string => `${name} taken off the bill`,
+  added: (name: string, amount: string): string => `${name} of ${amount} added`,
+  kind: 'Kind',
+  amount: 'Amount',
+  note: 'Note',
+  chargePlaceholder: 'Delivery, set-up, cleaning',
+  paymentPlaceholder: 'Cash, transfer, a reference',
+  percent: (percent: number): string => `${percent}%`,
+  percentOf: (percent: number, amount: string): string => `${percent}% of ${amount}`,
+  wholeBalance: (amount: string): string => `Whole balance, ${amount}`,
+  depositHint: 'A deposit is held apart until you apply or refund it.',
+  bookkeeping: 'This only keeps the books. No money is moved.',
+};
+
+export const depositText = {
+  title: 'Deposit',
+  taken: 'Taken',
+  applied: 'Applied',
+  refunded: 'Refunded',
+  held: 'Held',
+  apply: 'Apply deposit',
+  refund: 'Refund deposit',
+};
+
+export const proposalText = {
+  title: 'Proposed charges',
+  note: 'None of these is on the bill yet. Tap one to change or waive it.',
+  acceptAll: 'Accept all',
+  acceptPriced: 'Accept priced',
+  accept: 'Add to the bill',
+  waive: 'Waive',
+  waived: (name: string): string => `${name} waived`,
+  accepted: (count: number): string => `${plural(count, 'charge')} added`,
+  noAmount: 'Set amount',
+  late: 'Rent for the time past the due date',
+  noLongerOwed: 'no longer owed',
+  harm: (units: string, state: string): string => `${units}, ${state}`,
+  atCost: (cost: string): string => `${cost} each`,
+};
+
+export const priceText = {
+  price: 'Price per unit',
+  hint: (listed: string): string => `For this session only. In the catalogue: ${listed}.`,
+  unit: 'Charged',
+  units: { day: 'Per day', event: 'Per event' },
+  rate: (price: string, unit: 'day' | 'event'): string => `${price} per ${unit}`,
+  none: 'no price',
+};

@@ -1,0 +1,72 @@
+import { formatCount, plural } from './common';
+
+export const historyText = {
+  movements: {
+    lend: (units: string): string => `Lent ${units}`,
+    return: (units: string): string => `Returned ${units}`,
+    damaged: (units: string): string => `Returned ${units} damaged`,
+    broken: (units: string): string => `Returned ${units} broken`,
+    missing: (units: string): string => `Marked ${units} missing`,
+    found: (units: string): string => `Found ${units}`,
+    repaired: (units: string): string => `Repaired ${units}`,
+  },
+  sum: (name: string, amount: string): string => `${name}: ${amount}`,
+  withFee: (extended: string, fee: string): string => `${extended}, for ${fee}`,
+  lentMany: (units: number): string => `Lent ${plural(units, 'unit')}`,
+  checkedInMany: (units: number): string => `Checked in ${plural(units, 'unit')}`,
+  created: 'Session created',
+  closed: 'Session closed',
+  someone: 'A team member',
+  undone: (whoAndWhen: string): string => `Undone by ${whoAndWhen}`,
+  undo: (what: string): string => `Undo: ${what}`,
+  undoQuestion: 'Undo this?',
+  undoMessage: (what: string): string => `${what}. It stays in the history, marked as undone.`,
+  photo: 'Show the photo',
+};
+
+export const attentionText = {
+  title: 'Needs attention',
+  intro:
+    'Crews recorded these while they could not hear each other. Nothing was thrown away: say what really happened.',
+  summary: (count: number): string =>
+    `${plural(count, 'record')} from offline work ${count === 1 ? 'needs' : 'need'} a decision.`,
+  review: 'Review',
+  settled: 'Settled',
+  none: {
+    title: 'Nothing needs attention',
+    message: 'If offline crews lend the same stock or record something twice, it shows here.',
+  },
+  openSession: (name: string): string => `Open the session of ${name}`,
+  duplicate: {
+    titles: {
+      lend: 'Lent twice?',
+      return: 'Returned twice?',
+      charge: 'Charged twice?',
+      payment: 'Paid twice?',
+    },
+    message: 'Two phones recorded the same thing. Both count until you decide.',
+    mistake: 'Count it once',
+    happened: 'Both happened',
+  },
+  extension: {
+    title: 'Extended twice',
+    message: 'Two phones extended this session. Both count until you decide.',
+    mistake: (when: string): string => `Keep one, to ${when}`,
+    happened: 'Keep both',
+  },
+  overReturned: {
+    title: 'More came back than went out',
+    message: 'Either a return was recorded twice, or some units went out unrecorded.',
+    line: (title: string, lent: number, excess: number): string =>
+      `${title}: ${formatCount(lent)} lent, ${formatCount(lent + excess)} checked in`,
+    mistake: 'Remove the extra returns',
+    happened: 'More went out',
+  },
+  overLent: {
+    title: (title: string, by: number): string => `${title} is over-lent by ${formatCount(by)}`,
+    message: (out: number, owned: number): string =>
+      `The records show ${formatCount(out)} out, of ${formatCount(owned)} in stock.`,
+    mistake: (by: number): string => `Take ${formatCount(by)} off the latest lend`,
+    happened: (out: number): string => `We own ${formatCount(out)}`,
+  },
+};

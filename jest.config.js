@@ -3,6 +3,20 @@ const moduleNameMapper = {
   '^@server/(.*)$': '<rootDir>/server/$1',
 };
 
+/** Packages that give a phone's bundler their source. Each is the start of a name. */
+const phoneSources = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+
+const esmOnly = ['hucre', 'ensure-string', '@exodus'];
+
 const nodeProject = (displayName, roots) => ({
   displayName,
   roots,
@@ -12,7 +26,25 @@ const nodeProject = (displayName, roots) => ({
   moduleNameMapper,
 });
 
+const phoneProject = (displayName) => ({
+  displayName,
+  preset: `jest-expo/${displayName}`,
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/__tests__/**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/phone/setup.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${[...phoneSources, ...esmOnly].join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper,
+});
+
 module.exports = {
   testTimeout: 60_000,
-  projects: [nodeProject('logic', ['<rootDir>/src']), nodeProject('server', ['<rootDir>/server'])],
+  projects: [
+    nodeProject('logic', ['<rootDir>/src']),
+    nodeProject('server', ['<rootDir>/server']),
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
 };

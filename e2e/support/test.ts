@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { launchDevice, type Device, type DeviceOptions } from './device';
 import { startServer, type Server } from './server';
-import { createTeam, type Team } from './team';
+import { createTeam, type Team } from '@/testing/team';
 
 export { expect };
 

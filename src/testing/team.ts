@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { accountReply, doneReply, verifyReply, type NewOrganisation } from '@/core/account/wire';
 import type { Catalogue } from '@/core/data/catalogue';
@@ -9,9 +10,15 @@ import type { SignIn } from '@/store/account/vault';
 import { openDevice } from '@/store/device';
 import { selectRefusals } from '@/store/selectors';
 import { syncOnce } from '@/store/sync/syncOnce';
-import { unwrap } from '@/testing/crew';
-import { memoryStorage } from '@/testing/memoryStorage';
-import type { Server } from './server';
+import { unwrap } from './crew';
+import { memoryStorage } from './memoryStorage';
+
+interface Server {
+  url: string;
+  codeFor(email: string): Promise<string>;
+  /** For a server in this process. */
+  adapter?: AxiosAdapter;
+}
 
 /** An organisation made through the API. Its records come from a colleague's device in Node. */
 export interface Team {
@@ -27,20 +34,25 @@ export interface Team {
 }
 
 async function post<Reply>(
+  { adapter }: Server,
   connection: Connection,
   path: string,
   body: object,
   reply: ApiCall<Reply>['reply'],
 ): Promise<Reply> {
-  return unwrap(await createApi(connection).call({ method: 'POST', path, body, reply }));
+  return unwrap(await createApi(connection, adapter).call({ method: 'POST', path, body, reply }));
 }
 
 async function signUp(server: Server, email: string, path: string, body: object): Promise<SignIn> {
   const serverUrl = server.url;
-  await post({ serverUrl }, '/auth/code', { email }, doneReply);
+  await post(server, { serverUrl }, '/auth/code', { email }, doneReply);
   const code = await server.codeFor(email);
-  const { token } = await post({ serverUrl }, '/auth/verify', { email, code }, verifyReply);
-  return { serverUrl, token, account: await post({ serverUrl, token }, path, body, accountReply) };
+  const { token } = await post(server, { serverUrl }, '/auth/verify', { email, code }, verifyReply);
+  return {
+    serverUrl,
+    token,
+    account: await post(server, { serverUrl, token }, path, body, accountReply),
+  };
 }
 
 export async function createTeam(server: Server, organisation: NewOrganisation): Promise<Team> {
@@ -51,7 +63,7 @@ export async function createTeam(server: Server, organisation: NewOrganisation):
   const team: Team = {
     admin,
     async addMember(email, role = 'member') {
-      await post(admin, '/members/invite', { email, role }, doneReply);
+      await post(server, admin, '/members/invite', { email, role }, doneReply);
       return signUp(server, email, '/invites/accept', {});
     },
     async run(command, input) {
@@ -65,7 +77,7 @@ export async function createTeam(server: Server, organisation: NewOrganisation):
     seed: (write) => team.run((tx) => ok(write(tx)), undefined),
     create: (type, draft) => team.seed((tx) => tx.create(type, draft)),
     async read() {
-      unwrap(await syncOnce(device, createApi(admin)));
+      unwrap(await syncOnce(device, createApi(admin, server.adapter)));
       return device.data().db;
     },
   };

@@ -1,0 +1,32 @@
+import { configure } from '@testing-library/react-native';
+
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-camera', () => jest.requireActual('./camera'));
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => (): object => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(80),
+  };
+});
+
+jest.mock('@/services/device/host', () => ({
+  get host() {
+    return jest.requireActual('./hardware').hardware.host;
+  },
+}));
+
+jest.mock('@/services/photos/shrink', () => ({ shrink: async (uri: string) => uri }));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({
+    assets: [{ uri: jest.requireActual('./hardware').newPhoto() }],
+  }),
+}));

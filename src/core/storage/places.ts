@@ -67,3 +67,7 @@ export function restorePlace(tx: Tx, { type, id }: PlaceRef): Result<Place, neve
   if (parent) restorePlace(tx, parent);
   return ok(restored);
 }
+
+export function findPlace(db: Catalogue, id: string | null | undefined): Place | undefined {
+  return getLive(db, 'container', id) ?? getLive(db, 'location', id);
+}

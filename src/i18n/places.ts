@@ -40,5 +40,4 @@ export const placeFailures = {
   wrongParent: 'Bays go in units, and shelves and floor zones go in bays.',
   nameTaken: (noun: string, name: string): string =>
     `There is already a ${noun} called “${name}” there.`,
-  duplicateCode: (holder: string): string => `This code is already on “${holder}”`,
 };

@@ -44,15 +44,11 @@ export const placeActionText = {
 };
 
 export const placeScreenText = {
-  location: 'Location',
-  holds: 'Holds',
   places: 'Places',
   items: 'Items',
-  addPlace: 'Add place',
   addItem: 'Add item',
-  addItemTo: (name: string): string => `Add to ${name}`,
-  newItem: 'New item',
-  existingItems: 'Move items here',
+  moveTo: (name: string): string => `Move to ${name}`,
+  moveHere: 'Move items here',
   scanIn: 'Scan things in',
   empty: {
     title: 'Nothing here yet',
@@ -70,14 +66,12 @@ export const kitText = {
   present: 'All here',
   out: (count: number, borrowers: readonly string[]): string =>
     `${formatCount(count)} out${borrowers.length > 0 ? ` with ${listOf(borrowers)}` : ''}`,
-  missing: (count: number): string => `${formatCount(count)} missing`,
-  broken: (count: number): string => `${formatCount(count)} broken`,
-  flags: { missing: 'Marked missing', broken: 'Marked broken', noStock: 'None in stock' },
 };
 
 export const containerText = {
   newTitle: 'New container',
   editTitle: 'Edit container',
+  location: 'Location',
   photos: 'Photos',
   kindHints: {
     box: 'A box, crate or case that items are kept in.',

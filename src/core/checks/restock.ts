@@ -1,8 +1,10 @@
 import { getLive, type Catalogue } from '../data/catalogue';
 import { joinedIndex } from '../data/joinedIndex';
 import { diffTable } from '../data/table';
+import type { Tx } from '../data/transaction';
 import type { Item } from '../records/registry';
-import { stockOf } from '../stock/stock';
+import { ok, type Result } from '../result';
+import { countStock, stockOf } from '../stock/stock';
 import { shortfall } from '../stock/warnings';
 import { sortByText } from '../text/fold';
 
@@ -45,4 +47,11 @@ export function shortages(db: Catalogue): Shortage[] {
     return { item, shortfall: shortfall(db, item), available, out, toBuy };
   });
   return [...all.filter(({ toBuy }) => toBuy > 0), ...all.filter(({ toBuy }) => toBuy === 0)];
+}
+
+export function recordCount(
+  tx: Tx,
+  { itemId, quantity }: { itemId: string; quantity: number },
+): Result<Item, never> {
+  return ok(countStock(tx, itemId, quantity));
 }

@@ -36,9 +36,12 @@ export function packingLines(db: Catalogue, listId: string): PackingLine[] {
   return sortByText(liveLines(db, listId), ({ item }) => `${item.title} ${item.born}`);
 }
 
-export function packingProgress(db: Catalogue, listId: string): Progress {
-  const lines = liveLines(db, listId);
+export function progressOf(lines: readonly PackingLine[]): Progress {
   return { packed: lines.filter(({ row }) => row.packed).length, total: lines.length };
+}
+
+export function packingProgress(db: Catalogue, listId: string): Progress {
+  return progressOf(liveLines(db, listId));
 }
 
 /** Gives the rows that are new. An item already on the list keeps its quantity and its tick. */
@@ -76,9 +79,9 @@ export function setQtyNeeded(
   return ok(tx.edit('packingRow', rowId, patch, { force: needsMore }));
 }
 
-export function setPackingRowDeleted(
+export function setPackingRowsDeleted(
   tx: Tx,
-  { rowId, deleted }: { rowId: string; deleted: boolean },
-): Result<PackingRow, never> {
-  return ok(tx.edit('packingRow', rowId, { deleted }));
+  { rowIds, deleted }: { rowIds: readonly string[]; deleted: boolean },
+): Result<PackingRow[], never> {
+  return ok(rowIds.map((id) => tx.edit('packingRow', id, { deleted })));
 }

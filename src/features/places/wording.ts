@@ -1,10 +1,10 @@
-import { nameOf } from '@/core/catalogue/codes';
 import type { Place } from '@/core/catalogue/places';
 import type { CommonFailure } from '@/core/data/transaction';
 import { limits } from '@/core/limits';
 import { countedKinds, type PlaceCounts } from '@/core/storage/counts';
 import { kindsInside, type PlaceKind } from '@/core/storage/hierarchy';
 import type { PlaceFailure } from '@/core/storage/places';
+import { describeCodeFailure } from '@/features/scan/describeCodeFailure';
 import { describeFailure, fieldText, plural } from '@/i18n/common';
 import { placeFailures, placeKinds, placeText } from '@/i18n/places';
 import type { Option } from '@/ui';
@@ -42,12 +42,11 @@ export function describePlaceFailure(failure: PlaceFailure | CommonFailure): str
       return fieldText.required;
     case 'nameTooLong':
       return fieldText.tooLong(limits.nameLength);
-    case 'codeTooLong':
-      return fieldText.tooLong(limits.codeLength);
     case 'nameTaken':
       return placeFailures.nameTaken(placeKinds[failure.holder.kind].one, failure.holder.name);
     case 'duplicateCode':
-      return placeFailures.duplicateCode(nameOf(failure.holder));
+    case 'codeTooLong':
+      return describeCodeFailure(failure);
     case 'placeGone':
     case 'wrongParent':
       return placeFailures[failure.kind];

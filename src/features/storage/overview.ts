@@ -42,7 +42,7 @@ export function overviewOf(
   open: ReadonlySet<string>,
   columns: number,
 ): OverviewEntry[] {
-  const lines = inBatches(unitsOf(db), columns).flatMap((units, line): OverviewEntry[] => [
+  const lines = [...inBatches(unitsOf(db), columns)].flatMap((units, line): OverviewEntry[] => [
     { type: 'tiles', key: `tiles ${line}`, units },
     ...units.flatMap((unit) => unitTree(db, unit, open)),
   ]);

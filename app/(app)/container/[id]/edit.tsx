@@ -1,0 +1,1 @@
+export { EditContainerScreen as default } from '@/features/storage/ContainerEditor';

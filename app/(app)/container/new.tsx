@@ -1,0 +1,1 @@
+export { ContainerEditor as default } from '@/features/storage/ContainerEditor';

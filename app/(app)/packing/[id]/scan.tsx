@@ -1,0 +1,1 @@
+export { PackingScanScreen as default } from '@/features/packing/PackingScanScreen';

@@ -1,0 +1,1 @@
+export { PackingListsScreen as default } from '@/features/packing/PackingListsScreen';

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { setCondition } from '@/core/catalogue/condition';
+import { condition as conditionField } from '@/core/records/fields';
+import type { Condition, Item } from '@/core/records/registry';
+import { conditionTones } from '@/features/items/ConditionBadge';
+import { ItemRow } from '@/features/items/ItemRow';
+import { useRun } from '@/hooks/useWorkspace';
+import { conditionCheckText as text } from '@/i18n/check';
+import { conditionNames } from '@/i18n/items';
+import { Group, sizes, space, Text, tones, Touchable, useColors, useToast } from '@/ui';
+
+/** An item with the four conditions under it, so that a round of checks takes one tap each. */
+export function ConditionCard({ item }: { item: Item }): ReactElement {
+  const run = useRun();
+  const toast = useToast();
+  const colors = useColors();
+
+  function mark(condition: Condition): void {
+    run(setCondition, { itemId: item.id, condition });
+    if (condition === item.condition) return;
+    toast(text.marked(item.title, conditionNames[condition]), {
+      undo: () => run(setCondition, { itemId: item.id, condition: item.condition }),
+    });
+  }
+
+  return (
+    <Group>
+      <ItemRow item={item} />
+      <View role="radiogroup" aria-label={text.conditionOf(item.title)} style={styles.choices}>
+        {conditionField.options.map((condition) => {
+          const chosen = condition === item.condition;
+          const { ink, wash } = tones[conditionTones[condition]];
+          return (
+            <Touchable
+              key={condition}
+              role="radio"
+              aria-checked={chosen}
+              label={conditionNames[condition]}
+              onPress={() => mark(condition)}
+              style={[
+                styles.choice,
+                chosen && { backgroundColor: colors[wash], borderColor: colors[ink] },
+              ]}
+            >
+              <Text variant={chosen ? 'metaStrong' : 'meta'} color={chosen ? ink : 'quiet'}>
+                {conditionNames[condition]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap' },
+  choice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.target,
+    minWidth: '24%',
+    paddingHorizontal: space.xs,
+    borderTopWidth: 2,
+    borderColor: 'transparent',
+  },
+});

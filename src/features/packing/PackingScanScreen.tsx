@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { packByCode, undoPackedScan, type PackedScan } from '@/core/packing/scan';
+import { ScanSurface, type ScanFeedback } from '@/features/scan/ScanSurface';
+import { NotFound } from '@/features/shell/NotFound';
+import { Screen } from '@/features/shell/Screen';
+import { useRun } from '@/hooks/useWorkspace';
+import { packingScanText as text, packingText } from '@/i18n/packing';
+import { Button, Notice, SectionHeading } from '@/ui';
+import { PackingLines } from './PackingLines';
+import { PackingProgress } from './PackingProgress';
+import { scanFeedback } from './scanFeedback';
+import { usePackingList } from './usePackingList';
+
+export function PackingScanScreen(): ReactElement {
+  const run = useRun();
+  const { list, lines, progress } = usePackingList();
+  const [scans, setScans] = useState<PackedScan[]>([]);
+  if (!list) return <NotFound what={packingText.noun} back="/packing" />;
+
+  const listId = list.id;
+  const toPack = lines.filter(({ row }) => !row.packed);
+  const [lastScan, ...earlierScans] = scans;
+
+  function pack(code: string): ScanFeedback {
+    const scan = run(packByCode, { listId, code });
+    if (scan.ok && scan.value.tickedIds.length > 0) setScans((all) => [scan.value, ...all]);
+    return scanFeedback(scan);
+  }
+
+  function undo(scan: PackedScan): void {
+    run(undoPackedScan, scan);
+    setScans(earlierScans);
+  }
+
+  return (
+    <Screen
+      title={text.title}
+      subtitle={list.name}
+      back={`/packing/${listId}`}
+      scroll={false}
+      onScan={null}
+    >
+      <ScanSurface hint={text.hint} onCode={pack}>
+        <PackingLines
+          lines={toPack}
+          header={
+            <>
+              <PackingProgress {...progress} />
+              {lastScan && (
+                <Button
+                  label={text.undo(lastScan.name)}
+                  icon="undo"
+                  variant="secondary"
+                  compact
+                  onPress={() => undo(lastScan)}
+                />
+              )}
+              {toPack.length > 0 && <SectionHeading title={text.toPack} />}
+            </>
+          }
+          empty={lines.length > 0 && <Notice tone="green" message={text.allPacked} />}
+        />
+      </ScanSurface>
+    </Screen>
+  );
+}

@@ -33,10 +33,10 @@ export const taxonomyText = {
   name: 'Name',
   itemCount: (count: number): string => (count === 0 ? 'No items' : plural(count, 'item')),
   removeTag: (name: string): string => `Remove tag ${name}`,
+  tooManyTags: (most: number): string => `An item can have at most ${most} tags`,
   deleted: (name: string): string => `“${name}” deleted`,
-  merge: (from: string, into: string, count: number) => ({
-    title: `Merge into “${into}”?`,
-    message: `“${into}” already exists. It takes over ${plural(count, 'item')} from “${from}”. This cannot be undone.`,
-    confirmLabel: 'Merge',
-  }) as const,
+  merge: 'Merge',
+  mergeTitle: (into: string): string => `Merge into “${into}”?`,
+  mergeMessage: (from: string, into: string, count: number): string =>
+    `“${into}” already exists. It takes over ${plural(count, 'item')} from “${from}”. This cannot be undone.`,
 };

@@ -1,9 +1,10 @@
 import { codeKey } from '../catalogue/codeKey';
 import { findByCode } from '../catalogue/codes';
 import type { Catalogue } from '../data/catalogue';
+import { rowsOf } from '../data/table';
 import type { Tx } from '../data/transaction';
 import { openSessionsOf } from '../lending/sessions';
-import type { Item } from '../records/registry';
+import { updatedAt, type Item } from '../records/registry';
 import { fail, ok, type Result } from '../result';
 import { itemTally } from '../stock/tally';
 import { livePlacement } from './placement';
@@ -42,6 +43,15 @@ export function deleteItems(
   }
   for (const id of deletedIds) tx.remove('item', id);
   return kept[0] && deletedIds.length === 0 ? fail(kept[0]) : ok({ deletedIds, kept });
+}
+
+/** The latest deletion first. */
+export function deletedItems(db: Catalogue): Item[] {
+  return rowsOf(db.item)
+    .filter(({ deleted }) => deleted)
+    .map((item) => ({ item, at: updatedAt(item) }))
+    .sort((a, b) => b.at - a.at)
+    .map(({ item }) => item);
 }
 
 export function restoreItems(

@@ -23,6 +23,15 @@ export function tagsOf(db: Catalogue, item: Item): Named[] {
   return item.tagIds.flatMap((id) => getLive(db, 'tag', id) ?? []);
 }
 
+/** The category or the tags that every one of these items has. */
+export function sharedNames(db: Catalogue, type: NamedType, items: readonly Item[]): string[] {
+  const idsOf = (item: Item): (string | null)[] =>
+    type === 'tag' ? item.tagIds : [item.categoryId];
+  return (items[0] ? idsOf(items[0]) : [])
+    .filter((id) => items.every((item) => idsOf(item).includes(id)))
+    .flatMap((id) => getLive(db, type, id)?.name ?? []);
+}
+
 const sortedLists = new WeakMap<object, readonly Named[]>();
 
 export function listNamed(db: Catalogue, type: NamedType): readonly Named[] {

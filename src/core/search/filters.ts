@@ -1,5 +1,6 @@
 import { containersIn, locationsIn, NOWHERE } from '../catalogue/places';
 import type { Catalogue } from '../data/catalogue';
+import { faultsOf } from '../items/faults';
 import type { Condition, Item } from '../records/registry';
 import { stockOf } from '../stock/stock';
 import { itemTally } from '../stock/tally';
@@ -38,9 +39,7 @@ function placesBeneath(db: Catalogue, placeId: string): Set<string> {
 
 function inCondition(db: Catalogue, item: Item, condition: Condition): boolean {
   if (item.condition === condition) return true;
-  return (
-    (condition === 'missing' || condition === 'broken') && itemTally(db, item.id)[condition] > 0
-  );
+  return faultsOf(db, item).some((fault) => fault.condition === condition);
 }
 
 export function applyFilters(

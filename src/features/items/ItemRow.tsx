@@ -4,6 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { placeTrail } from '@/core/catalogue/places';
 import type { Item } from '@/core/records/registry';
 import { stockOf } from '@/core/stock/stock';
+import { Thumbnail } from '@/features/photos/Thumbnail';
+import { PlacePill } from '@/features/places/PlacePill';
 import { useStoreSelector, useWorkspace } from '@/hooks/useWorkspace';
 import { itemText } from '@/i18n/items';
 import { Badge, CheckRow, Inline, Row, space } from '@/ui';
@@ -54,12 +56,14 @@ export function ItemRow({
     title: item.title,
     meta: details,
     label: [...phrases, ...badges.map(({ label }) => label)].filter(Boolean).join(', '),
+    leading: <Thumbnail photoId={item.photoIds[0]} />,
     trailing: trailing ?? <Badge large label={itemText.quantityPill(stock.quantity)} />,
     children: (
       <Inline wrap gap="xs" style={{ marginTop: space.xs }}>
         {badges.map((badge, index) => (
           <Badge key={index} {...badge} />
         ))}
+        {place ? <PlacePill placement={item} /> : null}
       </Inline>
     ),
   };

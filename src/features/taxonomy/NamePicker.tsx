@@ -16,9 +16,11 @@ interface Props {
   onClose(): void;
   title?: string;
   multiple?: boolean;
+  /** Adds a first choice that picks a blank name. */
+  offerNone?: boolean;
 }
 
-export function NamePicker({ type, title, ...picker }: Props): ReactElement {
+export function NamePicker({ type, title, offerNone, ...picker }: Props): ReactElement {
   const db = useCatalogue();
   const toast = useToast();
   const text = namedText[type];
@@ -34,7 +36,10 @@ export function NamePicker({ type, title, ...picker }: Props): ReactElement {
     <OptionPicker
       {...picker}
       title={title ?? (picker.multiple ? text.many : text.one)}
-      options={[...names].map((name) => ({ value: name, label: name }))}
+      options={[...(offerNone ? [''] : []), ...names].map((name) => ({
+        value: name,
+        label: name || text.none,
+      }))}
       onCreate={create}
       searchLabel={text.searchOrCreate}
       emptyText={text.emptyPicker}

@@ -8,7 +8,7 @@ import type { TextFieldProps } from './TextField';
 
 type Props = Pick<
   TextFieldProps,
-  'label' | 'value' | 'onChange' | 'onSubmit' | 'placeholder' | 'autoFocus'
+  'label' | 'value' | 'onChange' | 'onSubmit' | 'onFocus' | 'placeholder' | 'autoFocus'
 >;
 
 export function SearchField({
@@ -16,6 +16,7 @@ export function SearchField({
   value,
   onChange,
   onSubmit,
+  onFocus,
   placeholder = label,
   autoFocus,
 }: Props): ReactElement {
@@ -43,7 +44,10 @@ export function SearchField({
         returnKeyType="search"
         onChangeText={onChange}
         onSubmitEditing={() => onSubmit?.()}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setFocused(false)}
         style={[styles.input, { color: colors.ink }]}
       />

@@ -31,6 +31,8 @@ export interface Form<Values, Output = unknown> {
   set(patch: Partial<Values>): void;
   /** Shows a command's or the server's refusal beside a field, until that field changes. */
   setError(name: keyof Values, message: string): void;
+  /** The same for several fields. The first takes the focus. */
+  setErrors(errors: Errors<Values>): void;
   /** Gives the parsed values, or shows the errors, moves to the first and gives null. */
   validate(): Output | null;
   reset(values: Values): void;
@@ -74,6 +76,7 @@ export function useForm<Values extends object, Rules extends RulesFor<Values> = 
       focusRequest: focus.name === name ? focus.request : undefined,
     }),
     setError: (name, message) => show({ [name]: message } as Errors<Values>),
+    setErrors: show,
     validate() {
       const parsed: Record<keyof Values, unknown> = { ...values };
       const found: Errors<Values> = {};

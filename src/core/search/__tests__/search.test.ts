@@ -132,6 +132,7 @@ describe('filtering', () => {
     add('Fuel', { expiryDate: '2027-01-18', tags: ['Gold'] });
     const tent = add('Tent', { expiryDate: '2027-01-19' });
     lendOn(phone, chair, { lend: 3, missing: 1 });
+    editOn(phone, chair, { condition: 'broken' });
     lendOn(phone, tent, { lend: 5 });
     const filtered = (filters: ItemFilters, text = '') =>
       store.titles({ filters, text, now: crew.now });

@@ -1,0 +1,1 @@
+export { UnplacedScreen as default } from '@/features/items/list/UnplacedScreen';

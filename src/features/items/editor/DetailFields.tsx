@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { settingsOf } from '@/core/catalogue/organisation';
+import type { ItemForm } from '@/core/items/form';
+import type { SuggestedField } from '@/core/items/suggestion';
+import * as field from '@/core/records/fields';
+import { ManualsField } from '@/features/manuals/ManualsField';
+import { PlaceField } from '@/features/places/PlaceField';
+import { CodeField } from '@/features/scan/CodeField';
+import { CategoryField } from '@/features/taxonomy/CategoryField';
+import { TagsField } from '@/features/taxonomy/TagsField';
+import { useCatalogueValue } from '@/hooks/useCatalogue';
+import { editorText as text, itemFieldNames as names, rentalUnitNames } from '@/i18n/itemEditor';
+import { conditionNames } from '@/i18n/items';
+import {
+  ChoiceField,
+  CountField,
+  DateField,
+  MoneyField,
+  space,
+  Text,
+  TextField,
+  type Form,
+} from '@/ui';
+
+const conditions = field.condition.options.map((value) => ({
+  value,
+  label: conditionNames[value],
+}));
+const rentalUnits = field.rentalUnit.options.map((value) => ({
+  value,
+  label: rentalUnitNames[value],
+}));
+
+interface Props {
+  form: Form<ItemForm>;
+  highlighted: readonly SuggestedField[];
+}
+
+/** Everything about an item that may be left blank, apart from its photos. */
+export function DetailFields({ form, highlighted }: Props): ReactElement {
+  const currency = useCatalogueValue((db) => settingsOf(db).currency);
+  return (
+    <>
+      <PlaceField label={names.place} {...form.field('place')} />
+      <CategoryField
+        value={form.values.category ?? ''}
+        onChange={(name) => form.set({ category: name || null })}
+        highlighted={highlighted.includes('category')}
+      />
+      <TagsField {...form.field('tags')} />
+      <ChoiceField label={names.condition} options={conditions} {...form.field('condition')} />
+      <TextField
+        label={names.notes}
+        multiline
+        highlighted={highlighted.includes('notes')}
+        {...form.field('notes')}
+      />
+      <CodeField type="item" {...form.field('qrCode')} />
+      <ManualsField {...form.field('manualIds')} />
+
+      <Heading title={text.pricing} />
+      <MoneyField label={names.rentalPrice} currency={currency} {...form.field('rentalPrice')} />
+      <ChoiceField label={names.rentalUnit} options={rentalUnits} {...form.field('rentalUnit')} />
+      <MoneyField
+        label={names.unitCost}
+        hint={text.unitCostHint}
+        currency={currency}
+        {...form.field('unitCost')}
+      />
+
+      <Heading title={text.warnings} />
+      <DateField label={names.expiryDate} {...form.field('expiryDate')} />
+      <CountField label={names.parLevel} hint={text.parHint} {...form.field('parLevel')} />
+    </>
+  );
+}
+
+function Heading({ title }: { title: string }): ReactElement {
+  return (
+    <Text variant="heading" role="heading" aria-level={2} style={{ marginTop: space.md }}>
+      {title}
+    </Text>
+  );
+}

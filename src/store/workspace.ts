@@ -8,6 +8,7 @@ import { createDownloads, type Downloads } from './media/downloads';
 import { watchDrafts, type Drafts } from './media/drafts';
 import { createJobs, type Jobs } from './media/jobs';
 import type { LoadFailure } from './persistence/openStore';
+import { retryFailedSaves } from './persistence/retry';
 import { startSyncLoop } from './sync/loop';
 
 /** The records and files that one user holds of one organisation. */
@@ -52,17 +53,18 @@ export function connectWorkspace(
       void downloads.poke();
     },
   });
-  const stopWatching = host.onWake(() => void sync.poke());
+  const stopWatching = host.onWake(() => void sync.syncNow());
+  const saver = retryFailedSaves(copy.device);
 
   return {
     ...copy,
     api,
     jobs,
     downloads,
-    syncNow: sync.poke,
+    syncNow: sync.syncNow,
     disconnect() {
       stopWatching();
-      for (const worker of [sync, jobs, downloads]) worker.stop();
+      for (const worker of [sync, jobs, downloads, saver]) worker.stop();
       copy.device.store.dispatch(statusChanged({ link: 'unknown' }));
     },
   };

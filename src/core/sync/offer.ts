@@ -2,18 +2,30 @@ import { compareStamps, type Stamp } from '../clock';
 import { specOf, type AnyRecord, type Fields } from '../records/registry';
 import { elementKey, pairOf, splitKey, type Change, type ListElement } from './change';
 
+type Step = Omit<Change, 'changeId'>;
+
 /**
  * Takes records apart into changes that rebuild them with their own stamps. A server restored
  * from a backup merges these like any others, so the newest copy on any device wins.
  */
 export function offerRecords(records: readonly AnyRecord[], batchId: string): Change[] {
-  return records
-    .flatMap(historyOf)
-    .sort((a, b) => Number(!a.create) - Number(!b.create) || compareStamps(a.stamp, b.stamp))
-    .map((change, index) => ({ ...change, changeId: `${batchId}.${index}` }));
+  const history = records.flatMap(historyOf).sort((a, b) => compareStamps(a.stamp, b.stamp));
+  const edits = history.filter(({ create }) => !create);
+  return [...history.filter(({ create }) => create), ...edits.flatMap(releaseOf), ...edits].map(
+    (change, index) => ({ ...change, changeId: `${batchId}.${index}` }),
+  );
 }
 
-function historyOf(record: AnyRecord): Omit<Change, 'changeId'>[] {
+/**
+ * A record gave up its old code just before it took its new one. Unless that is said first, two
+ * records that swapped stickers block each other. A stamp cut short sorts just before itself.
+ */
+function releaseOf(edit: Step): Step[] {
+  if (!edit.fields.qrCode) return [];
+  return [{ ...edit, stamp: edit.stamp.slice(0, -1), fields: { qrCode: null } }];
+}
+
+function historyOf(record: AnyRecord): Step[] {
   const { type, id, stamps } = record;
   const spec = specOf(type);
   const edits = new Map<Stamp, Fields>();

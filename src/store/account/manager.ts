@@ -49,6 +49,7 @@ export function createAccountManager(host: Host): AccountManager {
   let state: AccountState = { phase: 'loading' };
   let current: SignIn | null = null;
   let turn = Promise.resolve();
+  const updates = new Set<Outcome>();
 
   function show(next: AccountState): void {
     const kept = next.phase === 'active' && next.workspace;
@@ -78,9 +79,13 @@ export function createAccountManager(host: Host): AccountManager {
     const copy = known ? ok(known) : await openLocalCopy(host, name, account.user.id);
     if (!copy.ok) return { phase: 'failed', failure: copy.failure };
     copies.set(name, copy.value);
-    const expire = (): void => void change({ ...signIn, token: null }, true);
     const api = host.connect({ serverUrl, token, orgId: account.orgId });
-    const workspace = connectWorkspace(host, copy.value, api, expire);
+    const workspace: Workspace = connectWorkspace(
+      host,
+      copy.value,
+      api,
+      () => void expire(workspace),
+    );
     return { phase: 'active', serverUrl, account, workspace };
   }
 
@@ -103,7 +108,21 @@ export function createAccountManager(host: Host): AccountManager {
     return enter(() => vault.write(signIn).then(() => signIn), expired);
   }
 
-  async function update(path: string, body?: object): Outcome {
+  /** A workspace also gets a 401 while its token is being moved to another organisation. */
+  async function expire(workspace: Workspace): Promise<void> {
+    await Promise.all([turn, ...updates]);
+    if (current && state.phase === 'active' && state.workspace === workspace) {
+      await change({ ...current, token: null }, true);
+    }
+  }
+
+  function update(path: string, body?: object): Outcome {
+    const outcome = fetchAccount(path, body).finally(() => updates.delete(outcome));
+    updates.add(outcome);
+    return outcome;
+  }
+
+  async function fetchAccount(path: string, body?: object): Outcome {
     const signIn = current;
     if (!signIn?.token) return fail({ kind: 'signedOut' });
     const api = host.connect(signIn);

@@ -1,11 +1,11 @@
 import { inBatches } from '@/core/batches';
 import { getLive, listLive, type Catalogue } from '@/core/data/catalogue';
-import { getRow } from '@/core/data/table';
+import { diffTable, getRow } from '@/core/data/table';
 import type { Api } from '@/services/api/client';
 import type { FileStore } from '@/services/files/types';
 import { fileChanged } from '../actions';
 import type { Device } from '../device';
-import { createWorker, type Worker } from '../sync/worker';
+import { createPauses, createWorker, type Worker } from '../sync/worker';
 import { mediaPath } from './paths';
 
 const AT_ONCE = 3;
@@ -22,21 +22,24 @@ export interface Downloads extends Worker {
 export const pathField = { thumb: 'thumbPath', full: 'localPath' } as const;
 
 /** Lists need every thumbnail offline, and tutorials their photos and manuals. */
-function wantedAhead(db: Catalogue): Want[] {
-  const thumbs = listLive(db, 'attachment').filter(({ kind }) => kind === 'photo');
-  const guides = listLive(db, 'tutorial').flatMap(({ steps, manualIds }) => [
-    ...steps.flatMap(({ photoId }) => photoId ?? []),
-    ...manualIds,
-  ]);
-  return [
-    ...thumbs.map(({ id }): Want => [id, 'thumb']),
-    ...guides.map((id): Want => [id, 'full']),
-  ];
+function wantedSince(before: Catalogue | undefined, db: Catalogue): Want[] {
+  if (db.attachment === before?.attachment && db.tutorial === before.tutorial) return [];
+  const wants: Want[] = [];
+  diffTable(before?.attachment, db.attachment, (_old, row) => {
+    if (row?.kind === 'photo') wants.push([row.id, 'thumb']);
+  });
+  for (const { steps, manualIds } of listLive(db, 'tutorial')) {
+    const ids = [...steps.flatMap(({ photoId }) => photoId ?? []), ...manualIds];
+    for (const id of ids) wants.push([id, 'full']);
+  }
+  return wants;
 }
 
 export function createDownloads(device: Device, api: Api, files: FileStore): Downloads {
   const { dispatch, getState } = device.store;
   const underWay = new Map<string, Promise<boolean>>();
+  const missing = new Map<string, Want>();
+  const pauses = createPauses(device.now, MOST_PAUSE_MS);
   let covered: Catalogue | undefined;
 
   const has = (id: string, size: FileSize): boolean =>
@@ -69,18 +72,23 @@ export function createDownloads(device: Device, api: Api, files: FileStore): Dow
     return transfer;
   }
 
+  async function fetchAhead([key, want]: [string, Want]): Promise<void> {
+    if ((await fetch(...want)) || !isOnServer(want[0])) missing.delete(key);
+    else pauses.start(key);
+  }
+
   const worker = createWorker(async () => {
     const { db } = device.data();
-    if (db.attachment === covered?.attachment && db.tutorial === covered.tutorial) return 'done';
-    const missing = wantedAhead(db).filter(([id, size]) => !has(id, size) && isOnServer(id));
-    let complete = true;
-    for (const batch of inBatches(missing, AT_ONCE)) {
-      if (getState().status.link !== 'online') return 'done';
-      const fetched = await Promise.all(batch.map((want) => fetch(...want)));
-      complete &&= fetched.every(Boolean);
+    for (const want of wantedSince(covered, db)) {
+      if (!has(...want) && isOnServer(want[0])) missing.set(want.join(), want);
     }
-    if (complete) covered = db;
-    return complete ? 'done' : 'retry';
+    covered = db;
+    const due = [...missing].filter(([key]) => pauses.isOver(key));
+    for (const batch of inBatches(due, AT_ONCE)) {
+      if (getState().status.link !== 'online') return 'done';
+      await Promise.all(batch.map(fetchAhead));
+    }
+    return missing.size > 0 ? 'retry' : 'done';
   }, MOST_PAUSE_MS);
 
   return { ...worker, fetch };

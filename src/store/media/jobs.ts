@@ -8,7 +8,7 @@ import type { FileStore } from '@/services/files/types';
 import { jobChanged } from '../actions';
 import type { Device } from '../device';
 import type { PendingJob } from '../state';
-import { backoffMs, createWorker, type Worker } from '../sync/worker';
+import { createPauses, createWorker, type Worker } from '../sync/worker';
 import { jobState, newJob } from './job';
 import { mediaPath } from './paths';
 
@@ -23,7 +23,7 @@ const routes = {
   },
 };
 
-export interface Jobs extends Worker {
+export interface Jobs extends Omit<Worker, 'idle'> {
   /** Keeps a receipt's photo until the server has read it, and gives the job's id. */
   queueReceipt(photo: {
     uri: string;
@@ -37,10 +37,8 @@ export interface Jobs extends Worker {
 
 export function createJobs(device: Device, api: Api, files: FileStore): Jobs {
   const { dispatch, getState } = device.store;
-  const notBefore = new Map<string, number>();
+  const pauses = createPauses(device.now, MOST_PAUSE_MS);
   const find = (id: string): PendingJob | undefined => getRow(device.data().jobs, id);
-  const pending = (): PendingJob[] =>
-    rowsOf(device.data().jobs).filter((job) => jobState(job) === 'pending');
 
   async function send(job: PendingJob): Promise<ApiResult<unknown>> {
     const { path, reply, timeoutMs } = routes[job.type];
@@ -62,6 +60,8 @@ export function createJobs(device: Device, api: Api, files: FileStore): Jobs {
 
   function finish(job: PendingJob, reply: unknown): void {
     if (job.type === 'receipt') return void dispatch(jobChanged([job.id, { ...job, reply }]));
+    // A locked copy cannot note the upload, so the job waits for a new invite.
+    if (device.data().meta.locked) return;
     dispatch(jobChanged([job.id, undefined]));
     const patch = { remoteUrl: `/media/${job.id}` };
     device.run((tx) => ok(tx.edit('attachment', job.id, patch)), undefined);
@@ -88,26 +88,31 @@ export function createJobs(device: Device, api: Api, files: FileStore): Jobs {
       job.type === 'receipt' && failure.kind === 'refused' && failure.status !== 429;
     const attempts = unreadable ? limits.uploadAttempts : job.attempts + 1;
     const lastError = failure.kind === 'refused' ? failure.code : failure.kind;
-    notBefore.set(job.id, device.now() + backoffMs(attempts, MOST_PAUSE_MS) * 0.75);
+    pauses.start(job.id);
     dispatch(jobChanged([job.id, { ...job, attempts, lastError }]));
     return true;
   }
 
-  const worker = createWorker(async () => {
-    // Someone may be waiting on a receipt, so those go first.
-    const jobs = pending().sort(
-      (a, b) => Number(a.type === 'upload') - Number(b.type === 'upload'),
-    );
-    for (const job of jobs) {
-      if (getState().status.link !== 'online') return 'done';
-      const due = (notBefore.get(job.id) ?? 0) <= device.now();
-      if (due && find(job.id) === job && !(await attempt(job))) break;
-    }
-    return pending().length > 0 ? 'retry' : 'done';
-  }, MOST_PAUSE_MS);
+  // Someone may be waiting on a receipt, so those never queue behind photos.
+  const [uploads, receipts] = [workerFor('upload'), workerFor('receipt')];
+  const poke = async (): Promise<void> =>
+    void (await Promise.all([uploads.poke(), receipts.poke()]));
+
+  function workerFor(type: PendingJob['type']): Worker {
+    const pending = (): PendingJob[] =>
+      rowsOf(device.data().jobs).filter((job) => job.type === type && jobState(job) === 'pending');
+    return createWorker(async () => {
+      for (const job of pending()) {
+        if (getState().status.link !== 'online') return 'done';
+        if (pauses.isOver(job.id) && find(job.id) === job && !(await attempt(job))) break;
+      }
+      return pending().length > 0 ? 'retry' : 'done';
+    }, MOST_PAUSE_MS);
+  }
 
   return {
-    ...worker,
+    poke,
+    stop: () => [uploads, receipts].forEach((worker) => worker.stop()),
     async queueReceipt({ uri, mimeType }) {
       const id = device.newId();
       const payloadPath = mediaPath(id, 'photo');
@@ -119,14 +124,14 @@ export function createJobs(device: Device, api: Api, files: FileStore): Jobs {
       dispatch(
         jobChanged([id, newJob(device.now(), { id, type: 'receipt', payloadPath, mimeType })]),
       );
-      void worker.poke();
+      void receipts.poke();
       return ok(id);
     },
     retry(id) {
       const job = find(id);
       if (job) dispatch(jobChanged([id, { ...job, attempts: 0, lastError: null }]));
-      notBefore.delete(id);
-      return worker.poke();
+      pauses.forget(id);
+      return poke();
     },
     dismissReceipt(id) {
       const job = find(id);

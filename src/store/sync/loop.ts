@@ -3,19 +3,27 @@ import type { Api, ApiFailure } from '@/services/api/client';
 import { lockChanged, statusChanged } from '../actions';
 import type { Device } from '../device';
 import { syncOnce } from './syncOnce';
-import { createWorker, type Worker } from './worker';
+import { backoffMs, createWorker, type Worker } from './worker';
 
 const MOST_PAUSE_MS = 30_000;
+const MOST_POLL_PAUSE_MS = 5_000;
 
 interface LoopEvents {
   onSynced(): void;
   onSignedOut(): void;
 }
 
-/** Syncs on each write, when poked, and when the server says that someone else has written. */
-export function startSyncLoop(device: Device, server: Api, events: LoopEvents): Worker {
+export interface SyncLoop {
+  /** Also renews the long poll, whose connection dies unnoticed when the network changes. */
+  syncNow(): Promise<void>;
+  stop(): void;
+}
+
+/** Syncs on each write, when asked, and when the server says that someone else has written. */
+export function startSyncLoop(device: Device, server: Api, events: LoopEvents): SyncLoop {
   const { dispatch, getState } = device.store;
   const abort = new AbortController();
+  let poll: AbortController | undefined;
   const api: Api = { ...server, call: (call) => server.call({ ...call, signal: abort.signal }) };
 
   function report({ kind }: ApiFailure): 'done' | 'retry' {
@@ -37,15 +45,20 @@ export function startSyncLoop(device: Device, server: Api, events: LoopEvents): 
   }, MOST_PAUSE_MS);
 
   const listener: Worker = createWorker(async () => {
-    while (getState().status.link === 'online') {
+    let failures = 0;
+    while (!abort.signal.aborted && getState().status.link === 'online') {
+      const { signal } = (poll = new AbortController());
       const path = `/sync/wait?since=${device.data().meta.cursor}`;
-      const result = await api.call({ method: 'GET', path, reply: waitReply });
-      if (abort.signal.aborted) break;
+      const result = await server.call({ method: 'GET', path, reply: waitReply, signal });
+      if (signal.aborted) continue;
+      // The news may be this device's own push, whose pull is still under way.
+      await syncer.idle();
       const { cursor, epoch } = device.data().meta;
-      if (result.ok && result.value.latest <= cursor && result.value.epoch === epoch) continue;
+      const inStep = result.ok && result.value.latest <= cursor && result.value.epoch === epoch;
+      if (!inStep) await syncer.poke();
       // A proxy may cut long polls while plain calls get through: this must not become a busy loop.
-      if (!result.ok) await new Promise((resolve) => setTimeout(resolve, 1_000));
-      await syncer.poke();
+      failures = result.ok ? 0 : failures + 1;
+      if (failures > 0) await pause(backoffMs(failures, MOST_POLL_PAUSE_MS), signal);
     }
     return 'done';
   }, MOST_PAUSE_MS);
@@ -54,12 +67,24 @@ export function startSyncLoop(device: Device, server: Api, events: LoopEvents): 
   void syncer.poke();
 
   return {
-    poke: syncer.poke,
+    syncNow() {
+      poll?.abort();
+      return syncer.poke();
+    },
     stop() {
       unsubscribe();
       syncer.stop();
       listener.stop();
       abort.abort();
+      poll?.abort();
     },
   };
+}
+
+function pause(ms: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    if (signal.aborted) return resolve();
+    const timer = setTimeout(resolve, ms);
+    signal.addEventListener('abort', () => resolve(clearTimeout(timer)));
+  });
 }

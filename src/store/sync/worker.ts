@@ -3,12 +3,34 @@ const FIRST_RETRY_MS = 1_000;
 export interface Worker {
   /** Runs the job now, or once more after the run under way. Resolves when it is idle again. */
   poke(): Promise<void>;
+  /** Resolves once the run under way, if any, is over. */
+  idle(): Promise<void>;
   stop(): void;
 }
 
 /** Doubles with each failure. The spread keeps a crew's phones from retrying in step. */
-export function backoffMs(failures: number, mostMs: number): number {
-  return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), mostMs) * (0.75 + Math.random() / 4);
+export function backoffMs(failures: number, mostMs: number, spread = Math.random()): number {
+  return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), mostMs) * (0.75 + spread / 4);
+}
+
+/** Backoff for each of a job's parts, so that being poked for one does not hurry the others. */
+export function createPauses(
+  now: () => number,
+  mostMs: number,
+): { isOver(key: string): boolean; start(key: string): void; forget(key: string): void } {
+  const pauses = new Map<string, { failures: number; from: number; ms: number }>();
+  return {
+    isOver(key) {
+      const pause = pauses.get(key);
+      // The clock may have been put back meanwhile.
+      return !pause || Math.abs(now() - pause.from) >= pause.ms;
+    },
+    start(key) {
+      const failures = (pauses.get(key)?.failures ?? 0) + 1;
+      pauses.set(key, { failures, from: now(), ms: backoffMs(failures, mostMs, 0) });
+    },
+    forget: (key) => void pauses.delete(key),
+  };
 }
 
 /** Runs one job at a time, and again after a pause for as long as it reports work left over. */
@@ -37,6 +59,7 @@ export function createWorker(job: () => Promise<'done' | 'retry'>, mostPauseMs: 
 
   return {
     poke,
+    idle: async () => running,
     stop() {
       stopped = true;
       clearTimeout(timer);

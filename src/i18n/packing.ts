@@ -5,6 +5,7 @@ export const packingText = {
   noun: 'packing list',
   newList: 'New packing list',
   editList: 'Edit list',
+  lend: 'Lend or book these items',
   deleteList: 'Delete list',
   create: 'Create list',
   name: 'Name',

@@ -1,7 +1,7 @@
 import { itemsIn } from '../catalogue/places';
-import type { Catalogue } from '../data/catalogue';
-import { countsOf, linesOf } from '../lending/lines';
-import { openSessionsOf } from '../lending/sessions';
+import { getLive, type Catalogue } from '../data/catalogue';
+import { faultsOf } from '../items/faults';
+import { countsOf, linesOfItem } from '../lending/lines';
 import type { Item } from '../records/registry';
 import { stockOf } from '../stock/stock';
 import { sortByText } from '../text/fold';
@@ -14,18 +14,18 @@ export interface KitGap {
 }
 
 function borrowersOf(db: Catalogue, itemId: string): string[] {
-  const holding = openSessionsOf(db, itemId).filter(({ id }) =>
-    linesOf(db, id).some((line) => line.itemId === itemId && countsOf(db, line).stillOut > 0),
-  );
-  return [...new Set(holding.map(({ borrowerName }) => borrowerName))];
+  const names = linesOfItem(db, itemId)
+    .filter((line) => countsOf(db, line).stillOut > 0)
+    .flatMap(({ sessionId }) => getLive(db, 'borrowSession', sessionId)?.borrowerName ?? []);
+  return [...new Set(names)];
 }
 
 /** The parts that keep a kit from being built today. None means that it is complete. */
 export function kitGaps(db: Catalogue, containerId: string): KitGap[] {
   const gaps = itemsIn(db, containerId).flatMap((item): KitGap[] => {
-    const { quantity, out, missing, broken } = stockOf(db, item);
-    const usable = item.condition === 'ok' || item.condition === 'damaged';
-    if (usable && quantity > 0 && out + missing + broken === 0) return [];
+    const { quantity, out } = stockOf(db, item);
+    const usable = faultsOf(db, item).every(({ condition }) => condition === 'damaged');
+    if (usable && quantity > 0 && out === 0) return [];
     return [{ item, out, borrowers: out > 0 ? borrowersOf(db, item.id) : [] }];
   });
   return sortByText(gaps, ({ item }) => item.title);

@@ -62,6 +62,12 @@ export function PackingListScreen(): ReactElement {
       onScan={scan}
       menu={[
         { label: text.editList, icon: 'pencil-outline', onPress: () => setSheet('details') },
+        {
+          label: text.lend,
+          icon: 'account-arrow-right-outline',
+          disabled: lines.length === 0,
+          onPress: () => router.push(`/session/new?listId=${id}`),
+        },
         { label: text.deleteList, icon: 'trash-can-outline', danger: true, onPress: remove },
       ]}
       toolbar={lines.length > 0 && <PackingProgress {...progress} />}

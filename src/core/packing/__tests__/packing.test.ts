@@ -8,7 +8,7 @@ import {
   packingProgress,
   packingRowId,
   setPacked,
-  setPackingRowDeleted,
+  setPackingRowsDeleted,
   setQtyNeeded,
 } from '../rows';
 import { packByCode, undoPackedScan } from '../scan';
@@ -103,7 +103,7 @@ describe('building a list', () => {
     const { ours, chair, rowId, add, tick, lines } = wedding();
     add(ours, chair);
     tick(ours, chair);
-    ours.must(setPackingRowDeleted, { rowId: rowId(chair), deleted: true });
+    ours.must(setPackingRowsDeleted, { rowIds: [rowId(chair)], deleted: true });
     add(ours, chair);
     expect(lines(ours)).toEqual([['Chair', 1, false]]);
   });

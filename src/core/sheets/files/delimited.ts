@@ -1,0 +1,44 @@
+import { ensureString } from 'ensure-string';
+import Papa from 'papaparse';
+import { plainMoney } from '../../numbers';
+import { fail, ok, type Result } from '../../result';
+import type { FileFailure, Grid } from '../grid';
+import type { Report } from '../report';
+import { findHeader, HEADER_SEARCH_ROWS } from '../table';
+import { escapeText, unescapeText } from './escape';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+
+function parse(text: string, delimiter: string, preview: number): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, { delimiter, preview, newline: '\n', transform: unescapeText });
+}
+
+/** Titles above the header and decimal commas mislead a count of separators. Headings do not. */
+function separatorOf(text: string): string {
+  const start = text.slice(0, 100_000);
+  const scores = SEPARATORS.map(
+    (separator) => findHeader(parse(start, separator, HEADER_SEARCH_ROWS).data).score,
+  );
+  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+export function readDelimited(bytes: Uint8Array, mostRows: number): Result<Grid[], FileFailure> {
+  const text = ensureString(bytes).replace(/\r*\n|\r/g, '\n');
+  if (/^%PDF|[\0-\x08]/.test(text.slice(0, 1000))) return fail({ kind: 'notASpreadsheet' });
+  const { data, errors } = parse(text, separatorOf(text), mostRows);
+  // A stray quote swallows the rows after it, so none of them can be trusted.
+  const stray = errors.find(({ type }) => type === 'Quotes');
+  return stray ? fail({ kind: 'strayQuote', row: (stray.row ?? 0) + 1 }) : ok([{ name: '', rows: data }]);
+}
+
+export function writeCsv({ columns, rows }: Report): string {
+  const data = rows.map((row) =>
+    row.map((value, at) => {
+      const format = columns[at]?.format;
+      if (typeof value === 'string') return format === 'text' ? escapeText(value) : value;
+      return value !== null && format === 'money' ? plainMoney(value) : value;
+    }),
+  );
+  // Without the byte order mark, Excel does not read the file as UTF-8.
+  return `\ufeff${Papa.unparse([columns.map(({ heading }) => heading), ...data])}\r\n`;
+}

@@ -1,0 +1,70 @@
+import { isFingerprint } from './fingerprint';
+import { isFilled, textOf, type Cell, type Grid } from './grid';
+import { headingKey, meaningOf } from './headings';
+
+export const HEADER_SEARCH_ROWS = 50;
+
+export interface TableRow {
+  /** As the spreadsheet numbers it. */
+  row: number;
+  cells: readonly Cell[];
+}
+
+export interface Table {
+  grid: Grid;
+  headings: string[];
+  /** How many kinds of column the headings name. */
+  recognised: number;
+  rows: TableRow[];
+  /** Rows that are no items: totals, footnotes, folders and repeats of the header. */
+  passedOver: number[];
+}
+
+const TOTALS =
+  /^(?:(?:grand|sub)[ -]?)?(?:totals?|sum)(?:[ :(]+(?:\d+ )?(?:items|units|rows|quantity|stock|value|cost)\)?)?(?: ?:[\d., ]*)?$/i;
+const FOOTNOTE =
+  /^(?:[*#] |(?:report )?(?:generated|exported|printed|prepared|last updated)(?::| (?:by|on|at|from|\d))|(?:source|notes?):|page \d|end of |\d+ (?:rows|records)\b)/i;
+
+/** The row that names the most kinds of column, or else the first of the widest rows. */
+export function findHeader(rows: readonly Cell[][]): { at: number; score: number } {
+  let best = { at: 0, score: 0 };
+  rows.slice(0, HEADER_SEARCH_ROWS).forEach((cells, at) => {
+    const filled = cells.filter(isFilled);
+    const named = new Set(filled.flatMap((cell) => meaningOf(textOf(cell))?.target ?? [])).size;
+    // An item may be called "Box" or "Rack", but no header holds a bare number beside one name.
+    const isItem = named < 3 && filled.some((cell) => /^\d{1,3}$/.test(textOf(cell)));
+    const score = (isItem ? 0 : named) + filled.length / (filled.length + 1);
+    if (score > best.score) best = { at, score };
+  });
+  return best;
+}
+
+/** Tells the rows under these headings that are no items. */
+function nonItemTest(headings: readonly string[]): (cells: readonly Cell[]) => boolean {
+  const entryTypeAt = headings.findIndex((heading) => headingKey(heading) === 'entrytype');
+  const titleAt = headings.findIndex((heading) => meaningOf(heading)?.target === 'title');
+  return (cells) => {
+    if (cells.some(isFingerprint)) return false;
+    const first = textOf(cells.find(isFilled));
+    return (
+      TOTALS.test(textOf(cells[titleAt]) || first) ||
+      (FOOTNOTE.test(first) && cells.filter(isFilled).length === 1) ||
+      /^folder$/i.test(textOf(cells[entryTypeAt])) ||
+      headings.every((heading, at) => heading === textOf(cells[at]))
+    );
+  };
+}
+
+export function tableOf(grid: Grid, { hasHeader = true } = {}): Table {
+  const { at, score } = hasHeader ? findHeader(grid.rows) : { at: -1, score: 0 };
+  const widest = (): Cell[] => grid.rows.reduce((a, b) => (b.length > a.length ? b : a), []);
+  const headings = grid.rows[at]?.map(textOf) ?? widest().map(() => '');
+  const table: Table = { grid, headings, recognised: Math.floor(score), rows: [], passedOver: [] };
+  const isNoItem = nonItemTest(headings);
+  grid.rows.forEach((cells, index) => {
+    if (index <= at || !cells.some(isFilled)) return;
+    if (isNoItem(cells)) table.passedOver.push(index + 1);
+    else table.rows.push({ row: index + 1, cells });
+  });
+  return table;
+}

@@ -68,7 +68,10 @@ async function main(): Promise<void> {
 
   // npm runs scripts from the project's root, wherever it was called.
   const path = resolve(process.env.INIT_CWD ?? '', positionals[0]);
-  const file = await readSpreadsheet({ size: (await stat(path)).size, bytes: () => readFile(path) });
+  const file = await readSpreadsheet({
+    size: (await stat(path)).size,
+    bytes: () => readFile(path),
+  });
   if (!file.ok) throw new Error(describeFileFailure(file.failure));
   const names = file.value.map(({ grid }) => grid.name);
   const table = file.value[options.sheet === undefined ? 0 : names.indexOf(options.sheet)];
@@ -80,9 +83,11 @@ async function main(): Promise<void> {
     console.error(`Rows passed over as totals, folders or notes: ${table.passedOver.join(', ')}`);
   }
 
-  const choices = firstChoices(table).map(
-    ({ target }): ColumnChoice => ({ target: (target === 'price' && price) || target, mark, order }),
-  );
+  const choices = firstChoices(table).map(({ target }): ColumnChoice => ({
+    target: (target === 'price' && price) || target,
+    mark,
+    order,
+  }));
   const rows = readRows(table, choices);
   if (!rows.ok) {
     if (rows.failure.kind !== 'openQuestions') throw new Error(describeFileFailure(rows.failure));

@@ -26,4 +26,8 @@ export const limits = {
   assistPhotoBytes: 20 * MB,
   aiTimeoutMs: 20_000,
   linesPerReceipt: 200,
+  importRows: 100_000,
+  importColumns: 200,
+  /** What a workbook may unpack to. */
+  unpackedBytes: 250 * MB,
 } as const;

@@ -34,8 +34,10 @@ function patchOf(tx: Tx, { values, containerKind }: Step): Patch<'item'> {
   if (typeof quantity === 'number') patch.quantity = quantity;
   if (condition) patch.condition = condition;
   if (notes !== undefined) patch.notes = notes ?? '';
-  if (category !== undefined) patch.categoryId = category && ensureNamed(tx, 'category', category).id;
-  if (tags !== undefined) patch.tagIds = (tags ?? []).map((name) => ensureNamed(tx, 'tag', name).id);
+  if (category !== undefined)
+    patch.categoryId = category && ensureNamed(tx, 'category', category).id;
+  if (tags !== undefined)
+    patch.tagIds = (tags ?? []).map((name) => ensureNamed(tx, 'tag', name).id);
   if (path === undefined && container === undefined) return patch;
   const place = { path: path ?? [], container: container ?? '', kind: containerKind };
   return Object.assign(patch, ensurePlace(tx, place));
@@ -63,7 +65,9 @@ export function applySteps(tx: Tx, steps: readonly Step[]): Result<Applied, neve
       const saved = updateItem(tx, { base: before, patch });
       if (saved.ok) applied.written.push({ before, after: saved.value });
     } else {
-      applied.written.push({ after: tx.create('item', { title: step.title, quantity: 1, ...patch }) });
+      applied.written.push({
+        after: tx.create('item', { title: step.title, quantity: 1, ...patch }),
+      });
     }
   }
   return ok(applied);

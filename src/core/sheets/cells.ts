@@ -7,7 +7,10 @@ import { fold, nameKey, tidy } from '../text/fold';
 import { proseOf, textOf, type Cell } from './grid';
 
 const CONDITIONS: [Condition, RegExp][] = [
-  ['ok', /^(?:ok|okay|(?:very )?good|fine|great|excellent|(?:like |as |brand )?new|used|fair|working)$/],
+  [
+    'ok',
+    /^(?:ok|okay|(?:very )?good|fine|great|excellent|(?:like |as |brand )?new|used|fair|working)$/,
+  ],
   ['damaged', /^(?:damaged|poor|worn|scratched|stained|torn|chipped|dented|(?:needs? )?repairs?)$/],
   ['broken', /^(?:broken|faulty|defective|unusable|dead|not working|out of order)$/],
   ['missing', /^(?:missing|lost|stolen|lost ?stolen)$/],

@@ -10,7 +10,8 @@ const SHARED: readonly Target[] = ['title', 'tags', 'shelf', 'qrCode', 'notes'];
 /** Exported for the reader's sake. They follow from the lending, so they are not read back. */
 const DERIVED = /^(?:out|available)$/;
 /** Address books and bank statements have a Name or a Description too. */
-const OTHER_RECORDS = /^(?:e?mail(?:address)?|(?:tele)?phone(?:number)?|(?:first|last|sur)name|debit|credit|balance|iban|salary)$/;
+const OTHER_RECORDS =
+  /^(?:e?mail(?:address)?|(?:tele)?phone(?:number)?|(?:first|last|sur)name|debit|credit|balance|iban|salary)$/;
 
 export function cellsIn({ rows }: Pick<Table, 'rows'>, column: number): Cell[] {
   return rows.map(({ cells }) => cells[column]).filter(hasValue);

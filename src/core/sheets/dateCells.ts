@@ -8,7 +8,9 @@ const DAY_MS = 86_400_000;
 /** The day from which spreadsheets count. */
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const MONTHS =
-  'january february march april may june july august september october november december'.split(' ');
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
 
 const TIME = /(?:t|,? )\d{1,2}:\d\d.*$/;
 const FILLERS = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\bof\b/g;
@@ -58,7 +60,10 @@ export function dateReadings(cell: Cell): Record<DateOrder, CalendarDate | null>
   return /[a-z]/.test(a + b) ? both(readings.dayFirst ?? readings.monthFirst) : readings;
 }
 
-export function readDate(cell: Cell, order?: DateOrder): Result<CalendarDate, { kind: 'notADate' }> {
+export function readDate(
+  cell: Cell,
+  order?: DateOrder,
+): Result<CalendarDate, { kind: 'notADate' }> {
   const readings = dateReadings(cell);
   const date = readings[order ?? 'dayFirst'] ?? readings.dayFirst ?? readings.monthFirst;
   return date ? ok(date) : fail({ kind: 'notADate' });

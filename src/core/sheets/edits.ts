@@ -25,7 +25,10 @@ function withExtras(notes: string | null | undefined, extras: readonly string[])
 }
 
 /** A container named without a location is the one of that name, wherever it stands. */
-function pathTo(db: Catalogue, container: string | null | undefined): ItemValues['path'] | undefined {
+function pathTo(
+  db: Catalogue,
+  container: string | null | undefined,
+): ItemValues['path'] | undefined {
   const [only, another] = container ? containersNamed(db, nameKey(container)) : [];
   if (!only || another) return undefined;
   return orNull(placeTrail(db, only).map(({ name }) => name));
@@ -67,7 +70,10 @@ export function changedValues(
     asked.rentalUnit = after('rentalPrice') === null ? null : unit;
   }
 
-  const changes = keep(asked, (field) => valueKey(field, asked[field]) !== valueKey(field, current[field]));
+  const changes = keep(
+    asked,
+    (field) => valueKey(field, asked[field]) !== valueKey(field, current[field]),
+  );
   if (changes.path !== undefined || changes.container !== undefined) {
     changes.container = values.container ?? null;
     changes.path = values.path ?? pathTo(db, values.container) ?? after('path');

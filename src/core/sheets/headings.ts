@@ -41,7 +41,8 @@ const HEADINGS = {
   price: 'price, unit price, price each, price per unit, item price',
   qrCode: `qr code, qr, qr id, asset tag, asset id, barcode qr1 data, barcode, barcode qr2 data, ean,
     upc, gtin, code?, item code?, sku?`,
-  notes: 'notes, note, description, item description, product description, details, comments, comment, remarks',
+  notes:
+    'notes, note, description, item description, product description, details, comments, comment, remarks',
   id: 'id?',
   fingerprint: 'as exported',
   /** Kept in the notes, under its heading. */

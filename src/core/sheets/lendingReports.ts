@@ -54,19 +54,19 @@ export function sessionReport(db: Catalogue, now: number): Report {
     units('Still out', 'stillOut'),
     column('Kind', 'text', ({ session }) => (session.isRental ? 'rental' : 'loan'), 10),
     column('Currency', 'text', ({ session }) => session.currency, 10),
-      money('Rent', (bill) => sumOf(bill.lines, ({ amount }) => amount)),
-      money('Extension fees', (bill) => sumOf(bill.extensions, ({ fee }) => fee)),
-      money('Rental total', (bill) => bill.rentalTotal),
-      charges('Late charges', 'late'),
-      charges('Damage and loss', 'damage', 'loss'),
-      charges('Other charges', 'other'),
-      charges('Discounts and credits', 'discount', 'credit'),
-      money('Tax', (bill) => bill.tax),
-      money('Total', (bill) => bill.total),
-      money('Paid', (bill) => 0 - sumOf(bill.payments, effectOf)),
-      money('Deposit applied', (bill) => bill.deposit.applied),
-      money('Balance', (bill) => bill.balance),
-      money('Deposit held', (bill) => bill.deposit.held),
+    money('Rent', (bill) => sumOf(bill.lines, ({ amount }) => amount)),
+    money('Extension fees', (bill) => sumOf(bill.extensions, ({ fee }) => fee)),
+    money('Rental total', (bill) => bill.rentalTotal),
+    charges('Late charges', 'late'),
+    charges('Damage and loss', 'damage', 'loss'),
+    charges('Other charges', 'other'),
+    charges('Discounts and credits', 'discount', 'credit'),
+    money('Tax', (bill) => bill.tax),
+    money('Total', (bill) => bill.total),
+    money('Paid', (bill) => 0 - sumOf(bill.payments, effectOf)),
+    money('Deposit applied', (bill) => bill.deposit.applied),
+    money('Balance', (bill) => bill.balance),
+    money('Deposit held', (bill) => bill.deposit.held),
     column('ID', 'text', ({ session }) => session.id),
   ]);
 }
@@ -87,7 +87,10 @@ export function stillOutReport(db: Catalogue, now: number): Report {
     column(
       'Goes back to',
       'text',
-      ({ item }) => placeTrail(db, item).map(({ name }) => name).join(' / '),
+      ({ item }) =>
+        placeTrail(db, item)
+          .map(({ name }) => name)
+          .join(' / '),
       36,
     ),
   ]);

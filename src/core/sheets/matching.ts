@@ -26,7 +26,9 @@ function namesakeFinder(
   return ({ values: given }) => {
     const named = (['path', 'container'] as const).filter((field) => given[field]);
     const keyOf = (values: Partial<ItemValues>): string =>
-      [nameKey(values.title ?? ''), ...named.map((field) => valueKey(field, values[field]))].join('\t');
+      [nameKey(values.title ?? ''), ...named.map((field) => valueKey(field, values[field]))].join(
+        '\t',
+      );
     const shape = `${named} ${!given.qrCode}`;
     let index = indexes.get(shape);
     if (!index) {

@@ -9,7 +9,10 @@ import { removeUnused, undoWrites } from './undo';
 const BATCH_ROWS = 1000;
 
 export interface Runner {
-  run<Input, Value>(command: Command<Input, Value, never>, input: Input): Result<Value, CommonFailure>;
+  run<Input, Value>(
+    command: Command<Input, Value, never>,
+    input: Input,
+  ): Result<Value, CommonFailure>;
   /** Awaited after each batch, so that the screen can draw. */
   onProgress(done: number, total: number): Promise<void> | void;
 }
@@ -42,7 +45,10 @@ async function runBatches<Row, Value>(
 }
 
 export async function runImport(runner: Runner, plan: Plan): Promise<Imported> {
-  const { values, failure } = await runBatches(runner, applySteps, [...plan.updated, ...plan.added]);
+  const { values, failure } = await runBatches(runner, applySteps, [
+    ...plan.updated,
+    ...plan.added,
+  ]);
   return {
     written: values.flatMap(({ written }) => written),
     made: values.flatMap(({ made }) => made),

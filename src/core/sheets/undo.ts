@@ -36,7 +36,9 @@ function agree(a: Item, b: Item, fields: readonly (keyof Item)[]): boolean {
 
 function revert(tx: Tx, db: Catalogue, { before, after }: Required<Written>): void {
   const item = tx.need('item', after.id);
-  const fields = GROUPS.filter((group) => !agree(before, after, group) && agree(item, after, group));
+  const fields = GROUPS.filter(
+    (group) => !agree(before, after, group) && agree(item, after, group),
+  );
   const { condition, ...patch }: Patch<'item'> = Object.fromEntries(
     fields.flat().map((field) => [field, before[field]]),
   );

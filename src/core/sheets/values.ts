@@ -38,7 +38,8 @@ export function orNull<Value extends string | string[]>(value: Value): Value | n
 
 export function valuesOf(db: Catalogue, item: Item): ItemValues {
   const trail = placeTrail(db, item);
-  const { title, condition, expiryDate, parLevel, rentalPrice, rentalUnit, unitCost, qrCode } = item;
+  const { title, condition, expiryDate, parLevel, rentalPrice, rentalUnit, unitCost, qrCode } =
+    item;
   return {
     title,
     quantity: stockOf(db, item).quantity,

@@ -28,7 +28,9 @@ export function readDelimited(bytes: Uint8Array, mostRows: number): Result<Grid[
   const { data, errors } = parse(text, separatorOf(text), mostRows);
   // A stray quote swallows the rows after it, so none of them can be trusted.
   const stray = errors.find(({ type }) => type === 'Quotes');
-  return stray ? fail({ kind: 'strayQuote', row: (stray.row ?? 0) + 1 }) : ok([{ name: '', rows: data }]);
+  return stray
+    ? fail({ kind: 'strayQuote', row: (stray.row ?? 0) + 1 })
+    : ok([{ name: '', rows: data }]);
 }
 
 export function writeCsv({ columns, rows }: Report): string {

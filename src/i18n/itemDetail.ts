@@ -5,7 +5,6 @@ export const detailText = {
   available: 'Available',
   out: 'Out',
   details: 'Details',
-  lend: 'Lend',
   move: 'Move',
   duplicate: 'Duplicate',
   delete: 'Delete item',

@@ -34,7 +34,6 @@ export const editorText = {
   titleRequired: 'Give the item a title',
   wholeNumber: 'Enter a whole number',
   tooMany: (most: number): string => `Use at most ${formatCount(most)}`,
-  duplicateCode: (holder: string): string => `This code is already on “${holder}”`,
 };
 
 export const quantityText = {

@@ -60,7 +60,6 @@ function ItemDetail({ db, item }: { db: Catalogue; item: Item }): ReactElement {
     <Screen
       title={text.title}
       menu={[
-        { label: text.move, icon: 'dolly', onPress: () => setMoving(true) },
         {
           label: text.duplicate,
           icon: 'content-copy',
@@ -78,9 +77,9 @@ function ItemDetail({ db, item }: { db: Catalogue; item: Item }): ReactElement {
           <Button
             grow
             variant="secondary"
-            icon="truck-outline"
-            label={text.lend}
-            onPress={() => router.push(`/session/new?itemId=${id}`)}
+            icon="dolly"
+            label={text.move}
+            onPress={() => setMoving(true)}
           />
           <Button
             grow

@@ -1,6 +1,5 @@
-import { nameOf } from '@/core/catalogue/codes';
 import type { FieldProblem } from '@/core/items/form';
-import { limits } from '@/core/limits';
+import { describeCodeFailure } from '@/features/scan/describeCodeFailure';
 import { describeFailure, fieldText } from '@/i18n/common';
 import { editorText, quantityText } from '@/i18n/itemEditor';
 
@@ -17,9 +16,8 @@ export function describeProblem(field: string, problem: FieldProblem): string {
     case 'tooMany':
       return editorText.tooMany(problem.most);
     case 'codeTooLong':
-      return fieldText.tooLong(limits.codeLength);
     case 'duplicateCode':
-      return editorText.duplicateCode(nameOf(problem.holder));
+      return describeCodeFailure(problem);
     default: {
       const isCount = field === 'quantity' || field === 'parLevel';
       return isCount && problem.kind === 'tooManyDecimals'

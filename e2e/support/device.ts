@@ -51,7 +51,7 @@ export async function launchDevice(
       viewport: { width: 390, height: 844 },
       locale: 'en-US',
       timezoneId: 'America/New_York',
-      permissions: permission === 'granted' ? ['camera'] : undefined,
+      permissions: { granted: ['camera'], denied: [], ask: undefined }[permission],
       offline,
       ...options,
     });

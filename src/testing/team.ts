@@ -23,6 +23,7 @@ interface Server {
 /** An organisation made through the API. Its records come from a colleague's device in Node. */
 export interface Team {
   admin: SignIn;
+  invite(email: string, role?: Role): Promise<unknown>;
   addMember(email: string, role?: Role): Promise<SignIn>;
   /** Runs a command that has to succeed, and sends its changes. */
   run<Input, Value, Failure>(command: Command<Input, Value, Failure>, input: Input): Promise<Value>;
@@ -62,8 +63,10 @@ export async function createTeam(server: Server, organisation: NewOrganisation):
 
   const team: Team = {
     admin,
-    async addMember(email, role = 'member') {
-      await post(server, admin, '/members/invite', { email, role }, doneReply);
+    invite: (email, role = 'member') =>
+      post(server, admin, '/members/invite', { email, role }, doneReply),
+    async addMember(email, role) {
+      await team.invite(email, role);
       return signUp(server, email, '/invites/accept', {});
     },
     async run(command, input) {

@@ -1,0 +1,28 @@
+import { expect, test } from '../support/test';
+
+test('check 3: an item with a photo appears at once offline, and reaches a second device later', async ({
+  team,
+  openDevice,
+}) => {
+  const first = await openDevice({ user: team.admin });
+  const { page } = first;
+  await expect(page.getByRole('button', { name: 'Synced' })).toBeVisible();
+  await first.setOffline(true);
+
+  await page.getByRole('button', { name: 'Add item' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Brass lantern');
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose photo' }).click();
+  await (await chooser).setFiles('assets/icon.png');
+  await expect(page.getByRole('button', { name: /^Remove photo/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('button', { name: /^Brass lantern/ }).locator('img')).toBeAttached();
+  await expect(page.getByRole('button', { name: 'Waiting to sync' })).toBeVisible();
+
+  await first.setOffline(false);
+  await expect(page.getByRole('button', { name: 'Synced' })).toBeVisible();
+  const second = await openDevice({ user: await team.addMember('crew@example.com') });
+  await expect(
+    second.page.getByRole('button', { name: /^Brass lantern/ }).locator('img'),
+  ).toBeAttached();
+});

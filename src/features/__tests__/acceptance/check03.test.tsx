@@ -1,0 +1,26 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getLive, listLive } from '@/core/data/catalogue';
+import { renderApp } from '@/testing/renderApp';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('check 3: an item with a photo appears at once offline, and reaches a second device later', async () => {
+  const { host, team } = await renderApp();
+  await act(async () => host.setOnline(false));
+  await press('Add item');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Brass lantern');
+  await press('Choose photo');
+  await screen.findByRole('button', { name: /^Remove photo/ });
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: /^Brass lantern/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Waiting to sync' })).toBeOnTheScreen();
+  expect(listLive(await team.read(), 'item')).toEqual([]);
+
+  await act(async () => host.setOnline(true));
+  await screen.findByRole('button', { name: 'Synced' });
+  const second = await act(team.read);
+  const [item] = listLive(second, 'item');
+  expect(item.title).toBe('Brass lantern');
+  expect(getLive(second, 'attachment', item.photoIds[0]).remoteUrl).toContain('/media/');
+});

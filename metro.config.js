@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { writePdfViewer } = require('./scripts/pdfViewer');
+
+// Here, so that the development server and every kind of build have the page.
+writePdfViewer(__dirname);
 
 const config = getDefaultConfig(__dirname);
 

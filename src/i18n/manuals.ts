@@ -9,6 +9,7 @@ export const manualsText = {
   addNote: 'Add note',
   saveNote: 'Save note',
   link: 'Link a manual',
+  noneToLink: 'No item or tutorial has a manual yet.',
   remove: (name: string): string => `Remove ${name}`,
   full: (most: number): string => `There is room for ${most} manuals. Remove one to add another.`,
   states: {
@@ -20,4 +21,26 @@ export const manualsText = {
   tooLarge: (megabytes: number): string => `A manual can be at most ${megabytes} MB.`,
   notAPdf: 'That file is not a PDF. Choose another.',
   cannotStore: 'The file could not be kept. Free some space on this device and try again.',
+};
+
+export const viewerText = {
+  opening: 'Opening the manual…',
+  downloading: 'Downloading the manual…',
+  downloadWhenOnline: 'Download when online',
+  noCopy:
+    'This manual is not on this device yet. Open it once with a connection and it stays here.',
+  notUploaded: 'The device that attached this manual has not sent it to the server yet.',
+  cannotOpen: 'This manual cannot be opened',
+  failures: {
+    damaged: 'The PDF is damaged. Remove it and attach a fresh copy.',
+    locked: 'The PDF is locked with a password. Attach a copy without one.',
+    viewerStopped: 'The file could not be read on this device.',
+  },
+  badPage: { title: 'This page is damaged', message: 'The other pages may still open.' },
+  position: (page: number, pages: number): string => `Page ${page} of ${pages}`,
+  previous: 'Previous page',
+  next: 'Next page',
+  goTo: 'Go to page',
+  pageNumber: 'Page number',
+  go: 'Go',
 };

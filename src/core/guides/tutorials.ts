@@ -28,6 +28,10 @@ export function stepsOf({ steps }: Tutorial): Step[] {
   return [...steps].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
 }
 
+export function blankStep(id: string): Step {
+  return { id, order: 0, text: '', photoId: null };
+}
+
 export function isBlank({ text, photoId }: Step): boolean {
   return text.trim() === '' && photoId === null;
 }

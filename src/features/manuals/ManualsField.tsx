@@ -1,25 +1,30 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { limits } from '@/core/limits';
+import { useLatest } from '@/hooks/useLatest';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { manualsText as text } from '@/i18n/manuals';
 import { Button, Column, Field, Group, Inline } from '@/ui';
 import { attachPdf } from './attachPdf';
+import { ManualPicker } from './ManualPicker';
 import { ManualRow } from './ManualRow';
 import { NoteSheet } from './NoteSheet';
 
 interface Props {
   value: readonly string[];
   onChange(ids: string[]): void;
-  /** A further way to add one. */
-  children?: ReactNode;
+  /** Also offers the manuals that other records have. */
+  linkable?: boolean;
 }
 
-export function ManualsField({ value, onChange, children }: Props): ReactElement {
+export function ManualsField({ value, onChange, linkable }: Props): ReactElement {
   const { drafts } = useWorkspace();
   const [note, setNote] = useState<{ id?: string }>();
+  const [linking, setLinking] = useState(false);
   const [error, setError] = useState<string>();
   const full = value.length >= limits.manualsPerRecord;
-  const add = (id: string): void => onChange([...value, id]);
+  const form = useLatest({ value, onChange });
+  const add = (id: string): void =>
+    form.current.onChange([...new Set([...form.current.value, id])]);
   const look = { variant: 'secondary', compact: true } as const;
 
   async function attach(): Promise<void> {
@@ -56,11 +61,19 @@ export function ManualsField({ value, onChange, children }: Props): ReactElement
               label={text.writeNote}
               onPress={() => setNote({})}
             />
-            {children}
+            {linkable && (
+              <Button
+                {...look}
+                icon="link-variant"
+                label={text.link}
+                onPress={() => setLinking(true)}
+              />
+            )}
           </Inline>
         )}
       </Column>
       {note && <NoteSheet id={note.id} onAdd={add} onClose={() => setNote(undefined)} />}
+      {linking && <ManualPicker selected={value} onPick={add} onClose={() => setLinking(false)} />}
     </Field>
   );
 }

@@ -1,0 +1,1 @@
+export { TutorialEditor as default } from '@/features/tutorials/TutorialEditor';

@@ -1,0 +1,76 @@
+import { memo, type ReactElement } from 'react';
+import { reviewText as text } from '@/i18n/receipts';
+import {
+  Card,
+  Column,
+  CountField,
+  IconButton,
+  Inline,
+  MoneyField,
+  TextField,
+  type Binding,
+} from '@/ui';
+import { CategoryField } from '../taxonomy/CategoryField';
+import { readLine, type Line, type LineErrors } from './lines';
+
+interface Props {
+  line: Line;
+  number: number;
+  currency: string;
+  showErrors: boolean;
+  /** Moves to the first field in error. */
+  focusRequest: number | undefined;
+  onChange(line: Line): void;
+  onRemove(line: Line): void;
+}
+
+/** Memoised, since a long receipt has hundreds of fields and only one changes with a key. */
+export const LineCard = memo(function LineCard({
+  line,
+  number,
+  currency,
+  showErrors,
+  focusRequest,
+  onChange,
+  onRemove,
+}: Props): ReactElement {
+  const read = readLine(line);
+  const errors = showErrors && !read.ok ? read.failure : {};
+  const [firstBad] = Object.entries(errors).find(([, error]) => error) ?? [];
+  const bind = (name: keyof LineErrors): Binding<string> => ({
+    value: line[name],
+    onChange: (value) =>
+      onChange({
+        ...line,
+        [name]: value,
+        quantityChosen: line.quantityChosen || name === 'quantity',
+      }),
+    error: errors[name],
+    focusRequest: name === firstBad ? focusRequest : undefined,
+  });
+
+  return (
+    <Card>
+      <Column gap="md" role="group" aria-label={text.line(number)}>
+        <TextField label={text.name} {...bind('title')} />
+        <Inline gap="md" align="flex-start">
+          <CountField grow label={text.quantity} {...bind('quantity')} />
+          <MoneyField grow label={text.price} currency={currency} {...bind('price')} />
+        </Inline>
+        <Inline align="flex-end">
+          <CategoryField
+            grow
+            value={line.category}
+            onChange={(category) => onChange({ ...line, category })}
+          />
+          <IconButton
+            danger
+            icon="trash-can-outline"
+            label={text.removeLine(number)}
+            onPress={() => onRemove(line)}
+          />
+        </Inline>
+      </Column>
+    </Card>
+  );
+});

@@ -1,7 +1,7 @@
 import type { Purchase } from '@/core/assist/receipt';
 import type { ReceiptLine } from '@/core/assist/wire';
 import * as field from '@/core/records/fields';
-import { fail, ok, type Result } from '@/core/result';
+import { ok, type Result } from '@/core/result';
 import { rules } from '@/ui';
 
 /** A row of the review table, as typed. */
@@ -35,7 +35,8 @@ export function readLine(line: Line): Result<Purchase, LineErrors> {
   const quantity = rules.count(line.quantity);
   const price = rules.optional(rules.money)(line.price);
   if (!title.ok || !quantity.ok || !price.ok) {
-    return fail({ title: errorOf(title), quantity: errorOf(quantity), price: errorOf(price) });
+    const failure = { title: errorOf(title), quantity: errorOf(quantity), price: errorOf(price) };
+    return { ok: false, failure };
   }
   const { category, aiSuggested } = line;
   return ok({

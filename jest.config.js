@@ -22,7 +22,8 @@ const nodeProject = (displayName, roots) => ({
   roots,
   testEnvironment: 'node',
   testMatch: ['**/__tests__/**/*.test.ts'],
-  transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.(tsx?|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: [`/node_modules/(?!(${esmOnly.join('|')}))`],
   moduleNameMapper,
 });
 

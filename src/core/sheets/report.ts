@@ -1,4 +1,4 @@
-/** Money is in whole hundredths. A date is `2027-03-01` and a time `2027-03-01 10:00`. */
+/** A date is `2027-03-01` and a time `2027-03-01 10:00`. */
 export type Format = 'text' | 'count' | 'money' | 'date' | 'time';
 export type ReportValue = string | number | null;
 
@@ -7,6 +7,7 @@ export interface ReportColumn<Row = never> {
   format: Format;
   /** In characters. */
   width: number;
+  /** Gives money in whole hundredths, which the report holds as a decimal. */
   read(row: Row): ReportValue | undefined;
 }
 
@@ -31,6 +32,10 @@ export function reportOf<Row>(
   rows: readonly Row[],
   columns: readonly ReportColumn<Row>[],
 ): Report {
-  const valueOf = (value: ReportValue = null): ReportValue => (value === '' ? null : value);
-  return { name, columns, rows: rows.map((row) => columns.map(({ read }) => valueOf(read(row)))) };
+  const valueOf = (row: Row, { read, format }: ReportColumn<Row>): ReportValue => {
+    const value = read(row);
+    if (typeof value !== 'number') return value || null;
+    return format === 'money' ? value / 100 : value;
+  };
+  return { name, columns, rows: rows.map((row) => columns.map((one) => valueOf(row, one))) };
 }

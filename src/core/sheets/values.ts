@@ -5,7 +5,7 @@ import type { Item } from '../records/registry';
 import { stockOf } from '../stock/stock';
 import { nameKey } from '../text/fold';
 
-type Nullable<Shape> = { [Key in keyof Shape]: Shape[Key] | null };
+type Nullable<Shape> = { -readonly [Key in keyof Shape]: Shape[Key] | null };
 type OwnField = Exclude<(typeof fields)[number], 'category' | 'path' | 'container' | 'tags'>;
 
 /** An item as a spreadsheet holds it: names in place of ids, and null for an empty cell. */

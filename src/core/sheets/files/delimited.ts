@@ -1,6 +1,5 @@
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
-import { plainMoney } from '../../numbers';
 import { fail, ok, type Result } from '../../result';
 import type { FileFailure, Grid } from '../grid';
 import type { Report } from '../report';
@@ -38,7 +37,7 @@ export function writeCsv({ columns, rows }: Report): string {
     row.map((value, at) => {
       const format = columns[at]?.format;
       if (typeof value === 'string') return format === 'text' ? escapeText(value) : value;
-      return value !== null && format === 'money' ? plainMoney(value) : value;
+      return value !== null && format === 'money' ? value.toFixed(2) : value;
     }),
   );
   // Without the byte order mark, Excel does not read the file as UTF-8.

@@ -62,8 +62,7 @@ export async function readWorkbook(
 }
 
 function valueFor(value: ReportValue, format: Format | undefined): CellValue {
-  if (typeof value === 'number') return format === 'money' ? value / 100 : value;
-  if (value === null) return null;
+  if (typeof value !== 'string') return value;
   if (format === 'date') return new Date(value);
   if (format === 'time') return new Date(`${value.replace(' ', 'T')}:00Z`);
   // A text cell needs no escape, but its own apostrophe must not be taken for one.
@@ -71,19 +70,16 @@ function valueFor(value: ReportValue, format: Format | undefined): CellValue {
 }
 
 export function writeWorkbook({ name, columns, rows }: Report): Promise<Uint8Array> {
+  const style = { font: { bold: true } };
   const sheet = {
     name,
-    columns: columns.map(({ format, width }) => ({ width, numFmt: NUMBER_FORMATS[format] })),
-    rows: [
-      columns.map(({ heading }) => heading),
-      ...rows.map((row) => row.map((value, at) => valueFor(value, columns[at]?.format))),
-    ],
-    cells: new Map(
-      columns.map(({ heading }, at) => [
-        `0,${at}`,
-        { value: heading, style: { font: { bold: true } } },
-      ]),
+    columns: columns.map(({ heading, format, width }, at) => {
+      return { key: `${at}`, header: heading, width, numFmt: NUMBER_FORMATS[format] };
+    }),
+    data: rows.map((row) =>
+      Object.fromEntries(row.map((value, at) => [at, valueFor(value, columns[at]?.format)])),
     ),
+    cells: new Map(columns.map(({ heading }, at) => [`0,${at}`, { value: heading, style }])),
     freezePane: { rows: 1 },
   };
   return writeXlsx({ sheets: [sheet] });

@@ -1,7 +1,7 @@
 /** Commands for screens that treat locations and containers alike. */
 import { findByCode } from '../catalogue/codes';
 import type { Place } from '../catalogue/places';
-import { getRecord } from '../data/catalogue';
+import { getLive, getRecord, type Catalogue } from '../data/catalogue';
 import { getLive, type Catalogue } from '../data/catalogue';
 import type { Tx } from '../data/transaction';
 import { parentIdOf } from '../records/registry';

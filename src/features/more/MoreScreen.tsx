@@ -3,12 +3,14 @@ import { useRouter, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { memberOf, settingsOf } from '@/core/catalogue/organisation';
 import { useSignOut } from '@/features/account/useSignOut';
+import { useReceiptsToReview } from '@/features/receipts/useReceiptsToReview';
 import { Screen } from '@/features/shell/Screen';
 import { lightIcons } from '@/features/shell/SyncIndicator';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { useRole, useStoreSelector } from '@/hooks/useWorkspace';
 import { accountText } from '@/i18n/account';
 import { moreText as text } from '@/i18n/more';
+import { receiptText } from '@/i18n/receipts';
 import { shellText, tabText } from '@/i18n/shell';
 import { syncText } from '@/i18n/sync';
 import { roleNames } from '@/i18n/team';
@@ -55,6 +57,9 @@ export function MoreScreen(): ReactElement {
   const organisation = useCatalogueValue((db) => settingsOf(db).name);
   const email = useStoreSelector(({ data }) => memberOf(data.db, data.meta.userId)?.email);
   const light = useStoreSelector(selectSyncLight);
+  const receipts = useReceiptsToReview();
+  const toReview =
+    receipts > 0 && ({ meta: receiptText.toReview(receipts), tone: 'accent' } as const);
   return (
     <Screen title={tabText.names.more}>
       <Group>
@@ -79,7 +84,13 @@ export function MoreScreen(): ReactElement {
         .map(({ title, links }) => (
           <Group key={title} title={title}>
             {links.map(([name, icon, href]) => (
-              <Row key={name} icon={icon} {...text.links[name]} onPress={() => router.push(href)} />
+              <Row
+                key={name}
+                icon={icon}
+                {...text.links[name]}
+                {...(name === 'receipt' && toReview)}
+                onPress={() => router.push(href)}
+              />
             ))}
           </Group>
         ))}

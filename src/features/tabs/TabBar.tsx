@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { settingsOf } from '@/core/catalogue/organisation';
 import { useWarningCount } from '@/features/check/useWarningCount';
 import { useOverdueCount } from '@/features/lending/useOverdueCount';
+import { useReceiptsToReview } from '@/features/receipts/useReceiptsToReview';
 import { AppMark } from '@/features/shell/AppMark';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
+import { receiptText } from '@/i18n/receipts';
 import { tabText } from '@/i18n/shell';
 import { Inline, space, Text, useColors, useIsWide } from '@/ui';
 import { TabButton, type Tab } from './TabButton';
@@ -25,6 +27,7 @@ export function TabBar({ current, onPick }: Props): ReactElement {
   const organisation = useCatalogueValue((db) => settingsOf(db).name);
   const overdue = useOverdueCount();
   const warnings = useWarningCount();
+  const receipts = useReceiptsToReview();
   const tabs: Tab[] = [
     { name: 'storage', icons: ['archive-outline', 'archive'] },
     { name: 'items', icons: ['view-list-outline', 'view-list'] },
@@ -38,7 +41,11 @@ export function TabBar({ current, onPick }: Props): ReactElement {
       icons: ['clipboard-check-outline', 'clipboard-check'],
       badge: { count: warnings, fill: 'amber', label: tabText.warnings(warnings) },
     },
-    { name: 'more', icons: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'] },
+    {
+      name: 'more',
+      icons: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'],
+      badge: { count: receipts, fill: 'accent', label: receiptText.toReview(receipts) },
+    },
   ];
   const shape = wide
     ? [styles.rail, { paddingTop: insets.top, width: RAIL_WIDTH + insets.left }]

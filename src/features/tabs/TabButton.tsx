@@ -16,7 +16,7 @@ import {
 export interface Tab {
   name: keyof typeof tabText.names;
   icons: [resting: IconName, selected: IconName];
-  badge?: { count: number; fill: 'red' | 'amber'; label: string };
+  badge?: { count: number; fill: 'red' | 'amber' | 'accent'; label: string };
 }
 
 interface Props {

@@ -2,6 +2,8 @@ import { configure } from '@testing-library/react-native';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 configure({ asyncUtilTimeout: 15_000 });
+// The app syncs by itself on real timers, so not every update can stand inside `act`.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));

@@ -1,17 +1,19 @@
 import { getRequestListener } from '@hono/node-server';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
-import { createServer } from 'node:http';
+import { access, readFile } from 'node:fs/promises';
+import { createServer, type Server } from 'node:http';
 import { createServer as createSecureServer } from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
+import { join } from 'node:path';
 import { createAssistant } from './ai';
 import { createApp } from './app';
 import { forgetSignIns } from './auth/tokens';
+import { explained } from './explain';
 import { networkOf } from './http/address';
 import { webApp } from './http/web';
 import { consoleLog, failure } from './log';
 import { consoleMailer, smtpMailer } from './mail';
-import { folderStore } from './media/store';
+import { folderStore, removeAbandonedUploads } from './media/store';
 import { thumbnail } from './media/thumbnail';
 import type { Services } from './services';
 import { readSettings, type Environment, type Settings } from './settings';
@@ -34,29 +36,28 @@ export interface RunningServer {
 
 export async function startServer(env: Environment): Promise<RunningServer> {
   const settings = readSettings(env);
-  const { HOST, PORT, TLS_CERT, TLS_KEY, WEB_DIR } = settings;
-  const tls = TLS_CERT && TLS_KEY && { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) };
+  const { HOST, PORT, TLS_CERT, WEB_DIR } = settings;
+  const server = await explained('Cannot use TLS_CERT and TLS_KEY', () => httpServer(settings));
+  if (WEB_DIR) await explained('Cannot use WEB_DIR', () => access(join(WEB_DIR, 'index.html')));
   const services = await openServices(settings);
   const app = createApp(services, {
     addressOf: (http) => networkOf(http, settings.TRUSTED_PROXIES),
     pages: WEB_DIR ? webApp(WEB_DIR) : undefined,
   });
 
-  const listener = getRequestListener(app.hono.fetch);
-  const server = tls
-    ? createSecureServer({ ...timeouts, ...tls }, listener)
-    : createServer(timeouts, listener);
-  await once(server.listen(PORT, HOST), 'listening');
+  server.on('request', getRequestListener(app.hono.fetch));
+  await explained('Cannot use HOST and PORT', () => once(server.listen(PORT, HOST), 'listening'));
   const { port } = server.address() as AddressInfo;
 
   const tidying = setInterval(() => {
-    forgetSignIns(services.db, services.now()).catch((error) =>
-      services.log(failure('tidy', error)),
-    );
+    Promise.all([
+      forgetSignIns(services.db, services.now()),
+      removeAbandonedUploads(layoutOf(settings.DATA_DIR).media, services.now()),
+    ]).catch((error) => services.log(failure('tidy', error)));
   }, TIDY_EVERY_MS);
 
   return {
-    url: `${tls ? 'https' : 'http'}://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${port}`,
+    url: `${TLS_CERT ? 'https' : 'http'}://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${port}`,
     async stop() {
       const closed = once(server.close(), 'close');
       app.release();
@@ -70,6 +71,12 @@ export async function startServer(env: Environment): Promise<RunningServer> {
       await services.db.destroy();
     },
   };
+}
+
+async function httpServer({ TLS_CERT, TLS_KEY }: Settings): Promise<Server> {
+  if (!TLS_CERT || !TLS_KEY) return createServer(timeouts);
+  const [cert, key] = await Promise.all([readFile(TLS_CERT), readFile(TLS_KEY)]);
+  return createSecureServer({ ...timeouts, cert, key });
 }
 
 async function openServices(settings: Settings): Promise<Services> {

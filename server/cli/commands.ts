@@ -19,8 +19,11 @@ export async function runCommand(args: string[], env: Environment): Promise<void
   if (values.version) return console.log(version);
 
   const [command = 'serve', ...operands] = positionals;
-  const stray = Object.keys(values).find((name) => name !== 'replace' || command !== 'restore');
-  if (stray) throw new UsageError(`${command} has no option "${stray}".`);
+  const stray = Object.keys(values).find((name) => !Object.hasOwn(options, name));
+  if (stray) throw new UsageError(`There is no option "${stray}".`);
+  if (values.replace && command !== 'restore') {
+    throw new UsageError(`${command} has no option "replace".`);
+  }
 
   const folder = (): string => {
     if (operands.length !== 1 || !operands[0]) throw new UsageError(`${command} takes one folder.`);

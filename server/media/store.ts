@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, existsSync, statSync } from 'node:fs';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
+
+const PARTIAL = 'partial';
+const ABANDONED_AFTER_MS = 24 * 60 * 60_000;
 
 export interface StoredFile {
   size: number;
@@ -20,7 +23,7 @@ export interface MediaStore {
 export function folderStore(folder: string): MediaStore {
   return {
     async put(chunks, key) {
-      const partial = join(folder, 'partial', randomUUID());
+      const partial = join(folder, PARTIAL, randomUUID());
       await mkdir(dirname(partial), { recursive: true });
       try {
         await writeFile(partial, chunks, { flush: true });
@@ -40,6 +43,17 @@ export function folderStore(folder: string): MediaStore {
       return { size, read: (length = Infinity) => createReadStream(path, { end: length - 1 }) };
     },
   };
+}
+
+/** Goes by age, since another process may be receiving a file into the same folder. */
+export async function removeAbandonedUploads(folder: string, now: number): Promise<void> {
+  const partials = join(folder, PARTIAL);
+  if (!existsSync(partials)) return;
+  for (const name of await readdir(partials)) {
+    const path = join(partials, name);
+    const writtenAt = statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? now;
+    if (now - writtenAt > ABANDONED_AFTER_MS) await rm(path, { force: true });
+  }
 }
 
 /** Makes a new name survive a power cut. Windows has no such call. */

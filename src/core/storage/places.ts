@@ -2,7 +2,6 @@
 import { findByCode } from '../catalogue/codes';
 import type { Place } from '../catalogue/places';
 import { getLive, getRecord, type Catalogue } from '../data/catalogue';
-import { getLive, type Catalogue } from '../data/catalogue';
 import type { Tx } from '../data/transaction';
 import { parentIdOf } from '../records/registry';
 import { fail, ok, type Result } from '../result';

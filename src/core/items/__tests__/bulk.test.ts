@@ -3,10 +3,18 @@ import { getRecord, listLive } from '@/core/data/catalogue';
 import { createCrew } from '@/testing/crew';
 import { editOn, lendOn } from '@/testing/items';
 import { categoriseItems, moveItems, tagItems, undoBulkEdit } from '../bulk';
+import { faultsOf } from '../faults';
 import { formOf } from '../form';
-import { deleteItems, restoreItems } from '../remove';
+import { deletedItems, deleteItems, restoreItems } from '../remove';
 import { createItem } from '../save';
-import { addNamed, deleteNamed, listNamed, renameNamed, restoreNamed } from '../taxonomy';
+import {
+  addNamed,
+  deleteNamed,
+  listNamed,
+  renameNamed,
+  restoreNamed,
+  sharedNames,
+} from '../taxonomy';
 
 function pair() {
   const phone = createCrew().phone();
@@ -120,5 +128,33 @@ describe('categories and tags', () => {
     phone.must(restoreNamed, gilt);
     expect(shown()).toMatchObject([{ tags: ['Gold', 'Gilt'] }, { tags: ['Gilt'] }]);
     expect(listNamed(phone.db, 'tag')).toHaveLength(2);
+  });
+});
+
+describe('what the item screens show', () => {
+  it('ticks only the tags and the category that a whole selection shares', () => {
+    const { phone, chair, vase } = pair();
+    expect(sharedNames(phone.db, 'tag', [chair, vase])).toEqual(['Gilt']);
+    expect(sharedNames(phone.db, 'category', [chair, vase])).toEqual([]);
+    expect(sharedNames(phone.db, 'category', [chair])).toEqual(['Seats']);
+  });
+
+  it('lists a deleted item until it is restored', () => {
+    const { phone, vase } = pair();
+    phone.must(deleteItems, { itemIds: [vase.id] });
+    expect(deletedItems(phone.db)).toMatchObject([{ title: 'Vase' }]);
+    phone.must(restoreItems, { itemIds: [vase.id] });
+    expect(deletedItems(phone.db)).toEqual([]);
+  });
+
+  it('counts lost units in the condition until it is set back to OK', () => {
+    const { phone, chair } = pair();
+    lendOn(phone, chair, { lend: 5, missing: 2, broken: 1 });
+    expect(faultsOf(phone.db, { ...chair, condition: 'damaged' })).toEqual([
+      { condition: 'missing', units: 2 },
+      { condition: 'broken', units: 1 },
+      { condition: 'damaged', units: 0 },
+    ]);
+    expect(faultsOf(phone.db, { ...chair, condition: 'ok' })).toEqual([]);
   });
 });

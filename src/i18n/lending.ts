@@ -64,7 +64,7 @@ export const termsText = {
   editTitle: 'Edit session',
   borrower: 'Borrower',
   borrowerPlaceholder: 'A person, couple or company',
-  useBorrower: (name: string): string => `Use ${name}`,
+  pickBorrower: (name: string): string => `Use ${name}`,
   contact: 'Contact note',
   contactPlaceholder: 'Phone, venue, who collects',
   start: 'Start',
@@ -128,7 +128,6 @@ export const planText = {
   free: (qty: number): string => `${formatCount(qty)} free on these dates`,
   remove: 'Take off the plan',
   clashTitle: 'Not enough stock on these dates',
-  clashMessage: 'You can go ahead, but someone will be short.',
   clash: (title: string, short: number, rivals: readonly string[]): string =>
     `${title}: ${countText.short(short)}.` +
     (rivals.length > 0 ? ` Also needed by ${firstFew(rivals, 3).join(', ')}.` : ''),

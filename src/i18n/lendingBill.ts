@@ -35,7 +35,7 @@ export const billText = {
   taxOn: (amount: string): string => `On ${amount}`,
   total: 'Total',
   balance: 'Balance',
-  owedToBorrower: 'Owed to the borrower',
+  owedToBorrower: 'In the borrower’s favour',
   addCharge: 'Add charge',
   addPayment: 'Add payment',
   remove: 'Take off the bill',

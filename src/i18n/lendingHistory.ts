@@ -30,7 +30,6 @@ export const attentionText = {
     'Crews recorded these while they could not hear each other. Nothing was thrown away: say what really happened.',
   summary: (count: number): string =>
     `${plural(count, 'record')} from offline work ${count === 1 ? 'needs' : 'need'} a decision.`,
-  review: 'Review',
   settled: 'Settled',
   none: {
     title: 'Nothing needs attention',

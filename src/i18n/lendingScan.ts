@@ -26,11 +26,13 @@ export const scanText = {
   },
   group: (name: string, units: number): string => `${name}, ${plural(units, 'unit')}`,
   nothingToLend: 'Nothing left to lend',
-  short: (parts: readonly string[]): string => `Short of ${parts.join(', ')}`,
+  short: (parts: readonly string[]): string => `Short of ${parts.join(', ')}.`,
+  beyondPlan: (qty: number): string => `That is ${formatCount(qty)} more than planned.`,
+  noKits: 'There is no box or kit with anything in it.',
   refused: (name: string, reason: string): string => `${name}: ${reason}`,
   unknownCode: (code: string): string => `No item or box has the code ${code}`,
   nearMatch: (code: string): string => `Did you mean the code ${code}?`,
-  use: (name: string): string => `Use ${name}`,
+  pick: (name: string): string => `Use ${name}`,
   isPlace: (name: string): string => `${name} is a place. Scan an item, a box or a kit.`,
   cautions: {
     damaged: (title: string): string => `${title} is marked damaged.`,
@@ -45,9 +47,9 @@ export const lendText = { quantity: 'Quantity', confirm: 'Lend' };
 export const returnText = {
   states: { ok: 'OK', damaged: 'Damaged', broken: 'Broken', missing: 'Missing' },
   left: (out: number, left: number): string =>
-    `${formatCount(out)} out. ` +
-    (left > 0 ? `${formatCount(left)} will stay out.` : 'None will stay out.'),
-  restMissing: (left: number): string => `Mark the other ${formatCount(left)} missing`,
+    left < 0
+      ? `That is more than the ${formatCount(out)} out.`
+      : `Of ${formatCount(out)} out, ${left > 0 ? formatCount(left) : 'none'} will stay out.`,
   effect: 'Broken and missing units leave the stock. Damaged ones stay in it.',
   note: 'Note',
   photo: 'Photo',

@@ -18,7 +18,7 @@ export { Icon, IconTile, type IconName } from './Icon';
 export { Column, Inline, useIsWide } from './layout';
 export { List, Scroll } from './List';
 export { Notice } from './Notice';
-export { ActionSheet, Menu } from './overlays/Menu';
+export { ActionSheet, afterDismissal, Menu } from './overlays/Menu';
 export { useConfirm, useToast } from './overlays/messages';
 export { OptionPicker, type Option } from './overlays/OptionPicker';
 export { Sheet } from './overlays/Sheet';

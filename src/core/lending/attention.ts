@@ -2,7 +2,7 @@
 import type { Catalogue } from '../data/catalogue';
 import type { Tx } from '../data/transaction';
 import { derivedId } from '../ids';
-import type { BorrowLine, Movement } from '../records/registry';
+import type { BorrowLine, BorrowSession, Movement } from '../records/registry';
 import { ok, type Result } from '../result';
 import { countStock, stockOf } from '../stock/stock';
 import { isLoss, stillLost } from '../stock/tally';
@@ -31,6 +31,10 @@ export function allFlags(db: Catalogue): Flag[] {
   });
   const sessions = openSessions(db).sort(byAge);
   return [...sessions.flatMap((session) => sessionFlags(db, session)), ...overLent];
+}
+
+export function sessionsIn(flag: Flag): BorrowSession[] {
+  return flag.kind === 'overLent' ? flag.holdings.map(({ session }) => session) : [flag.session];
 }
 
 function newestOf(db: Catalogue, line: BorrowLine, kind: Movement['kind']): Movement[] {

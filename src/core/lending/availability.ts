@@ -81,6 +81,11 @@ export function availabilityOf(db: Catalogue, item: Item, query: Query): Availab
   };
 }
 
+export function clashOver(availability: Availability, needed: number): Clash | undefined {
+  const short = needed - availability.free;
+  return short > 0 ? { ...availability, short } : undefined;
+}
+
 /**
  * Plans are served in the order they were made, so only the later booking is short. What is out
  * and an extension are held against every plan, since they take from all of them.
@@ -92,9 +97,7 @@ export function clashOn(db: Catalogue, line: BorrowLine, query: Query): Clash | 
   const isOver = isClosed(db, session.id) || (newDue ?? dueOf(db, session)) < now;
   if (!item || isOver || stillOut + toLend === 0) return undefined;
   const asOf = stillOut === 0 && newDue === undefined ? planStamp(db, session, line) : undefined;
-  const availability = availabilityOf(db, item, { ...query, asOf });
-  const short = stillOut + toLend - availability.free;
-  return short > 0 ? { ...availability, short } : undefined;
+  return clashOver(availabilityOf(db, item, { ...query, asOf }), stillOut + toLend);
 }
 
 export function clashesOf(db: Catalogue, query: Query): Clash[] {

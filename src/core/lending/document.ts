@@ -96,7 +96,9 @@ export function renderDocument(document: SessionDocument): string {
         <h2>${borrower.name}</h2>
         <p class="details">${borrower.details}</p>
       </div>
-      <dl>${facts.map(({ label, value }) => [html`<dt>${label}</dt>`, html`<dd>${value}</dd>`])}</dl>
+      <dl>
+        ${facts.map(({ label, value }) => [html`<dt>${label}</dt>`, html`<dd>${value}</dd>`])}
+      </dl>
     </section>
     ${tables.filter(({ rows }) => rows.length > 0).map(renderTable)} ${footer}`;
   return htmlPage({ title: documentName(document), css, body });

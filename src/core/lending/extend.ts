@@ -7,10 +7,16 @@ import { whileOpen, type OnSession } from './lifecycle';
 import { countsOf, linesOf } from './lines';
 import { sumOf } from './lists';
 import type { NoAmount } from './money';
-import { rentalDays } from './periods';
+import { daysOn, rentalDays } from './periods';
 import { dueOf } from './sessions';
 
 export type ExtendFailure = NoAmount | { kind: 'notLater' };
+
+/** A day more, or as many days as it takes to be overdue no longer. */
+export function proposedDue(db: Catalogue, session: BorrowSession, now: number): number {
+  const due = dueOf(db, session);
+  return daysOn(due, rentalDays(due, now + 1, session.timeZone), session.timeZone);
+}
 
 /** The rent on what is still out, for the added days. */
 export function proposedFee(db: Catalogue, session: BorrowSession, newDue: number): number {

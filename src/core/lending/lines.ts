@@ -5,6 +5,7 @@ import { derivedId } from '../ids';
 import type { BorrowLine, DraftOf, Item, Movement } from '../records/registry';
 import { lineTally, qtyReturned, stillOut } from '../stock/tally';
 import { byAge, movementsOf, seenOf } from './entries';
+import { sumOf } from './lists';
 
 export interface LineCounts {
   /** Every unit lent, whether or not it is back. */
@@ -21,7 +22,7 @@ export interface LineCounts {
 const linesBySession = groupBy('borrowLine', ({ sessionId }) => sessionId);
 const linesByItem = groupBy('borrowLine', ({ itemId }) => itemId);
 
-export function countsOf(db: Catalogue, line: BorrowLine): LineCounts {
+export function countsOf(db: Catalogue, line: Pick<BorrowLine, 'id' | 'qtyPlanned'>): LineCounts {
   const tally = lineTally(db, line.id);
   return {
     qtyOut: tally.lend,
@@ -69,6 +70,11 @@ export function lineId(sessionId: string, itemId: string): string {
 
 export function findLine(db: Catalogue, sessionId: string, itemId: string): BorrowLine | undefined {
   return getRecord(db, 'borrowLine', lineId(sessionId, itemId));
+}
+
+/** All 0 for an item that is not on the session. */
+export function countsFor(db: Catalogue, sessionId: string, itemId: string): LineCounts {
+  return countsOf(db, findLine(db, sessionId, itemId) ?? { id: '', qtyPlanned: 0 });
 }
 
 /** A new line copies the item's price, so that a later change of price leaves the bill alone. */

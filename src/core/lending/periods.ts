@@ -40,7 +40,11 @@ export function daysOn(from: number, days: number, timeZone: string): number {
  * The due date after a change of start. It keeps its day while that is still ahead, and otherwise
  * the session keeps its length. A time of day that followed the start's goes on following it.
  */
-export function dueAfterMove({ startAt, dueAt }: Dates, newStart: number, timeZone: string): number {
+export function dueAfterMove(
+  { startAt, dueAt }: Dates,
+  newStart: number,
+  timeZone: string,
+): number {
   const dueDate = calendarDate(dueAt, timeZone);
   const follows = timeOfDay(dueAt, timeZone) === timeOfDay(startAt, timeZone);
   const kept = follows ? instantAt(dueDate, timeOfDay(newStart, timeZone), timeZone) : dueAt;

@@ -14,13 +14,13 @@ import { undoEntries, type UndoFailure } from './undo';
 
 /** From best to worst, so that the worst is the condition that the item is left in. */
 export const returnStates = ['ok', 'damaged', 'broken', 'missing'] as const;
-export type ReturnSplit = Partial<Record<(typeof returnStates)[number], number>>;
+type ReturnSplit = Record<(typeof returnStates)[number], number>;
 export type NotOut = { kind: 'notOut'; out: number };
 export type ReturnFailure = NotOut | NoUnits | UndoFailure;
 export type RecoverFailure = NoUnits | { kind: 'notLost'; lost: number };
 
 interface TakeBack extends OnLine {
-  units: ReturnSplit;
+  units: Partial<ReturnSplit>;
   note?: string;
   photoId?: string | null;
   /** Scans that these units take the place of: scan once, then type 154. */
@@ -47,6 +47,17 @@ export const takeBack = whileOpen((tx, input: TakeBack): Result<Movement[], Retu
     }),
   );
 });
+
+export function splitOf(movements: readonly Movement[]): ReturnSplit {
+  const units = (wanted: Movement['kind']): number =>
+    sumOf(movements, ({ kind, qty }) => (kind === wanted ? qty : 0));
+  return {
+    ok: units('return'),
+    damaged: units('damaged'),
+    broken: units('broken'),
+    missing: units('missing'),
+  };
+}
 
 function returnLines(tx: Tx, lines: readonly BorrowLine[]): Result<Movement[], NotOut> {
   const movements = lines.flatMap((line) => {

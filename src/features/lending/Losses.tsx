@@ -83,7 +83,11 @@ function RecoverSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label={lossText.confirm} onPress={save} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label={lossText.confirm} onPress={save} />}
+    >
       <CountField
         label={lossText.howMany[stateOf(loss)]}
         hint={countText[stateOf(loss)](lost)}

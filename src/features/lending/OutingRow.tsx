@@ -4,11 +4,11 @@ import type { Catalogue } from '@/core/data/catalogue';
 import type { Outing } from '@/core/lending/itemHistory';
 import { countsOf } from '@/core/lending/lines';
 import { statusOf } from '@/core/lending/sessions';
-import { countText, joinParts, statusNames } from '@/i18n/lending';
+import { joinParts, statusNames } from '@/i18n/lending';
 import { Badge, Inline, Row } from '@/ui';
 import { sessionHref } from './links';
 import { StatusBadge } from './StatusBadge';
-import { describeCounts, keyDateOf } from './wording';
+import { describeCounts, describeOutstanding, keyDateOf } from './wording';
 
 /** One item's part in a session: who has it, how many and until when. */
 export function OutingRow({
@@ -19,9 +19,7 @@ export function OutingRow({
 }: Outing & { db: Catalogue; now: number }): ReactElement {
   const router = useRouter();
   const status = statusOf(db, session, now);
-  const { stillOut, toLend } = countsOf(db, line);
-  const planned = status !== 'closed' && toLend > 0 && countText.planned(toLend);
-  const count = stillOut > 0 ? countText.out(stillOut) : planned;
+  const count = describeOutstanding(countsOf(db, line), status);
   const meta = joinParts(keyDateOf(db, session, status), !count && describeCounts(db, line));
   return (
     <Row

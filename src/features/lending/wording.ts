@@ -2,12 +2,14 @@
 import { getRecord, type Catalogue } from '@/core/data/catalogue';
 import { calendarDate, formatDate, formatInstant } from '@/core/dates';
 import type { Clash } from '@/core/lending/availability';
-import { countsOf } from '@/core/lending/lines';
+import { countsOf, type LineCounts } from '@/core/lending/lines';
+import { cautionsFor } from '@/core/lending/scan';
 import { dueOf, statusOf, type SessionStatus } from '@/core/lending/sessions';
 import { formatMoney } from '@/core/numbers';
-import type { BorrowLine, BorrowSession, RentalUnit } from '@/core/records/registry';
+import type { BorrowLine, BorrowSession, Item, RentalUnit } from '@/core/records/registry';
 import { countText, joinParts, outText, planText, sessionText } from '@/i18n/lending';
 import { priceText } from '@/i18n/lendingBill';
+import { scanText } from '@/i18n/lendingScan';
 
 export function titleOf(db: Catalogue, { itemId }: { itemId: string }): string {
   return getRecord(db, 'item', itemId)?.title ?? sessionText.unknownItem;
@@ -25,6 +27,15 @@ export function keyDateOf(db: Catalogue, session: BorrowSession, status: Session
   return outText.due(formatInstant(dueOf(db, session), timeZone));
 }
 
+/** What is out or, failing that, what is still to go. */
+export function describeOutstanding(
+  { stillOut, toLend }: LineCounts,
+  status: SessionStatus,
+): string | null {
+  if (stillOut > 0) return countText.out(stillOut);
+  return toLend > 0 && status !== 'closed' ? countText.planned(toLend) : null;
+}
+
 export function describeCounts(db: Catalogue, line: BorrowLine): string {
   const { qtyOut, qtyReturned, qtyMissing, toLend } = countsOf(db, line);
   const moved = qtyOut + qtyReturned > 0;
@@ -40,11 +51,18 @@ export function describeRate(price: number | null, unit: RentalUnit | null): str
   return price === null ? priceText.none : priceText.rate(formatMoney(price), unit ?? 'day');
 }
 
+export function describeCautions(db: Catalogue, item: Item, now: number): string[] {
+  return cautionsFor(db, item, now).map((caution) => scanText.cautions[caution](item.title));
+}
+
 export function describeClash(db: Catalogue, { item, short, rivals }: Clash, now: number): string {
   const names = rivals.map((rival) => {
     const days = new Set([rival.startAt, dueOf(db, rival)].map((at) => dayOf(at, rival)));
     const overdue = statusOf(db, rival, now) === 'overdue';
-    return planText.rival(rival.borrowerName, overdue ? planText.overdueRival : [...days].join(' – '));
+    return planText.rival(
+      rival.borrowerName,
+      overdue ? planText.overdueRival : [...days].join(' – '),
+    );
   });
   return planText.clash(item.title, short, names);
 }

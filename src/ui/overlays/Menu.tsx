@@ -8,8 +8,12 @@ import { sizes, space, type Paint } from '../theme';
 import { Touchable } from '../Touchable';
 import { Sheet } from './Sheet';
 
-/** iOS drops a picker or a second sheet that is presented while this one is still leaving. */
 const DISMISSAL_MS = 60;
+
+/** iOS drops a picker or a second sheet that is presented while the first is still leaving. */
+export function afterDismissal(present: () => void): void {
+  setTimeout(present, DISMISSAL_MS);
+}
 
 interface SheetProps {
   title: string;
@@ -29,7 +33,7 @@ export function ActionSheet({ title, actions, onClose }: SheetProps): ReactEleme
             style={styles.action}
             onPress={() => {
               onClose();
-              setTimeout(onPress, DISMISSAL_MS);
+              afterDismissal(onPress);
             }}
           >
             {icon && <Icon name={icon} color={danger ? 'red' : 'quiet'} />}

@@ -1,0 +1,57 @@
+import type { Catalogue } from '@/core/data/catalogue';
+import type { Flag, Verdict } from '@/core/lending/attention';
+import type { Entry } from '@/core/lending/entries';
+import { countsOf } from '@/core/lending/lines';
+import { countText, firstFew, joinParts } from '@/i18n/lending';
+import { attentionText as text } from '@/i18n/lendingHistory';
+import { describeEntries, whoAndWhen } from '../history/describe';
+import { dayOf, titleOf } from '../wording';
+
+export interface FlagWording extends Record<Verdict, string> {
+  title: string;
+  message: string;
+  /** What was recorded, to decide by. */
+  evidence: { fact: string; detail?: string }[];
+}
+
+function doubleTitle(entry: Exclude<Entry, { type: 'extension' }>): string {
+  const { titles } = text.duplicate;
+  if (entry.type !== 'movement') return titles[entry.type];
+  return entry.kind === 'lend' ? titles.lend : titles.return;
+}
+
+function describeDuplicate(
+  db: Catalogue,
+  { session, pairs }: Extract<Flag, { kind: 'duplicate' }>,
+): FlagWording {
+  const evidence = (['kept', 'extra'] as const).map((side) => {
+    const entries = pairs.map((pair) => pair[side]);
+    const { title, parts } = describeEntries(db, session, entries);
+    return { fact: title, detail: [...parts, whoAndWhen(db, session, pairs[0][side])].join('\n') };
+  });
+  const [{ kept }] = pairs;
+  if (kept.type !== 'extension') return { ...text.duplicate, title: doubleTitle(kept), evidence };
+  const mistake = text.extension.mistake(dayOf(kept.newDue, session));
+  return { ...text.extension, mistake, evidence };
+}
+
+export function describeFlag(db: Catalogue, flag: Flag): FlagWording {
+  if (flag.kind === 'duplicate') return describeDuplicate(db, flag);
+  if (flag.kind === 'overReturned') {
+    const lines = flag.lines.map((line) => {
+      const { qtyOut, excess } = countsOf(db, line);
+      return text.overReturned.line(titleOf(db, line), qtyOut, excess);
+    });
+    return { ...text.overReturned, evidence: firstFew(lines).map((fact) => ({ fact })) };
+  }
+  const { item, qty, by, holdings } = flag;
+  return {
+    title: text.overLent.title(item.title, by),
+    message: text.overLent.message(qty, qty - by),
+    mistake: text.overLent.mistake(by),
+    happened: text.overLent.happened(qty),
+    evidence: holdings.map((held) => ({
+      fact: joinParts(held.session.borrowerName, countText.out(held.qty)),
+    })),
+  };
+}

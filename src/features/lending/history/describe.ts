@@ -1,0 +1,62 @@
+import { memberOf } from '@/core/catalogue/organisation';
+import type { Catalogue } from '@/core/data/catalogue';
+import { formatInstant } from '@/core/dates';
+import type { Entry } from '@/core/lending/entries';
+import { gather, sumOf, type Group } from '@/core/lending/lists';
+import { formatMoney } from '@/core/numbers';
+import type { BorrowSession } from '@/core/records/registry';
+import { extendText, firstFew, joinParts, unitsOf } from '@/i18n/lending';
+import { chargeNames, paymentNames, proposalText } from '@/i18n/lendingBill';
+import { historyText as text } from '@/i18n/lendingHistory';
+import { describeReason } from '../bill/rows';
+import { titleOf } from '../wording';
+
+const unitsIn = (entries: readonly Entry[]): number =>
+  sumOf(entries, (entry) => (entry.type === 'movement' ? entry.qty : 0));
+
+/** One entry, or several movements of one kind on one line. */
+function describeAlike(db: Catalogue, session: BorrowSession, alike: Group<Entry>): string {
+  const [entry] = alike;
+  switch (entry.type) {
+    case 'movement':
+      return text.movements[entry.kind](unitsOf(unitsIn(alike), titleOf(db, entry)));
+    case 'extension': {
+      const extended = extendText.done(formatInstant(entry.newDue, session.timeZone));
+      return session.isRental ? text.withFee(extended, formatMoney(entry.fee)) : extended;
+    }
+    case 'charge': {
+      const name = chargeNames[entry.kind];
+      const sum =
+        entry.amount > 0 ? text.sum(name, formatMoney(entry.amount)) : proposalText.waived(name);
+      return joinParts(sum, describeReason(db, entry));
+    }
+    case 'payment':
+      return text.sum(paymentNames[entry.kind], formatMoney(entry.amount));
+  }
+}
+
+/** What one tap recorded: a title and, if that has to sum up, the parts. */
+export function describeEntries(
+  db: Catalogue,
+  session: BorrowSession,
+  entries: readonly Entry[],
+): { title: string; parts: string[] } {
+  const parts = gather(entries, (entry) =>
+    entry.type === 'movement' ? entry.lineId + entry.kind : entry.id,
+  ).map((alike) => describeAlike(db, session, alike));
+  const [first] = entries;
+  if (parts.length < 2) return { title: parts.join(), parts: [] };
+  if (first?.type !== 'movement') {
+    return { title: proposalText.accepted(parts.length), parts: firstFew(parts) };
+  }
+  const sumUp = first.kind === 'lend' ? text.lentMany : text.checkedInMany;
+  return { title: sumUp(unitsIn(entries)), parts: firstFew(parts) };
+}
+
+export function whoAndWhen(
+  db: Catalogue,
+  { timeZone }: BorrowSession,
+  { createdBy, at }: Pick<Entry, 'createdBy' | 'at'>,
+): string {
+  return joinParts(memberOf(db, createdBy)?.email ?? text.someone, formatInstant(at, timeZone));
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Button, Sheet, type Action } from '@/ui';
+import { useSession } from '../SessionScope';
+
+interface Props {
+  title: string;
+  dirty: boolean;
+  submit: Action;
+  /** A quieter way out, under the main button. */
+  other?: Action;
+  children: ReactNode;
+}
+
+export function FormSheet({ submit, other, ...sheet }: Props): ReactElement {
+  const { closeSheet } = useSession();
+  const footer = (
+    <>
+      <Button {...submit} />
+      {other && <Button {...other} variant="text" />}
+    </>
+  );
+  return <Sheet {...sheet} onClose={closeSheet} footer={footer} />;
+}

@@ -32,7 +32,6 @@ export const packingText = {
 
 export const packingRowText = {
   quantity: 'Quantity needed',
-  times: (count: number): string => `× ${formatCount(count)}`,
   needed: (count: number): string => `${formatCount(count)} needed`,
   change: (title: string): string => `Change quantity of ${title}`,
   available: (count: number): string => `${formatCount(count)} available now`,

@@ -7,6 +7,15 @@ export const placeKinds = {
   structureKit: { name: 'Structure kit', one: 'kit', many: 'kits', example: 'Wedding arch' },
 };
 
+/** Words in a unit's name that say what it is. */
+export const unitWords = {
+  vehicle: /\b(van|truck|lorry)\b/i,
+  trailer: /\btrailer\b/i,
+  lockUp: /\b(lock-?up|garage)\b/i,
+  workshop: /\bworkshop\b/i,
+  showroom: /\b(showroom|studio|shop|office)\b/i,
+};
+
 export const placeText = {
   none: 'No place yet',
   noLocation: 'No location',

@@ -8,7 +8,7 @@ function listOf(phrases: readonly string[]): string {
 export const storageText = {
   title: 'Storage',
   unplaced: (count: number): string =>
-    count > 0 ? `${plural(count, 'item')} to put away` : 'Nothing is waiting',
+    count > 0 ? `${plural(count, 'item')} to put away` : 'No items to put away',
   putAway: 'Put away',
   noMatches: 'No places found',
   showAll: 'Show all places',
@@ -44,6 +44,7 @@ export const placeActionText = {
 };
 
 export const placeScreenText = {
+  search: (name: string): string => `Search in ${name}`,
   places: 'Places',
   items: 'Items',
   addItem: 'Add item',
@@ -61,7 +62,7 @@ export const kitText = {
   allHere: 'Nothing is out or missing.',
   incomplete: 'Kit incomplete',
   partsShort: (short: number, parts: number): string =>
-    `${formatCount(short)} of ${plural(parts, 'part')} ${short === 1 ? 'is' : 'are'} not all here.`,
+    `${formatCount(short)} of ${plural(parts, 'part')} ${short === 1 ? 'is' : 'are'} out, missing or broken.`,
   gaps: 'Out or missing',
   present: 'All here',
   out: (count: number, borrowers: readonly string[]): string =>

@@ -31,6 +31,7 @@ export {
   contentColumn,
   fixedColors,
   placeTint,
+  placeWash,
   radii,
   sizes,
   space,

@@ -2,11 +2,11 @@ import { getLive, type Catalogue } from '../data/catalogue';
 import { joinedIndex } from '../data/joinedIndex';
 import { diffTable } from '../data/table';
 import type { Tx } from '../data/transaction';
+import { byTitle } from '../items/byTitle';
 import type { Item } from '../records/registry';
 import { ok, type Result } from '../result';
 import { countStock, stockOf } from '../stock/stock';
 import { shortfall } from '../stock/warnings';
-import { sortByText } from '../text/fold';
 
 export interface Shortage {
   item: Item;
@@ -41,12 +41,15 @@ export function shortageCount(db: Catalogue): number {
 
 /** What has to be bought comes before what only has to come back. */
 export function shortages(db: Catalogue): Shortage[] {
-  const all = sortByText([...belowPar(db).values()], ({ title }) => title).map((item) => {
+  const all = [...belowPar(db).values()].map((item) => {
     const { quantity, available, out } = stockOf(db, item);
     const toBuy = Math.max(0, (item.parLevel ?? 0) - quantity);
     return { item, shortfall: shortfall(db, item), available, out, toBuy };
   });
-  return [...all.filter(({ toBuy }) => toBuy > 0), ...all.filter(({ toBuy }) => toBuy === 0)];
+  return [
+    ...byTitle(all.filter(({ toBuy }) => toBuy > 0)),
+    ...byTitle(all.filter(({ toBuy }) => toBuy === 0)),
+  ];
 }
 
 export function recordCount(

@@ -2,9 +2,9 @@ import { getLive, type Catalogue } from '../data/catalogue';
 import { groupBy } from '../data/indexes';
 import type { Tx } from '../data/transaction';
 import { derivedId } from '../ids';
+import { byTitle } from '../items/byTitle';
 import type { Item, PackingRow } from '../records/registry';
 import { fail, ok, type Result } from '../result';
-import { sortByText } from '../text/fold';
 
 export interface PackingLine {
   row: PackingRow;
@@ -33,7 +33,7 @@ function liveLines(db: Catalogue, listId: string): PackingLine[] {
 
 /** By title, so that a row stays under the thumb when it is ticked. */
 export function packingLines(db: Catalogue, listId: string): PackingLine[] {
-  return sortByText(liveLines(db, listId), ({ item }) => `${item.title} ${item.born}`);
+  return byTitle(liveLines(db, listId));
 }
 
 export function progressOf(lines: readonly PackingLine[]): Progress {

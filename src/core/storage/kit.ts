@@ -1,10 +1,10 @@
 import { itemsIn } from '../catalogue/places';
 import { getLive, type Catalogue } from '../data/catalogue';
+import { byTitle } from '../items/byTitle';
 import { faultsOf } from '../items/faults';
 import { countsOf, linesOfItem } from '../lending/lines';
 import type { Item } from '../records/registry';
 import { stockOf } from '../stock/stock';
-import { sortByText } from '../text/fold';
 
 export interface KitGap {
   item: Item;
@@ -28,5 +28,5 @@ export function kitGaps(db: Catalogue, containerId: string): KitGap[] {
     if (usable && quantity > 0 && out === 0) return [];
     return [{ item, out, borrowers: out > 0 ? borrowersOf(db, item.id) : [] }];
   });
-  return sortByText(gaps, ({ item }) => item.title);
+  return byTitle(gaps);
 }

@@ -45,8 +45,12 @@ export function sortKey(text: string): string {
 }
 
 export function sortByText<Row>(rows: readonly Row[], textOf: (row: Row) => string): Row[] {
+  return sortByKey(rows, (row) => sortKey(textOf(row)));
+}
+
+export function sortByKey<Row>(rows: readonly Row[], keyOf: (row: Row) => string): Row[] {
   return rows
-    .map((row) => ({ row, key: sortKey(textOf(row)) }))
+    .map((row) => ({ row, key: keyOf(row) }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
     .map(({ row }) => row);
 }

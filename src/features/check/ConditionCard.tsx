@@ -1,17 +1,31 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setCondition } from '@/core/catalogue/condition';
 import { condition as conditionField } from '@/core/records/fields';
 import type { Condition, Item } from '@/core/records/registry';
-import { conditionTones } from '@/features/items/ConditionBadge';
-import { ItemRow } from '@/features/items/ItemRow';
+import { ConditionBadge, conditionTones } from '@/features/items/ConditionBadge';
+import { Thumbnail } from '@/features/photos/Thumbnail';
+import { PlacePill } from '@/features/places/PlacePill';
 import { useRun } from '@/hooks/useWorkspace';
 import { conditionCheckText as text } from '@/i18n/check';
 import { conditionNames } from '@/i18n/items';
-import { Group, sizes, space, Text, tones, Touchable, useColors, useToast } from '@/ui';
+import {
+  Group,
+  Inline,
+  Row,
+  sizes,
+  space,
+  Text,
+  tones,
+  Touchable,
+  useColors,
+  useToast,
+} from '@/ui';
 
 /** An item with the four conditions under it, so that a round of checks takes one tap each. */
 export function ConditionCard({ item }: { item: Item }): ReactElement {
+  const router = useRouter();
   const run = useRun();
   const toast = useToast();
   const colors = useColors();
@@ -26,7 +40,16 @@ export function ConditionCard({ item }: { item: Item }): ReactElement {
 
   return (
     <Group>
-      <ItemRow item={item} />
+      <Row
+        title={item.title}
+        leading={<Thumbnail photoId={item.photoIds[0]} size={sizes.glyph} />}
+        onPress={() => router.push(`/item/${item.id}`)}
+      >
+        <Inline gap="xs" wrap>
+          <PlacePill placement={item} />
+          {item.condition !== 'ok' && <ConditionBadge item={item} />}
+        </Inline>
+      </Row>
       <View role="radiogroup" aria-label={text.conditionOf(item.title)} style={styles.choices}>
         {conditionField.options.map((condition) => {
           const chosen = condition === item.condition;

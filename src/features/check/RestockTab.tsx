@@ -23,12 +23,10 @@ export function RestockTab(): ReactElement {
         meta={level}
         label={[item.title, text.shortfall(shortfall), level, cause].filter(Boolean).join(', ')}
         leading={<Thumbnail photoId={item.photoIds[0]} />}
-        trailing={
-          <Badge label={text.shortfall(shortfall)} tone={toBuy > 0 ? 'amber' : 'neutral'} />
-        }
         onPress={() => setCounting(item)}
       >
-        {cause && <Text variant="metaStrong">{cause}</Text>}
+        <Badge label={text.shortfall(shortfall)} tone={toBuy > 0 ? 'amber' : 'neutral'} />
+        {cause && <Text variant="meta">{cause}</Text>}
       </Row>
     );
   }

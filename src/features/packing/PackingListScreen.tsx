@@ -3,7 +3,12 @@ import { useState, type ReactElement } from 'react';
 import type { CommonFailure } from '@/core/data/transaction';
 import { addByFilter } from '@/core/packing/filter';
 import { setPackingListDeleted } from '@/core/packing/lists';
-import { addPackingRows, setPackingRowsDeleted } from '@/core/packing/rows';
+import {
+  addPackingRows,
+  setPacked,
+  setPackingRowsDeleted,
+  type PackingLine,
+} from '@/core/packing/rows';
 import type { PackingRow } from '@/core/records/registry';
 import type { Result } from '@/core/result';
 import { ItemPicker } from '@/features/items/ItemPicker';
@@ -13,10 +18,11 @@ import { useGoBack } from '@/features/shell/useGoBack';
 import { useRun } from '@/hooks/useWorkspace';
 import { describeFailure } from '@/i18n/common';
 import { packingScanText, packingText as text } from '@/i18n/packing';
-import { ActionSheet, Button, Empty, Inline, useToast, type Action } from '@/ui';
+import { ActionSheet, Button, Empty, Inline, List, useToast, type Action } from '@/ui';
 import { FilterSheet } from './FilterSheet';
+import { LineSheet } from './LineSheet';
 import { ListDetailsSheet } from './ListDetailsSheet';
-import { PackingLines } from './PackingLines';
+import { PackingLineRow } from './PackingLineRow';
 import { PackingProgress } from './PackingProgress';
 import { usePackingList } from './usePackingList';
 
@@ -27,6 +33,7 @@ export function PackingListScreen(): ReactElement {
   const goBack = useGoBack('/packing');
   const { list, lines, progress } = usePackingList();
   const [sheet, setSheet] = useState<'details' | 'add' | 'filter' | 'items'>();
+  const [editing, setEditing] = useState<PackingLine>();
   if (!list) return <NotFound what={text.noun} back="/packing" />;
 
   const { id, name } = list;
@@ -85,10 +92,19 @@ export function PackingListScreen(): ReactElement {
         )
       }
     >
-      <PackingLines
-        lines={lines}
+      <List
+        data={lines}
+        keyOf={({ row }) => row.id}
+        renderRow={(line) => (
+          <PackingLineRow
+            {...line}
+            onTick={(packed) => run(setPacked, { rowId: line.row.id, packed })}
+            onEdit={() => setEditing(line)}
+          />
+        )}
         empty={<Empty {...text.noRows} icon="clipboard-list-outline" actions={waysToAdd} />}
       />
+      {editing && <LineSheet line={editing} onClose={() => setEditing(undefined)} />}
       {sheet === 'details' && <ListDetailsSheet list={list} onClose={close} />}
       {sheet === 'add' && <ActionSheet title={text.addItems} actions={waysToAdd} onClose={close} />}
       {sheet === 'filter' && (

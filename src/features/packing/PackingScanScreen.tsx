@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { setPacked, type PackingLine } from '@/core/packing/rows';
 import { packByCode, undoPackedScan, type PackedScan } from '@/core/packing/scan';
 import { ScanSurface, type ScanFeedback } from '@/features/scan/ScanSurface';
 import { NotFound } from '@/features/shell/NotFound';
 import { Screen } from '@/features/shell/Screen';
 import { useRun } from '@/hooks/useWorkspace';
 import { packingScanText as text, packingText } from '@/i18n/packing';
-import { Button, Notice, SectionHeading } from '@/ui';
-import { PackingLines } from './PackingLines';
+import { Button, List, Notice, SectionHeading } from '@/ui';
+import { PackingLineRow } from './PackingLineRow';
 import { PackingProgress } from './PackingProgress';
 import { scanFeedback } from './scanFeedback';
 import { usePackingList } from './usePackingList';
@@ -27,6 +28,12 @@ export function PackingScanScreen(): ReactElement {
     return scanFeedback(scan);
   }
 
+  /** A tapped row leaves this list, so it is undone as a scan is. */
+  function tick({ row, item }: PackingLine): void {
+    run(setPacked, { rowId: row.id, packed: true });
+    setScans((all) => [{ name: item.title, tickedIds: [row.id], addedIds: [] }, ...all]);
+  }
+
   function undo(scan: PackedScan): void {
     run(undoPackedScan, scan);
     setScans(earlierScans);
@@ -41,8 +48,10 @@ export function PackingScanScreen(): ReactElement {
       onScan={null}
     >
       <ScanSurface hint={text.hint} onCode={pack}>
-        <PackingLines
-          lines={toPack}
+        <List
+          data={toPack}
+          keyOf={({ row }) => row.id}
+          renderRow={(line) => <PackingLineRow {...line} onTick={() => tick(line)} />}
           header={
             <>
               <PackingProgress {...progress} />

@@ -5,7 +5,7 @@ import { placeTrail, type Placement } from '@/core/catalogue/places';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { placeText } from '@/i18n/places';
 import { Badge, Icon, Inline, placeTint, sizes, Text } from '@/ui';
-import { placeIcons } from './icons';
+import { placeIcon } from './icons';
 import { placeHref } from './links';
 
 /** Every step from the unit down. Each opens its place. */
@@ -31,16 +31,16 @@ export function PlacePath({ placement }: { placement: Partial<Placement> }): Rea
           style={({ pressed }) => [styles.step, pressed && styles.pressed]}
         >
           <Inline gap="none">
-            {index > 0 && <Icon name="chevron-right" size={sizes.smallIcon} />}
             <Inline style={styles.name}>
               <Badge
                 large
                 label={place.name}
-                icon={placeIcons[place.kind]}
+                icon={placeIcon(place)}
                 tone="accent"
                 tint={index === 0 ? placeTint(place.id) : undefined}
               />
             </Inline>
+            {index < trail.length - 1 && <Icon name="chevron-right" size={sizes.smallIcon} />}
           </Inline>
         </Pressable>
       ))}

@@ -63,10 +63,17 @@ export function PlacePicker({
   const inside = (place: Place | null): Place[] => placesIn(db, place).filter(leadsToFit);
   const kindsToAdd = (parent: Place | null): PlaceKind[] =>
     noCreate ? [] : kindsInside(parent).filter((kind) => leadsToFit({ kind }));
+  const matches = searchPlaces(db, sought, MOST_PLACE_MATCHES, fits);
 
   function pick(place: Place | null): void {
     onPick(placementIn(place));
     onClose();
+  }
+
+  /** A hardware scanner types a shelf's code and presses Enter. */
+  function pickOnlyMatch(): void {
+    const [match, rival] = matches;
+    if (match && !rival) pick(match);
   }
 
   function goToAdded(place: Place): void {
@@ -137,7 +144,12 @@ export function PlacePicker({
       }
     >
       <Column gap="xs" style={styles.top}>
-        <SearchField label={placeText.search} value={query} onChange={setQuery} />
+        <SearchField
+          label={placeText.search}
+          value={query}
+          onChange={setQuery}
+          onSubmit={pickOnlyMatch}
+        />
         {here && !sought && (
           <Inline gap="xs" style={styles.level}>
             <IconButton
@@ -156,7 +168,7 @@ export function PlacePicker({
           // Each level starts at its top.
           key={sought ? 'matches' : here?.id}
           flush
-          data={sought ? searchPlaces(db, sought, MOST_PLACE_MATCHES, fits) : inside(here)}
+          data={sought ? matches : inside(here)}
           keyOf={({ id }) => id}
           renderRow={renderPlace}
           empty={

@@ -5,7 +5,7 @@ import { countsIn } from '@/core/storage/counts';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { placeKinds } from '@/i18n/places';
 import { Row } from '@/ui';
-import { placeIcons } from './icons';
+import { placeIcon } from './icons';
 import { placeHref } from './links';
 import { contentsText, pathText } from './wording';
 
@@ -27,7 +27,7 @@ export function PlaceRow({ place, amongSiblings, ...row }: Props): ReactElement 
       title={place.name}
       meta={meta}
       label={`${place.name}, ${placeKinds[place.kind].one}, ${meta}`}
-      icon={placeIcons[place.kind]}
+      icon={placeIcon(place)}
       onPress={() => router.push(placeHref(place))}
       {...row}
     />

@@ -1,23 +1,29 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { placementIn, placeTrail, type Place } from '@/core/catalogue/places';
 import { getLive } from '@/core/data/catalogue';
+import { countsIn } from '@/core/storage/counts';
 import { kitGaps } from '@/core/storage/kit';
 import { ItemRow } from '@/features/items/ItemRow';
+import { useScrollToTop } from '@/features/items/useScrollToTop';
 import { PlaceRow } from '@/features/places/PlaceRow';
 import { NotFound } from '@/features/shell/NotFound';
 import { Screen } from '@/features/shell/Screen';
 import { useGoBack } from '@/features/shell/useGoBack';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useNow } from '@/hooks/useNow';
 import { common } from '@/i18n/common';
 import { placeText } from '@/i18n/places';
 import { placeActionText, placeScreenText as text } from '@/i18n/storage';
-import { Button, Inline, List, Notice, placeTint, SectionHeading } from '@/ui';
-import { contentsOf, type ContentsEntry } from './contents';
+import { Button, Inline, List, Notice, placeTint, SearchField, SectionHeading } from '@/ui';
+import { contentsOf, matchesIn, type ContentsEntry } from './contents';
 import { PlaceMenuButton } from './PlaceMenuButton';
 import { PlaceSummary } from './PlaceSummary';
 import { usePlaceActions } from './usePlaceActions';
 import { useStocking } from './useStocking';
+
+/** With more items than this, a place gets a search field. */
+const ITEMS_AT_A_GLANCE = 8;
 
 /** A location or a container, with what stands in it. */
 export function PlaceScreen({ type }: Pick<Place, 'type'>): ReactElement {
@@ -27,8 +33,10 @@ export function PlaceScreen({ type }: Pick<Place, 'type'>): ReactElement {
 }
 
 function PlaceDetail({ place }: { place: Place }): ReactElement {
-  const router = useRouter();
   const db = useCatalogue();
+  const now = useNow();
+  const [typed, setTyped] = useState('');
+  const sought = useDeferredValue(typed.trim());
   const goBack = useGoBack('/storage');
   const actions = usePlaceActions({ onDeleted: ({ id }) => id === place.id && goBack() });
   const stocking = useStocking(place);
@@ -36,14 +44,13 @@ function PlaceDetail({ place }: { place: Place }): ReactElement {
     () => (place.kind === 'structureKit' ? kitGaps(db, place.id) : []),
     [db, place],
   );
-  const entries = useMemo(() => contentsOf(db, place, gaps), [db, place, gaps]);
+  const entries = useMemo(
+    () => (sought ? matchesIn(db, place, sought, now) : contentsOf(db, place, gaps)),
+    [db, place, gaps, sought, now],
+  );
+  const list = useScrollToTop<ContentsEntry>(sought);
   const [root = place] = placeTrail(db, placementIn(place));
   const isContainer = place.type === 'container';
-  const edit = {
-    label: common.edit,
-    icon: 'pencil-outline' as const,
-    onPress: () => router.push(`/container/${place.id}/edit`),
-  };
 
   function renderEntry(entry: ContentsEntry): ReactElement {
     switch (entry.type) {
@@ -58,7 +65,7 @@ function PlaceDetail({ place }: { place: Place }): ReactElement {
           />
         );
       case 'item':
-        return <ItemRow item={entry.item} meta={entry.note} hidePlace />;
+        return <ItemRow item={entry.item} meta={entry.note} hidePlace={!sought} />;
     }
   }
 
@@ -68,7 +75,11 @@ function PlaceDetail({ place }: { place: Place }): ReactElement {
       back="/storage"
       tint={placeTint(root.id)}
       scroll={false}
-      actions={isContainer ? [edit] : []}
+      toolbar={
+        (typed !== '' || countsIn(db, place.id).item > ITEMS_AT_A_GLANCE) && (
+          <SearchField label={text.search(place.name)} value={typed} onChange={setTyped} />
+        )
+      }
       menu={[...stocking.bringIn, ...actions.menuOf(place)]}
       footer={
         <Inline wrap>
@@ -83,12 +94,19 @@ function PlaceDetail({ place }: { place: Place }): ReactElement {
       }
     >
       <List
+        ref={list}
         data={entries}
         keyOf={({ key }) => key}
         getItemType={({ type }) => type}
         renderRow={renderEntry}
-        header={<PlaceSummary place={place} partsShort={gaps.length} />}
-        empty={<Notice {...text.empty} tone="neutral" icon="tray" actions={stocking.bringIn} />}
+        header={!sought && <PlaceSummary place={place} partsShort={gaps.length} />}
+        empty={
+          sought ? (
+            <Notice tone="neutral" message={common.noMatches} />
+          ) : (
+            <Notice {...text.empty} tone="neutral" actions={stocking.bringIn} />
+          )
+        }
       />
       {actions.sheet}
       {stocking.sheet}

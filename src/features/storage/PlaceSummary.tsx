@@ -1,17 +1,19 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Place } from '@/core/catalogue/places';
 import { parentIdOf } from '@/core/records/registry';
 import { countsIn } from '@/core/storage/counts';
 import { PhotoView } from '@/features/photos/PhotoView';
-import { placeIcons } from '@/features/places/icons';
+import { placeIcon } from '@/features/places/icons';
 import { PlacePath } from '@/features/places/PlacePath';
 import { countPhrases } from '@/features/places/wording';
 import { CodeLink } from '@/features/scan/CodeLink';
 import { RefusalNotice } from '@/features/sync/RefusalNotice';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
-import { placeKinds, placeText } from '@/i18n/places';
+import { common } from '@/i18n/common';
+import { placeKinds } from '@/i18n/places';
 import { kitText } from '@/i18n/storage';
-import { Column, Group, Notice, Row } from '@/ui';
+import { Button, Column, Group, Notice, Row } from '@/ui';
 
 export function PlaceSummary({
   place,
@@ -20,6 +22,7 @@ export function PlaceSummary({
   place: Place;
   partsShort: number;
 }): ReactElement {
+  const router = useRouter();
   const counts = useCatalogueValue((db) => countsIn(db, place.id));
   const isKit = place.kind === 'structureKit' && counts.item > 0;
   return (
@@ -30,9 +33,19 @@ export function PlaceSummary({
         {place.kind !== 'unit' && <PlacePath placement={{ locationId: parentIdOf(place) }} />}
         <Group>
           <Row
-            icon={placeIcons[place.kind]}
-            title={placeKinds[place.kind].name}
-            meta={countPhrases(counts).join(' · ') || placeText.empty}
+            icon={placeIcon(place)}
+            title={place.name}
+            meta={[placeKinds[place.kind].name, ...countPhrases(counts)].join(' · ')}
+            controls={
+              place.type === 'container' && (
+                <Button
+                  label={common.edit}
+                  variant="text"
+                  compact
+                  onPress={() => router.push(`/container/${place.id}/edit`)}
+                />
+              )
+            }
           />
           <CodeLink record={place} />
         </Group>

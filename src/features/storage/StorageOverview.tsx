@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { NOWHERE } from '@/core/catalogue/places';
 import { countsIn, holdsAnything } from '@/core/storage/counts';
 import { unitsOf } from '@/core/storage/tree';
 import { placeIcons } from '@/features/places/icons';
@@ -28,6 +29,7 @@ export function StorageOverview({ open, actions, onToggle }: Props): ReactElemen
   const { width, fontScale } = useWindowDimensions();
   const columns = (width >= sizes.sheet ? 3 : 2) - (fontScale >= LARGE_TEXT ? 1 : 0);
   const entries = useMemo(() => overviewOf(db, open, columns), [db, open, columns]);
+  const unplaced = countsIn(db, NOWHERE).item;
   const settingUp = !unitsOf(db).some(({ id }) => holdsAnything(countsIn(db, id)));
 
   function renderEntry(entry: OverviewEntry): ReactElement {
@@ -82,7 +84,7 @@ export function StorageOverview({ open, actions, onToggle }: Props): ReactElemen
       renderRow={(entry) => <View style={styles.line}>{renderEntry(entry)}</View>}
       header={
         <View style={styles.header}>
-          <UnplacedCard />
+          {(entries.length > 0 || unplaced > 0) && <UnplacedCard count={unplaced} />}
         </View>
       }
       empty={

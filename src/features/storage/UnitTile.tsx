@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Place } from '@/core/catalogue/places';
 import { countsIn } from '@/core/storage/counts';
 import { kindsInside } from '@/core/storage/hierarchy';
-import { placeIcons } from '@/features/places/icons';
+import { placeIcon } from '@/features/places/icons';
 import { placeHref } from '@/features/places/links';
 import { contentsText, countPhrases } from '@/features/places/wording';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
@@ -48,7 +48,7 @@ export function UnitTile({ unit, open, actions, onToggle }: Props): ReactElement
         onPress={() => router.push(placeHref(unit))}
         style={styles.body}
       >
-        <Icon name={placeIcons.unit} size={sizes.glyph} color={ink} />
+        <Icon name={placeIcon(unit)} size={sizes.glyph} color={ink} />
         <View>
           <Text variant="heading" color={ink} numberOfLines={2}>
             {unit.name}

@@ -1,17 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { NOWHERE } from '@/core/catalogue/places';
-import { countsIn } from '@/core/storage/counts';
-import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { placeText } from '@/i18n/places';
 import { storageText as text } from '@/i18n/storage';
 import { Button, Inline, radii, space, Text, Touchable, useColors } from '@/ui';
 
-export function UnplacedCard(): ReactElement {
+export function UnplacedCard({ count }: { count: number }): ReactElement {
   const router = useRouter();
   const { accent, accentWash, card } = useColors();
-  const waiting = text.unplaced(useCatalogueValue((db) => countsIn(db, NOWHERE).item));
+  const waiting = text.unplaced(count);
   return (
     <Inline style={[styles.card, { borderColor: accent, backgroundColor: accentWash }]}>
       <Touchable

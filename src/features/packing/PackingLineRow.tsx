@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { PackingLine } from '@/core/packing/rows';
+import { stockOf } from '@/core/stock/stock';
+import { ConditionBadge } from '@/features/items/ConditionBadge';
+import { Thumbnail } from '@/features/photos/Thumbnail';
+import { PlacePill } from '@/features/places/PlacePill';
+import { useCatalogueValue } from '@/hooks/useCatalogue';
+import { itemText } from '@/i18n/items';
+import { packingRowText as text } from '@/i18n/packing';
+import { Badge, Button, CheckRow, Inline, sizes, space } from '@/ui';
+
+interface Props extends PackingLine {
+  onTick(packed: boolean): void;
+  /** Makes the quantity a button. */
+  onEdit?(): void;
+}
+
+export function PackingLineRow({ row, item, onTick, onEdit }: Props): ReactElement {
+  const available = useCatalogueValue((db) => stockOf(db, item).available);
+  const short = !row.packed && available < row.qtyNeeded && text.onlyAvailable(available);
+  const quantity = itemText.quantityPill(row.qtyNeeded);
+  return (
+    <CheckRow
+      title={item.title}
+      label={[item.title, text.needed(row.qtyNeeded), short].filter(Boolean).join(', ')}
+      leading={<Thumbnail photoId={item.photoIds[0]} size={sizes.glyph} />}
+      value={row.packed}
+      onChange={onTick}
+      trailing={!onEdit && <Badge large label={quantity} />}
+      controls={
+        onEdit && (
+          <Button
+            label={quantity}
+            accessibilityLabel={text.change(item.title)}
+            variant="secondary"
+            compact
+            style={styles.quantity}
+            onPress={onEdit}
+          />
+        )
+      }
+    >
+      <Inline gap="xs" wrap>
+        <PlacePill placement={item} />
+        {item.condition !== 'ok' && <ConditionBadge item={item} />}
+        {short && <Badge tone="amber" label={short} />}
+      </Inline>
+    </CheckRow>
+  );
+}
+
+const styles = StyleSheet.create({ quantity: { minWidth: sizes.target, marginRight: space.sm } });

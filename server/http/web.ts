@@ -8,7 +8,7 @@ const FILE_NAME = /\.\w+$/;
 
 /** Serves the exported web app. Any path that names no file is one of the app's own pages. */
 export function webApp(root: string): MiddlewareHandler {
-  const file = serveStatic({ root, precompressed: true });
+  const file = serveStatic({ root });
   const page = serveStatic({ root, path: 'index.html' });
 
   return every(compress(), async (http, next) => {

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
-import { toBuffer } from 'qrcode';
 import sharp from 'sharp';
+import { drawCode, type Symbology } from './barcodes';
 
 const WIDTH = 640;
 const HEIGHT = 480;
@@ -11,13 +11,15 @@ const BARE_WALL = Buffer.alloc(WIDTH * HEIGHT, 110);
 /** A video file of one frame, which Chromium takes for a camera and reads anew for each frame. */
 export interface FakeCamera {
   flags: string[];
-  /** Holds a QR image of `code` before the lens, or with null takes it away. */
-  show(code: string | null): Promise<void>;
+  /** Holds a label of `code` before the lens, or with null takes it away. */
+  show(code: string | null, format?: Symbology): Promise<void>;
 }
 
-async function pictureOf(code: string): Promise<Buffer> {
-  return sharp(await toBuffer(code, { width: HEIGHT, margin: 22 }))
-    .resize(WIDTH, HEIGHT, { fit: 'contain', background: 'white' })
+async function pictureOf(code: string, format: Symbology = 'QRCode'): Promise<Buffer> {
+  const margin = HEIGHT / 4;
+  return sharp(await drawCode(code, format))
+    .resize(WIDTH, HEIGHT / 2, { fit: 'contain', background: 'white', kernel: 'nearest' })
+    .extend({ top: margin, bottom: margin, background: 'white' })
     .extractChannel(0)
     .raw()
     .toBuffer();
@@ -30,6 +32,7 @@ export async function createCamera(file: string): Promise<FakeCamera> {
   return {
     flags: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${file}`],
     // Written in place, since Chromium holds the file open.
-    show: async (code) => write(code === null ? BARE_WALL : await pictureOf(code), 'r+'),
+    show: async (code, format) =>
+      write(code === null ? BARE_WALL : await pictureOf(code, format), 'r+'),
   };
 }

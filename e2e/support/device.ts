@@ -1,7 +1,7 @@
 import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
 import { join } from 'node:path';
 import type { SignIn } from '@/store/account/vault';
-import { createCamera } from './camera';
+import { createCamera, type FakeCamera } from './camera';
 import { chromiumPath } from './chromium';
 import { LOOPBACK } from './server';
 import { storeSignIn } from './signIn';
@@ -24,8 +24,7 @@ export interface Device {
   setOffline(offline: boolean): Promise<void>;
   /** Quits the browser and starts it again, offline if it was. */
   restart(path?: string): Promise<void>;
-  /** Holds a QR image before the camera, or with null takes it away. */
-  showCode(code: string | null): Promise<void>;
+  showCode: FakeCamera['show'];
   close(): Promise<void>;
 }
 

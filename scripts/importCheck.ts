@@ -6,7 +6,6 @@ import { parseArgs } from 'node:util';
 import { emptyCatalogue } from '@/core/data/catalogue';
 import { readSpreadsheet } from '@/core/sheets/files';
 import { planImport, type Step } from '@/core/sheets/plan';
-import type { ColumnChoice } from '@/core/sheets/questions';
 import { firstChoices, readRows } from '@/core/sheets/reading';
 import { describeCause, describeFileFailure, describeQuestion } from '@/i18n/sheetProblems';
 
@@ -83,11 +82,7 @@ async function main(): Promise<void> {
     console.error(`Rows passed over as totals, folders or notes: ${table.passedOver.join(', ')}`);
   }
 
-  const choices = firstChoices(table).map(({ target }): ColumnChoice => ({
-    target: (target === 'price' && price) || target,
-    mark,
-    order,
-  }));
+  const choices = firstChoices(table).map((choice) => ({ ...choice, price, mark, order }));
   const rows = readRows(table, choices);
   if (!rows.ok) {
     if (rows.failure.kind !== 'openQuestions') throw new Error(describeFileFailure(rows.failure));

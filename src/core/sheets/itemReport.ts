@@ -40,6 +40,14 @@ const COLUMNS: ReportColumn<Row>[] = [
   column('As exported', 'text', () => null, 10),
 ];
 
+/** The columns that a person fills in, with no rows. */
+export function blankReport(): Report {
+  const typed = COLUMNS.filter(
+    ({ heading }) => !/^(?:Out|Available|ID|As exported)$/.test(heading),
+  );
+  return reportOf('Items', [], typed);
+}
+
 export function itemReport(db: Catalogue): Report {
   const rows = sortByText(listLive(db, 'item'), ({ title }) => title).map((item) => ({
     id: item.id,

@@ -7,6 +7,8 @@ import type { Table } from './table';
 /** How to read a column: matched from its heading, and then the user's to change. */
 export interface ColumnChoice {
   target: Target;
+  /** What a column headed only "Price" holds. */
+  price?: 'unitCost' | 'dayPrice' | 'eventPrice';
   mark?: DecimalMark;
   order?: DateOrder;
 }
@@ -64,7 +66,8 @@ export function settleColumns(
     return undefined;
   }
 
-  const columns = choices.map(({ target, mark, order }, at): ColumnChoice => {
+  const columns = choices.map(({ target, price, mark, order }, at): ColumnChoice => {
+    if (target === 'price' && price) target = price;
     if (target === 'price') conventionOf('price', at, () => 'either');
     if (target === 'expiryDate') order ??= conventionOf<DateOrder>('order', at, orderClue);
     if (MONEY.includes(target)) mark ??= conventionOf<DecimalMark>('mark', at, markClue);

@@ -13,7 +13,7 @@ export interface Runner {
     command: Command<Input, Value, never>,
     input: Input,
   ): Result<Value, CommonFailure>;
-  /** Awaited after each batch, so that the screen can draw. */
+  /** Awaited between batches, so that the screen can draw. */
   onProgress(done: number, total: number): Promise<void> | void;
 }
 
@@ -35,6 +35,7 @@ async function runBatches<Row, Value>(
 ): Promise<{ values: Value[]; failure?: CommonFailure }> {
   const values: Value[] = [];
   let done = 0;
+  await onProgress(done, rows.length);
   for (const batch of inBatches(rows, BATCH_ROWS)) {
     const result = run(command, batch);
     if (!result.ok) return { values, failure: result.failure };
@@ -52,7 +53,7 @@ export async function runImport(runner: Runner, plan: Plan): Promise<Imported> {
   return {
     written: values.flatMap(({ written }) => written),
     made: values.flatMap(({ made }) => made),
-    problems: values.flatMap(({ problems }) => problems),
+    problems: [plan, ...values].flatMap(({ problems }) => problems).sort((a, b) => a.row - b.row),
     failure,
   };
 }

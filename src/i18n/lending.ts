@@ -89,11 +89,13 @@ export const sessionText = {
   views: { label: 'Part of the session', items: 'Items', bill: 'Bill', history: 'History' },
   kind: (isRental: boolean): string => (isRental ? 'Rental' : 'Loan'),
   extended: (times: number): string => (times === 1 ? 'Extended' : `Extended ${times} times`),
-  progress: (resolved: number, lent: number): string =>
-    `${formatCount(resolved)} of ${formatCount(lent)} accounted for`,
+  from: (when: string): string => `From ${when}`,
+  progress: (out: number, lent: number): string =>
+    out > 0
+      ? `${formatCount(out)} of ${formatCount(lent)} still out`
+      : `All accounted for (${formatCount(lent)} lent)`,
   scanToLend: 'Scan to lend',
   scanToReturn: 'Scan to return',
-  addItem: 'Add item',
   planItem: 'Plan an item',
   planKit: 'Plan a box or kit',
   lendPlanned: 'Lend all planned',
@@ -104,7 +106,7 @@ export const sessionText = {
   reopen: 'Reopen session',
   closedToast: 'Session closed',
   cancelledToast: 'Booking cancelled',
-  otherItems: 'Other items',
+  looseItems: 'Loose items',
   unknownItem: 'Unknown item',
   empty: {
     open: { title: 'Nothing lent yet', message: 'Scan labels, or add items by name.' },

@@ -19,7 +19,7 @@ export const paymentNames = {
 
 export const billText = {
   rent: 'Rent',
-  nothingLent: 'Rent is counted on what has been lent.',
+  rentNote: 'Rent is counted on what has been lent. Tap a line to change its price.',
   perDay: (qty: number, price: string, days: number): string =>
     `${formatCount(qty)} × ${price} × ${plural(days, 'day')}`,
   perEvent: (qty: number, price: string): string => `${formatCount(qty)} × ${price} per event`,
@@ -40,14 +40,16 @@ export const billText = {
   addPayment: 'Add payment',
   remove: 'Take off the bill',
   removed: (name: string): string => `${name} taken off the bill`,
-  added: (name: string, amount: string): string => `${name} of ${amount} added`,
+  undoExtension: 'Undo the extension and its fee',
+  chargeOrDiscount: 'Charge or discount',
+  record: { payment: 'Record payment', deposit: 'Record deposit', refund: 'Record refund' },
   kind: 'Kind',
   amount: 'Amount',
   note: 'Note',
   chargePlaceholder: 'Delivery, set-up, cleaning',
   paymentPlaceholder: 'Cash, transfer, a reference',
   percent: (percent: number): string => `${percent}%`,
-  percentOf: (percent: number, amount: string): string => `${percent}% of ${amount}`,
+  discountHint: (total: string): string => `An amount, or a share of the rental total of ${total}.`,
   wholeBalance: (amount: string): string => `Whole balance, ${amount}`,
   depositHint: 'A deposit is held apart until you apply or refund it.',
   bookkeeping: 'This only keeps the books. No money is moved.',
@@ -59,6 +61,7 @@ export const depositText = {
   applied: 'Applied',
   refunded: 'Refunded',
   held: 'Held',
+  take: 'Take a deposit',
   apply: 'Apply deposit',
   refund: 'Refund deposit',
 };
@@ -66,6 +69,7 @@ export const depositText = {
 export const proposalText = {
   title: 'Proposed charges',
   note: 'None of these is on the bill yet. Tap one to change or waive it.',
+  closedNote: 'None of these is on the bill. Reopen the session to add or waive them.',
   acceptAll: 'Accept all',
   acceptPriced: 'Accept priced',
   accept: 'Add to the bill',
@@ -76,7 +80,6 @@ export const proposalText = {
   late: 'Rent for the time past the due date',
   noLongerOwed: 'no longer owed',
   harm: (units: string, state: string): string => `${units}, ${state}`,
-  atCost: (cost: string): string => `${cost} each`,
 };
 
 export const priceText = {

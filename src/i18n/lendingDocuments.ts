@@ -1,9 +1,13 @@
+import { formatCount } from './common';
+
 export const documentText = {
   titles: { handOver: 'Hand-over note', statement: 'Statement' },
   print: { handOver: 'Print hand-over note', statement: 'Print statement' },
   share: { handOver: 'Share hand-over note as PDF', statement: 'Share statement as PDF' },
   failed: 'The document could not be made. Check that there is free space, and try again.',
   reference: (code: string): string => `Ref. ${code}`,
+  status: 'Status',
+  found: (qty: number): string => `${formatCount(qty)} found since`,
   issued: 'Issued',
   depositHeld: 'Deposit held',
   item: 'Item',

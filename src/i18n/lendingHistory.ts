@@ -21,6 +21,7 @@ export const historyText = {
   undo: (what: string): string => `Undo: ${what}`,
   undoQuestion: 'Undo this?',
   undoMessage: (what: string): string => `${what}. It stays in the history, marked as undone.`,
+  note: (note: string): string => `“${note}”`,
   photo: 'Show the photo',
 };
 

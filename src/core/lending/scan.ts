@@ -1,13 +1,14 @@
 /** One visit to the scanner: what each scan does, and the running tally. */
-import type { Catalogue } from '../data/catalogue';
+import { getRecord, type Catalogue } from '../data/catalogue';
 import type { Tx } from '../data/transaction';
-import type { Container, Item, Movement } from '../records/registry';
+import type { BorrowSession, Container, Item, Movement } from '../records/registry';
 import { ok, type Result } from '../result';
 import { stockOf } from '../stock/stock';
 import { expiryWarning, expiryWindow } from '../stock/warnings';
 import { movementsOf, standing } from './entries';
 import { lend, lendContainer, type GroupOutcome, type LendFailure } from './lend';
 import type { OnSession } from './lifecycle';
+import { countsOf, linesOf, totalsOf } from './lines';
 import { gather, sumOf } from './lists';
 import { returnContainer, takeBack, type ReturnFailure } from './takeBack';
 
@@ -22,7 +23,7 @@ export interface Step {
 
 export interface TallyRow {
   key: string;
-  itemId: string;
+  item: Item;
   qty: number;
   movements: Movement[];
 }
@@ -63,16 +64,37 @@ export function tallyOf(db: Catalogue, sessionId: string, steps: readonly Step[]
         .filter(({ id }) => stands.has(id))
         .map((movement) => ({ movement, turn, key: `${single || turn} ${movement.itemId}` })),
     );
-  const rows = gather(moved, ({ key }) => key).map((parts) => {
+  const rows = gather(moved, ({ key }) => key).flatMap((parts) => {
     const [{ key, movement }] = parts;
     const movements = parts.map((part) => part.movement);
-    return { key, itemId: movement.itemId, movements, qty: sumOf(movements, ({ qty }) => qty) };
+    const item = getRecord(db, 'item', movement.itemId);
+    return item ? { key, item, movements, qty: sumOf(movements, ({ qty }) => qty) } : [];
   });
   return {
     rows,
     units: sumOf(rows, ({ qty }) => qty),
     latest: moved.filter(({ turn }) => turn === moved[0]?.turn).map(({ movement }) => movement),
   };
+}
+
+/** What is planned and not lent yet, or what is still out. */
+export function waitingFor(
+  db: Catalogue,
+  sessionId: string,
+  mode: ScanMode,
+): { item: Item; qty: number }[] {
+  return linesOf(db, sessionId).flatMap((line) => {
+    const qty = countsOf(db, line)[mode === 'lend' ? 'toLend' : 'stillOut'];
+    const item = getRecord(db, 'item', line.itemId);
+    return item && qty > 0 ? { item, qty } : [];
+  });
+}
+
+/** Lending, until something has come back or half the agreed time has passed. */
+export function likelyMode(db: Catalogue, session: BorrowSession, now: number): ScanMode {
+  const { stillOut, qtyOut } = totalsOf(db, session.id);
+  const turned = stillOut < qtyOut || now > (session.startAt + session.dueAt) / 2;
+  return stillOut > 0 && turned ? 'return' : 'lend';
 }
 
 /** Reasons to look before lending. Units counted as lost have left the stock, so the rest are fine. */

@@ -59,12 +59,12 @@ export function splitOf(movements: readonly Movement[]): ReturnSplit {
   };
 }
 
-function returnLines(tx: Tx, lines: readonly BorrowLine[]): Result<Movement[], NotOut> {
+function returnLines(tx: Tx, lines: readonly BorrowLine[]): Result<GroupOutcome, NotOut> {
   const movements = lines.flatMap((line) => {
     const qty = countsOf(tx.db, line).stillOut;
     return qty > 0 ? move(tx, line, { kind: 'return', qty }) : [];
   });
-  return movements.length > 0 ? ok(movements) : fail({ kind: 'notOut', out: 0 });
+  return movements.length > 0 ? ok({ movements, short: [] }) : fail({ kind: 'notOut', out: 0 });
 }
 
 export const returnAll = whileOpen((tx, { sessionId }: OnSession) =>
@@ -85,7 +85,7 @@ export const returnContainer = whileOpen(
     const short = itemsIn(tx.db, containerId)
       .map((item) => ({ item, qty: itemTally(tx.db, item.id).out }))
       .filter(({ qty }) => qty > 0);
-    return ok({ movements: returned.value, short });
+    return ok({ ...returned.value, short });
   },
 );
 

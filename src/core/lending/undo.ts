@@ -30,14 +30,17 @@ function movementObstacle({ db }: Tx, movement: Movement): UndoFailure | undefin
   return recovered ? { kind: 'alreadyRecovered' } : undefined;
 }
 
+/** Payments, finds and repairs come after closing, so they can be undone after it too. */
+export function outlivesClosing(entry: Entry): boolean {
+  return entry.type === 'payment' || (entry.type === 'movement' && entry.resolves !== null);
+}
+
 function obstacleTo(tx: Tx, entry: Entry): UndoFailure | undefined {
-  // Payments, finds and repairs come after closing, so they can be undone after it too.
+  if (isClosed(tx.db, entry.sessionId) && !outlivesClosing(entry)) return { kind: 'sessionClosed' };
   if (entry.type === 'payment') {
     const used = entry.kind === 'deposit' && depositOf(tx.db, entry.sessionId).held < entry.amount;
     return used ? { kind: 'depositUsed' } : undefined;
   }
-  if (entry.type === 'movement' && entry.resolves !== null) return undefined;
-  if (isClosed(tx.db, entry.sessionId)) return { kind: 'sessionClosed' };
   return entry.type === 'movement' ? movementObstacle(tx, entry) : undefined;
 }
 

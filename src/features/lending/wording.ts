@@ -47,6 +47,13 @@ export function describeCounts(db: Catalogue, line: BorrowLine): string {
   );
 }
 
+/** Units that came back, but not as they left. */
+export function describeHarm(units: Record<'damaged' | 'broken', number>): string[] {
+  return (['damaged', 'broken'] as const)
+    .filter((state) => units[state] > 0)
+    .map((state) => countText[state](units[state]));
+}
+
 export function describeRate(price: number | null, unit: RentalUnit | null): string {
   return price === null ? priceText.none : priceText.rate(formatMoney(price), unit ?? 'day');
 }

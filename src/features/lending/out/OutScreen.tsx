@@ -43,7 +43,12 @@ export function OutScreen(): ReactElement {
       scroll={false}
       toolbar={
         <>
-          <Segments label={text.views.label} options={options} value={view} onChange={setView} />
+          <Segments
+            label={text.views.label}
+            options={options}
+            value={view}
+            onChange={(next) => setView(next)}
+          />
           <SearchField label={text.search[view]} value={typed} onChange={setTyped} />
         </>
       }

@@ -1,0 +1,37 @@
+import { documentName, renderDocument } from '@/core/lending/document';
+import { documentText as text } from '@/i18n/lendingDocuments';
+import { deviceLocale } from '@/services/device/locale';
+import { canSharePdf, printHtml, sharePdf } from '@/services/print/print';
+import { useToast, type Action } from '@/ui';
+import { useSession } from '../SessionScope';
+import { compose } from './compose';
+
+const MARGIN_MM = 16;
+
+export function useDocumentActions(): Action[] {
+  const view = useSession();
+  const toast = useToast();
+
+  return (['handOver', 'statement'] as const).flatMap((kind) => {
+    const sendTo = (output: typeof printHtml) => (): void => {
+      const document = compose[kind](view);
+      output({
+        title: documentName(document),
+        html: renderDocument(document),
+        paper: deviceLocale().paper,
+        marginMm: MARGIN_MM,
+      }).catch(() => toast(text.failed, { error: true }));
+    };
+    const print: Action = {
+      label: text.print[kind],
+      icon: 'printer-outline',
+      onPress: sendTo(printHtml),
+    };
+    const share: Action = {
+      label: text.share[kind],
+      icon: 'share-variant-outline',
+      onPress: sendTo(sharePdf),
+    };
+    return canSharePdf ? [print, share] : [print];
+  });
+}

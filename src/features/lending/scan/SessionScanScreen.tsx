@@ -1,0 +1,89 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { findByCode, nameOf, nearMatches } from '@/core/catalogue/codes';
+import type { ScanMode, Step } from '@/core/lending/scan';
+import { ScanSurface, type ScanFeedback } from '@/features/scan/ScanSurface';
+import { Screen } from '@/features/shell/Screen';
+import { useGoBack } from '@/features/shell/useGoBack';
+import { common } from '@/i18n/common';
+import { sessionText } from '@/i18n/lending';
+import { scanText as text } from '@/i18n/lendingScan';
+import { ActionSheet, Button, Inline, Segments, useToast } from '@/ui';
+import { sessionHref } from '../links';
+import { SessionScope, useSession } from '../SessionScope';
+import { TallyList } from './TallyList';
+import { useMoves } from './useMoves';
+
+const options = (['lend', 'return'] as const).map((value) => ({ value, label: text.modes[value] }));
+
+export function SessionScanScreen({ id, mode }: { id: string; mode: ScanMode }): ReactElement {
+  return (
+    <SessionScope id={id}>
+      <Scanner mode={mode} />
+    </SessionScope>
+  );
+}
+
+function Scanner({ mode }: { mode: ScanMode }): ReactElement {
+  const { db, session, hasSheet, openSheet, closeSheet } = useSession();
+  const router = useRouter();
+  const toast = useToast();
+  const back = sessionHref(session.id);
+  const goBack = useGoBack(back);
+  const [steps, setSteps] = useState<Record<ScanMode, Step[]>>({ lend: [], return: [] });
+  const moves = useMoves(mode, (step) =>
+    setSteps((all) => ({ ...all, [mode]: [...all[mode], step] })),
+  );
+
+  function offerNearMatches(code: string): void {
+    const actions = nearMatches(db, code)
+      .filter((near) => near.type !== 'location')
+      .map((near) => ({
+        label: text.pick(nameOf(near), near.qrCode ?? ''),
+        onPress() {
+          const { tone, message } = moves.scan(near);
+          toast(message, { error: tone === 'red' });
+        },
+      }));
+    if (actions.length === 0) return;
+    openSheet(<ActionSheet title={text.nearMatch} actions={actions} onClose={closeSheet} />);
+  }
+
+  function onCode(code: string): ScanFeedback {
+    const scanned = findByCode(db, code);
+    if (scanned?.type === 'location') return { tone: 'red', message: text.isPlace(scanned.name) };
+    if (scanned) return moves.scan(scanned);
+    offerNearMatches(code);
+    return { tone: 'red', message: text.unknownCode(code) };
+  }
+
+  return (
+    <Screen
+      title={mode === 'lend' ? sessionText.scanToLend : sessionText.scanToReturn}
+      subtitle={session.borrowerName}
+      back={back}
+      scroll={false}
+      onScan={null}
+      toolbar={
+        <Segments
+          label={text.modes.label}
+          options={options}
+          value={mode}
+          onChange={(next) => router.setParams({ mode: next })}
+        />
+      }
+      footer={
+        <Inline wrap>
+          {[moves.search, moves.kit].map(({ label, onPress }) => (
+            <Button key={label} label={label} onPress={onPress} variant="secondary" compact />
+          ))}
+          <Button label={common.done} onPress={goBack} compact grow />
+        </Inline>
+      }
+    >
+      <ScanSurface hint={text.hint[mode]} onCode={onCode} paused={hasSheet}>
+        <TallyList mode={mode} steps={steps[mode]} all={moves.all} onAsk={moves.ask} />
+      </ScanSurface>
+    </Screen>
+  );
+}

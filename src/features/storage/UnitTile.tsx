@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Place } from '@/core/catalogue/places';
 import { countsIn } from '@/core/storage/counts';
 import { kindsInside } from '@/core/storage/hierarchy';
-import { placeIcon } from '@/features/places/icons';
+import { placeIcon, placeIcons } from '@/features/places/icons';
 import { placeHref } from '@/features/places/links';
 import { contentsText, countPhrases } from '@/features/places/wording';
 import { useCatalogueValue } from '@/hooks/useCatalogue';

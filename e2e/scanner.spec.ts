@@ -19,7 +19,7 @@ test('labels and common barcodes open what they name, with no network', async ({
   ] as const;
   const { unit, box, items } = await team.seed((tx) => ({
     unit: tx.create('location', { name: 'Barn', kind: 'unit', qrCode: 'Küche 1' }),
-    box: tx.create('container', { name: 'Linen box', qrCode: 'B&1' }),
+    box: tx.create('container', { name: 'Linen box', qrCode: 'B/1' }),
     items: barcodes.map(([title, qrCode]) => tx.create('item', { title, quantity: 1, qrCode })),
   }));
   const phone = await openDevice({ user: team.admin });
@@ -33,7 +33,7 @@ test('labels and common barcodes open what they name, with no network', async ({
     await expect(page).toHaveURL(path);
   }
   await expectToOpen(`/location/${unit.id}`, 'Küche 1');
-  await expectToOpen(`/container/${box.id}`, appLinkFor('B&1'));
+  await expectToOpen(`/container/${box.id}`, appLinkFor('B/1'));
   for (const [index, [format, code]] of barcodes.entries()) {
     await expectToOpen(`/item/${items[index]?.id}`, code, format);
   }
@@ -88,14 +88,19 @@ test('an unknown code is assigned, and replaces a printed one only after a quest
   await expect(page).toHaveURL('/scan');
 });
 
-test('an app link opens its record, or starts a new item with its code', async ({
+test('an app link opens its record, and an unknown code starts a new item', async ({
   team,
   openDevice,
 }) => {
   const chair = await team.create('item', { title: 'Chair', quantity: 1, qrCode: 'A/1' });
   const { page } = await openDevice({ user: team.admin, path: '/scan?code=FRESH-1' });
+  await expect(page.getByText('FRESH-1')).toBeVisible();
+  await button(page, 'Close').click();
+  const sticker = 'https://tags.example/a%20b?c=1&d=2+3#e';
+  await page.getByLabel('Type a code').fill(sticker);
+  await page.keyboard.press('Enter');
   await button(page, 'New item with this code').click();
-  await expect(page.getByLabel('QR code')).toHaveValue('FRESH-1');
+  await expect(page.getByLabel('QR code')).toHaveValue(sticker);
   await page.getByLabel('Title').fill('Lantern');
   await button(page, 'Save').click();
   await expect(button(page, 'Synced')).toBeVisible();

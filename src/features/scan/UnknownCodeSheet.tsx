@@ -45,7 +45,9 @@ export function UnknownCodeSheet({
 
   function startItem(): void {
     onClose();
-    router.push({ pathname: '/item/new', params: placeId ? { code, placeId } : { code } });
+    // The router decodes a parameter once more than it encodes it, which spoils a code with a %.
+    const params = { code: encodeURIComponent(code), ...(placeId && { placeId }) };
+    router.push({ pathname: '/item/new', params });
   }
 
   return (

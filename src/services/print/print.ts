@@ -21,6 +21,8 @@ async function makePdf(printout: Printout): Promise<string> {
     margins: { top: margin, right: margin, bottom: margin, left: margin },
     width: points(width),
     height: points(height),
+    // Otherwise Android prints in the phone's own text size, which overflows a label.
+    textZoom: 100,
   });
   return uri;
 }

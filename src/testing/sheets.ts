@@ -1,0 +1,77 @@
+import '@/services/files/encodings';
+import { emptyCatalogue, listLive, type Catalogue } from '@/core/data/catalogue';
+import { readSpreadsheet } from '@/core/sheets/files';
+import { planImport, type Plan } from '@/core/sheets/plan';
+import type { ColumnChoice } from '@/core/sheets/questions';
+import { firstChoices, readRows } from '@/core/sheets/reading';
+import { runImport, type Imported, type Runner } from '@/core/sheets/run';
+import { valuesOf, type ItemValues } from '@/core/sheets/values';
+import { unwrap, type Phone } from './crew';
+
+type Content = string | Uint8Array;
+type Answers = Omit<ColumnChoice, 'target'>;
+
+export function openFile(content: Content): ReturnType<typeof readSpreadsheet> {
+  const bytes = Uint8Array.from(Buffer.from(content));
+  return readSpreadsheet({ size: bytes.length, bytes: async () => bytes });
+}
+
+export async function rowsIn(
+  content: Content,
+  answers?: Answers,
+): Promise<ReturnType<typeof readRows>> {
+  const [table] = unwrap(await openFile(content));
+  return readRows(
+    table,
+    firstChoices(table).map((choice) => ({ ...choice, ...answers })),
+  );
+}
+
+export async function planOf(
+  content: Content,
+  db = emptyCatalogue(),
+  answers?: Answers,
+): Promise<Plan> {
+  return planImport(db, unwrap(await rowsIn(content, answers)));
+}
+
+/** The items of a file that has to be free of problems. */
+export async function itemsOf(content: Content, answers?: Answers): Promise<Partial<ItemValues>[]> {
+  const { added, problems } = await planOf(content, emptyCatalogue(), answers);
+  if (problems.length > 0) throw new Error(JSON.stringify(problems));
+  return added.map(({ values }) => values);
+}
+
+export function runnerOn({ run }: Phone): Runner {
+  return { run, onProgress() {} };
+}
+
+export async function importOn(phone: Phone, content: Content): Promise<Imported> {
+  return runImport(runnerOn(phone), await planOf(content, phone.db));
+}
+
+export function catalogueValues(db: Catalogue): ItemValues[] {
+  return listLive(db, 'item').map((item) => valuesOf(db, item));
+}
+
+/** A stock list as a rental firm might keep it, with a place for every 25 rows. */
+export function stockListCsv(count: number): string {
+  const names = ['Chiavari chair', 'Round table', 'Linen napkin', 'Uplighter', 'Café lantern'];
+  const rows = Array.from({ length: count }, (_, at) => {
+    const shelf = Math.floor(at / 25);
+    return [
+      `${names[at % names.length]} ${at + 1}`,
+      1 + (at % 200),
+      `Range ${at % 40}`,
+      `Wedding; Colour ${at % 12}`,
+      `Unit ${Math.floor(shelf / 100)} / Bay ${Math.floor(shelf / 5) % 20} / Shelf ${shelf % 5}`,
+      (1.5 + (at % 90)).toFixed(2),
+      (12 + (at % 400)).toFixed(2),
+      `S-${at + 1}`,
+      'Wipe clean before packing',
+      `Supplier ${at % 30}`,
+    ].join(',');
+  });
+  const header = 'Item,Qty,Category,Tags,Location,Day rate,Cost,Barcode,Notes,Supplier';
+  return [header, ...rows].join('\n');
+}

@@ -4,7 +4,7 @@ import { fieldNames, quoted } from './sheetProblems';
 const items = (count: number): string => plural(count, 'item');
 
 export const importText = {
-  title: 'Import a spreadsheet',
+  title: 'Import spreadsheet',
   startTitle: 'Bring in your stock list',
   startMessage:
     'Choose an XLSX, CSV or TSV file with one row for each item. Exports from Sortly, Snipe-IT, Homebox and Shelf work as they are. You see every change before it is saved.',
@@ -42,7 +42,7 @@ export const importText = {
   rent: (price: string, unit: string): string => `${price} per ${unit}`,
   cost: (cost: string): string => `cost ${cost}`,
   expires: (date: string): string => `expires ${date}`,
-  quantity: (count: number): string => `×${formatCount(count)}`,
+
   changed: (field: string, from: string, to: string): string =>
     `${field}: ${from || 'none'} → ${to || 'none'}`,
   confirm: (count: number): string => (count ? `Import ${items(count)}` : 'Nothing to import'),
@@ -120,7 +120,7 @@ export const answerNames = {
 };
 
 export const exportText = {
-  title: 'Export',
+  title: 'Export spreadsheet',
   what: 'What to export',
   reports: {
     items: {

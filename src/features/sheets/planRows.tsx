@@ -7,7 +7,7 @@ import type { Problem } from '@/core/sheets/problems';
 import { fields, type Field } from '@/core/sheets/values';
 import { tidy } from '@/core/text/fold';
 import { formatCount } from '@/i18n/common';
-import { conditionNames } from '@/i18n/items';
+import { conditionNames, itemText } from '@/i18n/items';
 import { describeCause, fieldNames } from '@/i18n/sheetProblems';
 import { importText } from '@/i18n/sheets';
 import { Badge, Row, Text } from '@/ui';
@@ -46,7 +46,7 @@ export function StepRow({ step: { row, title, values, existing } }: { step: Step
     <Row
       title={title}
       meta={[importText.row(row), ...(existing ? [] : summaryOf(values))].join(' · ')}
-      trailing={<Badge label={importText.quantity(quantity)} large />}
+      trailing={<Badge label={itemText.quantityPill(quantity)} large />}
     >
       {existing &&
         changed.map((field) => (

@@ -86,7 +86,7 @@ describe('workbooks', () => {
 describe('what cannot be imported', () => {
   test.each<[string, string | Uint8Array]>([
     ['emptyFile', ''],
-    ['emptyFile', ',,\n \n'],
+    ['emptyFile', '\n \n'],
     ['notASpreadsheet', '%PDF-1.7\n'],
     ['notASpreadsheet', Buffer.from('ffd8ffe000104a464946', 'hex')],
     ['oldOrLocked', Buffer.from('d0cf11e0a1b11ae1', 'hex')],

@@ -8,6 +8,9 @@ import { escapeText, unescapeText } from './escape';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
+/** PDF, RTF, JSON, HTML, XML, or anything binary. */
+const OTHER_FORMAT = /^\s*(?:%PDF|\[?\s*\{|<[?!a-z])|\0/i;
+
 function parse(text: string, delimiter: string, preview: number): Papa.ParseResult<string[]> {
   return Papa.parse<string[]>(text, { delimiter, preview, newline: '\n', transform: unescapeText });
 }
@@ -23,7 +26,7 @@ function separatorOf(text: string): string {
 
 export function readDelimited(bytes: Uint8Array, mostRows: number): Result<Grid[], FileFailure> {
   const text = ensureString(bytes).replace(/\r*\n|\r/g, '\n');
-  if (/^%PDF|[\0-\x08]/.test(text.slice(0, 1000))) return fail({ kind: 'notASpreadsheet' });
+  if (OTHER_FORMAT.test(text.slice(0, 1000))) return fail({ kind: 'notASpreadsheet' });
   const { data, errors } = parse(text, separatorOf(text), mostRows);
   // A stray quote swallows the rows after it, so none of them can be trusted.
   const stray = errors.find(({ type }) => type === 'Quotes');

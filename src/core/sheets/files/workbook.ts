@@ -66,7 +66,9 @@ function valueFor(value: ReportValue, format: Format | undefined): CellValue {
   if (format === 'date') return new Date(value);
   if (format === 'time') return new Date(`${value.replace(' ', 'T')}:00Z`);
   // A text cell needs no escape, but its own apostrophe must not be taken for one.
-  return value.startsWith("'") ? escapeText(value) : value;
+  const text = value.startsWith("'") ? escapeText(value) : value;
+  // XLSX spells control characters like _x000D_, and the library leaves such text unescaped.
+  return text.replace(/_(?=x[\dA-Fa-f]{4}_)/g, '_x005F_');
 }
 
 export function writeWorkbook({ name, columns, rows }: Report): Promise<Uint8Array> {

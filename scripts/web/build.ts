@@ -2,6 +2,7 @@ import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expoExport, projectRoot } from '../expo';
 import { sourceFingerprint } from './fingerprint';
+import { writeManifest, writeServiceWorker } from './installable';
 
 export const webDir = join(projectRoot, 'dist', 'web');
 
@@ -17,7 +18,6 @@ export async function ensureWebBuild(): Promise<void> {
   // Built aside, so that a failure leaves the last build in place.
   const draft = `${webDir}-next`;
   expoExport(draft, ['--platform=web']);
-  const { writeManifest, writeServiceWorker } = await import('./installable');
   await writeManifest(draft);
   await writeServiceWorker(draft);
   await writeFile(join(draft, FINGERPRINT_FILE), fingerprint);

@@ -1,7 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { generateSW } from 'workbox-build';
 import { expo } from '../../app.json';
 import { projectRoot } from '../expo';
 
@@ -31,6 +30,8 @@ export async function writeManifest(folder: string): Promise<void> {
 
 /** It answers for the app's own files and pages, and leaves every other request to the network. */
 export async function writeServiceWorker(folder: string): Promise<void> {
+  // Loaded late, since it takes seconds and most starts need no build.
+  const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     swDest: join(folder, 'sw.js'),
     globDirectory: folder,

@@ -14,7 +14,7 @@ test('check 3: an item with a photo appears at once offline, and reaches a secon
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose photo' }).click();
   await (await chooser).setFiles('assets/icon.png');
-  await expect(page.getByRole('button', { name: /^Remove photo/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Photo 1' })).toBeVisible();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByRole('button', { name: /^Brass lantern/ }).locator('img')).toBeAttached();
   await expect(page.getByRole('button', { name: 'Waiting to sync' })).toBeVisible();

@@ -16,7 +16,7 @@ const RAIL_WIDTH = 232;
 
 interface Props {
   current: string | undefined;
-  onPick(name: string): void;
+  onPick(name: Tab['name']): void;
 }
 
 /** At the foot of a phone, and down the side of a wide window. */

@@ -10,10 +10,10 @@ export function TabsLayout(): ReactElement {
     <InTabs value>
       <Tabs
         backBehavior="history"
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-        tabBar={({ state, navigation }) => (
-          <TabBar current={state.routes[state.index]?.name} onPick={navigation.navigate} />
-        )}
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) =>
+          !wide && <TabBar current={state.routes[state.index]?.name} onPick={navigation.navigate} />
+        }
       />
     </InTabs>
   );

@@ -10,7 +10,7 @@ test('check 3: an item with a photo appears at once offline, and reaches a secon
   await press('Add item');
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Brass lantern');
   await press('Choose photo');
-  await screen.findByRole('button', { name: /^Remove photo/ });
+  await screen.findByRole('button', { name: 'Photo 1' });
   await press('Save');
 
   expect(await screen.findByRole('button', { name: /^Brass lantern/ })).toBeOnTheScreen();

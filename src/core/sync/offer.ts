@@ -7,13 +7,20 @@ type Step = Omit<Change, 'changeId'>;
 /**
  * Takes records apart into changes that rebuild them with their own stamps. A server restored
  * from a backup merges these like any others, so the newest copy on any device wins.
+ * The `unsent` changes follow under their own ids, by which the server knows any that it has had.
  */
-export function offerRecords(records: readonly AnyRecord[], batchId: string): Change[] {
+export function offerRecords(
+  records: readonly AnyRecord[],
+  batchId: string,
+  unsent: readonly Change[] = [],
+): Change[] {
+  const unsentStamps = new Set(unsent.map(({ stamp }) => stamp));
   const history = records.flatMap(historyOf).sort((a, b) => compareStamps(a.stamp, b.stamp));
-  const edits = history.filter(({ create }) => !create);
-  return [...history.filter(({ create }) => create), ...edits.flatMap(releaseOf), ...edits].map(
-    (change, index) => ({ ...change, changeId: `${batchId}.${index}` }),
-  );
+  const creations = history.filter(({ create }) => create);
+  const edits = history.filter(({ create, stamp }) => !create && !unsentStamps.has(stamp));
+  return [...creations, ...edits.flatMap(releaseOf), ...edits]
+    .map((step, index): Change => ({ ...step, changeId: `${batchId}.${index}` }))
+    .concat(unsent);
 }
 
 /**

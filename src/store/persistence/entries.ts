@@ -25,6 +25,7 @@ export class NewerFormatError extends Error {}
 type Entry = [key: string, value: string];
 
 const storedFormat = z.object({ format: z.int() });
+const storedTypes = z.object({ types: z.array(z.string()) });
 const storedRows = z.array(z.unknown());
 const storedMeta = z.object({
   deviceId: z.string(),
@@ -76,7 +77,7 @@ export function* encode(
     }
   }
   if (before?.meta !== after.meta) {
-    batch.push([META_KEY, JSON.stringify({ format: FORMAT, ...after.meta })]);
+    batch.push([META_KEY, JSON.stringify({ format: FORMAT, types: recordTypes, ...after.meta })]);
   }
   if (batch.length > 0) yield batch;
 }
@@ -98,6 +99,9 @@ export function decode(entries: Record<string, string | null>): DeviceData {
   const { [META_KEY]: metaText, ...pageEntries } = entries;
   const meta: unknown = JSON.parse(metaText ?? '');
   if (storedFormat.parse(meta).format > FORMAT) throw new NewerFormatError();
+  // A release skips the pulled records of types that it does not know. The next one fetches them.
+  const { types } = storedTypes.parse(meta);
+  const knewEveryType = recordTypes.every((type) => types.includes(type));
 
   const parts = new Map<string, unknown[][][]>();
   for (const [key, text] of Object.entries(pageEntries)) {
@@ -125,6 +129,6 @@ export function decode(entries: Record<string, string | null>): DeviceData {
     refusals: table('refusals'),
     files: table('files'),
     jobs: table('jobs'),
-    meta: storedMeta.parse(meta),
+    meta: { ...storedMeta.parse(meta), ...(knewEveryType ? {} : { cursor: 0 }) },
   };
 }

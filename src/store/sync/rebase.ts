@@ -82,7 +82,7 @@ export function afterRestore(data: DeviceData, { epoch, batchId, now }: Restore)
   const serverOwned = allRecords(data.db).filter(({ type }) => specOf(type).writers === 'server');
   const db = serverOwned.reduce(dropRecord, data.db);
   const unsent = rowsOf(data.queue).filter((change) => !change.by);
-  const queue = enqueue(emptyTable(), [...offerRecords(allRecords(db), batchId), ...unsent]);
+  const queue = enqueue(emptyTable(), offerRecords(allRecords(db), batchId, unsent));
   const jobs = withAllUploads(data, now);
   return { ...data, db, queue, jobs, meta: { ...data.meta, epoch, cursor: 0 } };
 }

@@ -32,7 +32,7 @@ test.each([
     (apply, current, ...rest) => apply(current && { ...current, stamps: {} }, ...rest),
   ],
   [
-    'a repeated lend is added on',
+    'a lend offered after a restore counts twice',
     /movement \S+ is not as it was written/,
     (apply, current, change, author) => {
       const record = apply(current, change, author);

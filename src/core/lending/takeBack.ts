@@ -14,13 +14,13 @@ import { undoEntries, type UndoFailure } from './undo';
 
 /** From best to worst, so that the worst is the condition that the item is left in. */
 export const returnStates = ['ok', 'damaged', 'broken', 'missing'] as const;
-type ReturnSplit = Record<(typeof returnStates)[number], number>;
+export type ReturnSplit = Partial<Record<(typeof returnStates)[number], number>>;
 export type NotOut = { kind: 'notOut'; out: number };
 export type ReturnFailure = NotOut | NoUnits | UndoFailure;
 export type RecoverFailure = NoUnits | { kind: 'notLost'; lost: number };
 
 interface TakeBack extends OnLine {
-  units: Partial<ReturnSplit>;
+  units: ReturnSplit;
   note?: string;
   photoId?: string | null;
   /** Scans that these units take the place of: scan once, then type 154. */
@@ -48,7 +48,7 @@ export const takeBack = whileOpen((tx, input: TakeBack): Result<Movement[], Retu
   );
 });
 
-export function splitOf(movements: readonly Movement[]): ReturnSplit {
+export function splitOf(movements: readonly Movement[]): Required<ReturnSplit> {
   const units = (wanted: Movement['kind']): number =>
     sumOf(movements, ({ kind, qty }) => (kind === wanted ? qty : 0));
   return {

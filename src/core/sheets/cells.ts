@@ -19,16 +19,21 @@ const CONDITIONS: [Condition, RegExp][] = [
 const PIECES = /^[x×] ?| ?(?:[x×]|pcs?|pieces?|units?|items?|each|ea)\.?$/gi;
 const PER_PERIOD = / ?(?:\/|\bper |\ban? ) ?(day|event)$/i;
 
+/** The digits of a cell that a program wrote: a workbook's number, or text such as `1.2E+03`. */
+export function machineNumber(cell: Cell): string | undefined {
+  if (typeof cell === 'number') return cell.toFixed(6);
+  return /^\d(?:[.,]\d+)?E[+-]\d+$/i.test(cell)
+    ? Number(cell.replace(',', '.')).toFixed(6)
+    : undefined;
+}
+
 export function readCount(cell: Cell): ParsedNumber {
-  return parseCount(typeof cell === 'number' ? cell.toFixed(6) : textOf(cell).replace(PIECES, ''));
+  return parseCount(machineNumber(cell) ?? textOf(cell).replace(PIECES, ''));
 }
 
 /** A cost worked out from a pack's price has more than two decimals, and is rounded. */
 export function readMoney(cell: Cell, mark?: DecimalMark): ParsedNumber {
-  const text =
-    typeof cell === 'number'
-      ? cell.toFixed(6)
-      : textOf(cell).replace(PER_PERIOD, '').replace(PIECES, '');
+  const text = machineNumber(cell) ?? textOf(cell).replace(PER_PERIOD, '').replace(PIECES, '');
   const exact = parseMoney(text, mark);
   if (exact.ok || exact.failure.kind !== 'tooManyDecimals') return exact;
   const [, start = '', dropped = '', end = ''] = /^(.*[.,]\d\d)(\d+)(\D*)$/.exec(text) ?? [];

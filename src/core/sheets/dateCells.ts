@@ -33,7 +33,7 @@ function monthOf(part: string): number {
 
 /** Without a day it is the month's last, as on a packet marked `03/2027`. */
 function dateOf(yearPart: string, monthPart: string, day?: string): CalendarDate | null {
-  if (!/^(?:19|2\d)?\d\d$/.test(yearPart)) return null;
+  if (!/^(?:19|[2-9]\d)?\d\d$/.test(yearPart)) return null;
   const year = Number(yearPart.padStart(4, '20'));
   const month = monthOf(monthPart);
   const date = new Date(day ? Date.UTC(year, month - 1, Number(day)) : Date.UTC(year, month, 0));

@@ -1,4 +1,5 @@
 import { decimalMarkOf, type DecimalMark } from '../numbers';
+import { machineNumber } from './cells';
 import { dateReadings, type DateOrder } from './dateCells';
 import { hasValue, textOf, type Cell } from './grid';
 import type { Target } from './headings';
@@ -28,7 +29,7 @@ const MONEY: readonly Target[] = ['unitCost', 'rentalPrice', 'dayPrice', 'eventP
 type Clue<Convention> = Convention | 'either' | undefined;
 
 function markClue(cell: Cell): Clue<DecimalMark> {
-  const digits = typeof cell === 'string' ? /\d[\d.,\s'’]*\d/.exec(cell)?.[0] : undefined;
+  const digits = machineNumber(cell) ? undefined : /\d[\d.,\s'’]*\d/.exec(`${cell}`)?.[0];
   if (!digits || !/[.,]/.test(digits)) return undefined;
   return decimalMarkOf(digits.replace(/[^\d.,]/g, '')) ?? 'either';
 }

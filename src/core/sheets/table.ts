@@ -16,7 +16,7 @@ export interface Table {
   /** How many kinds of column the headings name. */
   recognised: number;
   rows: TableRow[];
-  /** Rows that are no items: totals, footnotes, folders and repeats of the header. */
+  /** Rows that are no items: totals, footnotes, rules, units, folders and repeats of the header. */
   passedOver: number[];
 }
 
@@ -24,6 +24,10 @@ const TOTALS =
   /^(?:(?:grand|sub)[ -]?)?(?:totals?|sum)(?:[ :(]+(?:\d+ )?(?:items|units|rows|quantity|stock|value|cost)\)?)?(?: ?:[\d., ]*)?$/i;
 const FOOTNOTE =
   /^(?:[*#] |(?:report )?(?:generated|exported|printed|prepared|last updated)(?::| (?:by|on|at|from|\d))|(?:source|notes?):|page \d|end of |\d+ (?:rows|records)\b)/i;
+
+const RULE = /^[-=_*~`#. ]{3,}$/;
+/** What a second header row holds. */
+const MEASURE = /^[([]?(?:[-$€£¥#%]|[A-Z]{3}|pcs|units|each)?[)\]]?$/;
 
 /** The row that names the most kinds of column, or else the first of the widest rows. */
 export function findHeader(rows: readonly Cell[][]): { at: number; score: number } {
@@ -45,9 +49,12 @@ function nonItemTest(headings: readonly string[]): (cells: readonly Cell[]) => b
   const titleAt = headings.findIndex((heading) => meaningOf(heading)?.target === 'title');
   return (cells) => {
     if (cells.some(isFingerprint)) return false;
+    const title = textOf(cells[titleAt]);
     const first = textOf(cells.find(isFilled));
     return (
-      TOTALS.test(textOf(cells[titleAt]) || first) ||
+      TOTALS.test(title || first) ||
+      RULE.test(title || first) ||
+      (titleAt >= 0 && !title && cells.every((cell) => MEASURE.test(textOf(cell)))) ||
       (FOOTNOTE.test(first) && cells.filter(isFilled).length === 1) ||
       /^folder$/i.test(textOf(cells[entryTypeAt])) ||
       headings.every((heading, at) => heading === textOf(cells[at]))

@@ -20,6 +20,8 @@ describe('text files as people save them', () => {
     ['semicolons and decimal commas', `sep=;\n${CLEAN.replaceAll(',', ';').replace('.', ',')}`],
     ['spaces around cells', CLEAN.replaceAll(',', ' , ')],
     ['a title above the header', `Stock list, spring 2027\nLocation,Barn\n\n${CLEAN}`],
+    ['a row of units and a rule', CLEAN.replace('\n', '\n,pcs,(EUR)\n-----,---,----\n')],
+    ['numbers with exponents', CLEAN.replace('40,4.50', '4E+01,4.500E+00')],
     ['empty rows and columns', CLEAN.replaceAll('\n', ',,\n,,,,\n\n')],
     ['a totals row and a footnote', `${CLEAN}TOTAL:,41,904.50\n\nPrinted on 4 January`],
     ['the header again on a new page', CLEAN.replace('Total', 'Item,Qty,Cost\nTotal')],

@@ -46,6 +46,7 @@ test('the camera is explained before it is asked for, and released on leaving', 
   const { page } = await openDevice({ user: team.admin, path: '/scan', camera: 'ask' });
   await expect(page.getByText('needs the camera to read QR codes')).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);
+  await page.context().grantPermissions(['camera']);
   await button(page, 'Allow camera').click();
   const stream = await page.waitForFunction(
     () => document.querySelector('video')?.srcObject as MediaStream,

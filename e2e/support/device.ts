@@ -11,7 +11,7 @@ export interface DeviceOptions extends BrowserContextOptions {
   user?: SignIn;
   /** The first screen. */
   path?: string;
-  /** With `ask` the browser's question is answered yes, and with `denied` no. */
+  /** With `ask` the browser's question has not been answered yet. */
   camera?: 'granted' | 'ask' | 'denied';
 }
 
@@ -42,7 +42,7 @@ export async function launchDevice(
       executablePath: chromiumPath(),
       args: [
         ...camera.flags,
-        permission === 'denied' ? '--deny-permission-prompts' : '--use-fake-ui-for-media-stream',
+        '--deny-permission-prompts',
         `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`,
         '--no-proxy-server',
       ],

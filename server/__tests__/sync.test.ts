@@ -174,6 +174,13 @@ describe.each(databaseKinds)('sync on %s', (kind) => {
       expect(await Promise.all(polls)).toMatchObject(times(3, () => ({ latest: cursor + 1 })));
     });
 
+    it('wakes every one of a crowd', async () => {
+      const { cursor } = await pull();
+      const polls = times(100, () => wait(cursor));
+      await ada.push(newItem());
+      expect(await Promise.all(polls)).toMatchObject(times(100, () => ({ latest: cursor + 1 })));
+    });
+
     it('tells of a restore', async () => {
       const [{ cursor, epoch }, restore] = [await pull(), await server.backUp()];
       const poll = ada.send(`GET /sync/wait?since=${cursor}`);

@@ -4,7 +4,16 @@ import type { Services } from '../services';
 import type { Turn } from './turn';
 import type { Watcher } from './watcher';
 
+const WRITES_PER_COMMIT = 16;
+
+/** May be rolled back and run again, so it changes nothing outside its turn. */
 type Work<Value> = (turn: Turn) => Promise<Value>;
+
+interface Write {
+  work: Work<unknown>;
+  resolve(value: unknown): void;
+  reject(error: unknown): void;
+}
 
 /**
  * The only way to write an organisation's records. Sequence numbers are given out under a lock
@@ -33,18 +42,46 @@ export function createLedger({ db: database, now, random }: Services, watcher: W
     return value;
   }
 
+  const lockOf = (orgId: string) => (db: Database) =>
+    db
+      .updateTable('organisations')
+      .set(({ ref }) => ({ seq: ref('seq') }))
+      .where('id', '=', orgId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+
+  /** Writes that waited together share a commit. If it fails, each gets one of its own. */
+  async function settle(orgId: string, writes: Write[]): Promise<void> {
+    try {
+      const values = await commit(lockOf(orgId), async (turn) => {
+        const done: unknown[] = [];
+        for (const { work } of writes) done.push(await work(turn));
+        return done;
+      });
+      writes.forEach((write, index) => write.resolve(values[index]));
+    } catch (error) {
+      if (writes.length === 1) writes[0]?.reject(error);
+      else for (const write of writes) await settle(orgId, [write]);
+    }
+  }
+
+  // Waiting here, and not on the lock, a busy organisation takes one connection and not the pool.
+  const queues = new Map<string, Write[]>();
+
+  async function drain(orgId: string, queue: Write[]): Promise<void> {
+    queues.set(orgId, queue);
+    while (queue.length > 0) await settle(orgId, queue.splice(0, WRITES_PER_COMMIT));
+    queues.delete(orgId);
+  }
+
   return {
     write: (orgId, work) =>
-      commit(
-        (db) =>
-          db
-            .updateTable('organisations')
-            .set(({ ref }) => ({ seq: ref('seq') }))
-            .where('id', '=', orgId)
-            .returningAll()
-            .executeTakeFirstOrThrow(),
-        work,
-      ),
+      new Promise((resolve, reject) => {
+        const write: Write = { work, resolve, reject };
+        const queue = queues.get(orgId);
+        if (queue) queue.push(write);
+        else void drain(orgId, [write]);
+      }),
     found: (work) =>
       commit(
         (db) =>

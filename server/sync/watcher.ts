@@ -6,6 +6,7 @@ import type { Services } from '../services';
 
 const LONGEST_WAIT_MS = 25_000;
 const LOOK_EVERY_MS = 250;
+const pacing = { freePolls: 10, msPerPoll: 4, longestMs: 750 };
 
 type Head = Pick<Tables['organisations'], 'id' | 'seq' | 'epoch'>;
 
@@ -29,6 +30,7 @@ interface Waiter {
 export function createWatcher({ db, log }: Services): Watcher {
   const waiting = new Map<string, Set<Waiter>>();
   let nextLook: ReturnType<typeof setTimeout> | undefined;
+  let polls = 0;
   let closed = false;
 
   const headsOf = (ids: string[]): Promise<Head[]> =>
@@ -51,31 +53,39 @@ export function createWatcher({ db, log }: Services): Watcher {
     nextLook = waiting.size > 0 ? setTimeout(look, LOOK_EVERY_MS) : undefined;
   }
 
+  const hold: Watcher['wait'] = async (orgId, since, signal) => {
+    const [seen] = await headsOf([orgId]);
+    if (!seen) throw new Refusal('signed_out');
+    if (seen.seq !== since || closed || signal.aborted) return seen;
+
+    return new Promise((resolve) => {
+      const waiters = waiting.get(orgId) ?? new Set();
+      const giveUp = (): void => waiter.answer(seen);
+      const timer = setTimeout(giveUp, LONGEST_WAIT_MS);
+      const waiter: Waiter = {
+        seen,
+        answer(head) {
+          clearTimeout(timer);
+          signal.removeEventListener('abort', giveUp);
+          waiters.delete(waiter);
+          if (waiters.size === 0) waiting.delete(orgId);
+          resolve(head);
+        },
+      };
+      signal.addEventListener('abort', giveUp);
+      waiting.set(orgId, waiters.add(waiter));
+      nextLook ??= setTimeout(look, LOOK_EVERY_MS);
+    });
+  };
+
   return {
     announce,
     async wait(orgId, since, signal) {
-      const [seen] = await headsOf([orgId]);
-      if (!seen) throw new Refusal('signed_out');
-      if (seen.seq !== since || closed || signal.aborted) return seen;
-
-      return new Promise((resolve) => {
-        const waiters = waiting.get(orgId) ?? new Set();
-        const giveUp = (): void => waiter.answer(seen);
-        const timer = setTimeout(giveUp, LONGEST_WAIT_MS);
-        const waiter: Waiter = {
-          seen,
-          answer(head) {
-            clearTimeout(timer);
-            signal.removeEventListener('abort', giveUp);
-            waiters.delete(waiter);
-            if (waiters.size === 0) waiting.delete(orgId);
-            resolve(head);
-          },
-        };
-        signal.addEventListener('abort', giveUp);
-        waiting.set(orgId, waiters.add(waiter));
-        nextLook ??= setTimeout(look, LOOK_EVERY_MS);
-      });
+      // Each answer brings a pull and a new poll, so a write costs as much as the crew is large.
+      // In a crowd, a new poll therefore rests first, and one pull collects several writes.
+      const rest = Math.min(pacing.longestMs, (++polls - pacing.freePolls) * pacing.msPerPoll);
+      if (rest > 0) await new Promise((resolve) => setTimeout(resolve, rest));
+      return hold(orgId, since, signal).finally(() => polls--);
     },
     close() {
       closed = true;

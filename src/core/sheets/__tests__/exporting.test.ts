@@ -5,8 +5,10 @@ import { createItem } from '@/core/items/save';
 import { ensurePlace } from '@/core/storage/paths';
 import { createCrew } from '@/testing/crew';
 import { editOn, lendOn } from '@/testing/items';
-import { catalogueValues, importOn, itemsOf, planOf, stockListCsv } from '@/testing/sheets';
+import { catalogueValues, importOn, itemsOf, planOf } from '@/testing/sheets';
+import { stockListCsv } from '@/testing/stockList';
 import { writeSpreadsheet } from '../files';
+import { isFilled } from '../grid';
 import { blankReport, itemReport } from '../itemReport';
 import { sessionReport, stillOutReport } from '../lendingReports';
 import type { Report, ReportValue } from '../report';
@@ -133,7 +135,7 @@ describe.each(['csv', 'xlsx'] as const)('items as %s', (format) => {
       unit: fc.oneof(awkward, fc.string({ unit: 'grapheme', maxLength: 2 })),
       maxLength: 5,
     });
-    const name = text.filter((one) => one.trim() !== '');
+    const name = text.filter((one) => isFilled(one));
     const amount = fc.option(fc.nat(1_000_000_000));
     const item = fc.record({
       title: name,

@@ -1,7 +1,8 @@
 import { listLive } from '@/core/data/catalogue';
 import { createCrew, type Phone } from '@/testing/crew';
 import { editOn, lendOn } from '@/testing/items';
-import { catalogueValues, importOn, planOf, runnerOn, stockListCsv } from '@/testing/sheets';
+import { catalogueValues, importOn, planOf, runnerOn } from '@/testing/sheets';
+import { stockListCsv } from '@/testing/stockList';
 import { runImport, undoImport } from '../run';
 
 const STOCK = [

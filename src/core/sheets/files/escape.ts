@@ -1,5 +1,5 @@
 /** Text that a spreadsheet would run as a formula, or turn into a number or a date. */
-const MISREAD = /^'*(?:[=+\-@\t\r]|\d[\d.,/:%eE+ -]*$)/;
+const MISREAD = /^'*(?:[=+\-@\t\r\n]|\d[\d.,/:%eE+ -]*$)/;
 
 /** A leading apostrophe keeps it text. */
 export function escapeText(text: string): string {

@@ -44,6 +44,11 @@ module.exports = [
     },
   },
   {
+    // The benchmark installs its own peers.
+    files: ['bench/contenders/*'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^@nozbe/', '^rxdb/'] }] },
+  },
+  {
     // The compiler checks these, without parsing every dependency again.
     rules: {
       'import/namespace': 'off',

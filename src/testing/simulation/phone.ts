@@ -32,7 +32,8 @@ export interface Phone {
   request: Request | null;
   /** How the last sync ended. */
   outcome: ApiResult<void> | null;
-  save(): Promise<void>;
+  /** Tells whether all is stored. */
+  save(): Promise<boolean>;
   /** Runs up to the first request. */
   startSync(): Promise<void>;
   /** Null breaks the connection. Runs up to the next request, or to the end of the sync. */
@@ -94,9 +95,10 @@ export async function launch({ owner, stored, journal, now, newId }: Setting): P
     request: null,
     outcome: null,
     async save() {
-      if (!(await Promise.race([device.saved(), stuck]))) return;
+      if (!(await Promise.race([device.saved(), stuck]))) return false;
       journal.saved(unsaved);
       unsaved = [];
+      return true;
     },
     startSync: () =>
       untilAtRest(async () => {

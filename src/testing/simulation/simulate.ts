@@ -45,7 +45,11 @@ async function open(world: World): Promise<void> {
 }
 
 async function mend(world: World): Promise<void> {
-  for (const { phone } of world.users) phone.disk = 'working';
+  for (const { phone, relaunch } of world.users) {
+    phone.disk = 'working';
+    // A write that has stuck ends only in a kill.
+    if (!(await phone.save())) await relaunch();
+  }
   for (let round = 0; round < CLOSING_ROUNDS; round++) {
     for (const user of world.users) await syncToEnd(world, user);
   }

@@ -83,3 +83,32 @@ test('mends a smudged amount only when the total confirms its digits', () => {
 test('finds nothing in text that is not a receipt', () => {
   expect(lines('Load-in on 12.03.2027\nDoors 18.30 - 23.00\nCall 020 7946 0000')).toEqual([]);
 });
+
+test.each([
+  ['a heading', 'Corner Shop\nItem  Qty  Price  Amount'],
+  ['a remark', 'Cashier: Dana'],
+])('joins figures that follow %s to the name below them', (_, top) => {
+  expect(lines(`${top}\n104991  3  2.00  6.00\nTape\n104992  2  3.00  6.00\nRope`)).toEqual([
+    ['Tape', 3, 600],
+    ['Rope', 2, 600],
+  ]);
+});
+
+test.each([
+  ['Tape  5  1.32  0.00  6.60', 660],
+  ['Tape\n5 x 350  17.50', 1750],
+  ['5  Tape  425  21,25', 2125],
+  ['5x 320\nTape  16,00', 1600],
+  ['Tape  5  2.08  10.38', 1038],
+  ['Tape\n5 x 2.9000  14.50 SR', 1450],
+])('finds five units in "%s"', (text, amount) => {
+  expect(lines(text)).toEqual([['Tape', 5, amount]]);
+});
+
+test('keeps a product that is named only by a code', () => {
+  expect(lines('Vase  4.00\nH/C A4  9.90\nTotal  13.90')[1]).toEqual(['H/C A4', 1, 990]);
+});
+
+test('does not take the tax summary for products when the real ones are unreadable', () => {
+  expect(lines('Total  270.30\nStandard rated  255.00  15.30')).toEqual([]);
+});

@@ -35,3 +35,8 @@ export async function evenLight(image: Grey): Promise<Grey> {
   const raw = { width, height, channels: 1 } as const;
   return toGrey(open(image).composite([{ input: shade.data, raw, blend: 'colour-dodge' }]));
 }
+
+/** Makes faint marks three times as dark. */
+export async function darken(image: Grey): Promise<Grey> {
+  return toGrey(open(await evenLight(image)).linear(3, -2 * 255));
+}

@@ -21,17 +21,29 @@ export function plainAmounts(text: string): string {
         /\d/.test(amount) ? amount.replace(/[A-Z]/gi, (letter) => DIGIT_FOR[letter] ?? '') : amount,
       )
       .replace(/(\d)(?: [.,] ?|[.,] |[.,]{2}|;)(\d\d)(?!\d|[.,]\d|\p{Ll})/gu, '$1.$2')
+      .replace(/(?<=\d[.,]\d\d)00\b/g, '')
       // Tax rates and opening hours look like amounts.
       .replace(/\(?-?\d+(?:[.,]\d+)? ?%\)?/g, ' ')
       .replace(/\b[01]?\d[.:][03]0 ?- ?[12]?\d[.:][03]0\b/g, ' ')
-      .replace(/[$€£¥]|\b(?:EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|kr)\b/g, '')
+      .replace(/[$€£¥]|\b(?:EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|RM|kr)\b/g, '')
       // A pound or euro sign, taken for a letter.
       .replace(/(?<=[\s-])[EfF](?=\d+[.,]\d\d)/g, '')
       .replace(/(?<=(?: {2}|[x*@] )-?\d{1,3}) (?=\d{3},\d\d)/g, '')
       // A tax code that has run into the last column.
-      .replace(/(?<= {2}-?\d+[.,]\d\d)\d(?=(?: +\S)?$)/, '')
+      .replace(/(?<= {2}-?\d+[.,]\d\d)\d(?=(?: +\S|[A-Z])?$)/, '')
       .trim()
   );
+}
+
+/** Gives a unit price its lost decimal mark: in "6 x 350  21.00" it can only be 3.50. */
+export function withPriceMark(text: string): string {
+  const total = amountsIn(text).at(-1)?.value;
+  if (total === undefined) return text.replace(/^(\d{1,4} ?[x×*@] ?\d{1,3})(\d\d)$/i, '$1.$2');
+  return text.replace(/(?<![\d.,])(\d{1,3})(\d\d)(?= )/g, (digits, whole, hundredths, at) => {
+    const count = total / Number(digits);
+    const numbers: string[] = text.slice(0, at).match(/[\d.,]+/g) ?? [];
+    return numbers.includes(String(count)) ? `${whole}.${hundredths}` : digits;
+  });
 }
 
 export function amountsIn(text: string): Amount[] {

@@ -26,7 +26,7 @@ const whenNegative: Habit = (amount) => Math.max(0, -amount);
 const DISCOUNT_HABITS: Habit[] = [whenNegative, Math.abs, () => 0];
 
 export function readPurchases(rows: readonly Row[]): Reading {
-  const entries = withDiscounts(withCounts(rows));
+  const entries = withDiscounts(withCounts(belowHeadings(rows)));
   const first = entries.findIndex((entry) => entry.title && entry.amount !== undefined);
   if (first < 0) return { purchases: [], balanced: false };
   const listed = entries.slice(first);
@@ -37,9 +37,18 @@ export function readPurchases(rows: readonly Row[]): Reading {
       if (purchases) return { purchases, balanced: true };
     }
   }
+  // What follows a sum and adds up to nothing is the tax summary.
+  const late = entries.slice(0, first).some((entry) => isSum(entry) && entry.amount !== undefined);
+  if (late) return { purchases: [], balanced: false };
   const named = listed.findIndex((entry) => isSum(entry) || entry.topic === 'payment');
   const end = named < 0 ? listed.findLastIndex(({ amount }) => amount !== undefined) + 1 : named;
   return { purchases: purchasesIn(listed.slice(0, end), whenNegative), balanced: false };
+}
+
+/** The shop's name and address, above the table's headings, could pass for a product's name. */
+function belowHeadings(rows: readonly Row[]): readonly Row[] {
+  const priced = rows.findIndex(({ amount }) => amount !== undefined);
+  return rows.slice(rows.findLastIndex(({ topic }, at) => topic === 'heading' && at < priced) + 1);
 }
 
 /** Joins each row that has only figures to the product that it is about. */
@@ -48,6 +57,7 @@ function withCounts(printed: readonly Row[]): Row[] {
     .filter((row) => row.topic !== 'remark' || row.unitPrice !== undefined)
     .filter((row) => row.title || (row.amount ?? row.quantity) !== undefined || isSum(row))
     .map((row) => ({ ...row }));
+  const joined = new Set<Row | undefined>();
   return rows.filter((row, at) => {
     const { quantity = 1, unitPrice } = row;
     const amount = row.amount ?? (unitPrice === undefined ? undefined : quantity * unitPrice);
@@ -55,14 +65,20 @@ function withCounts(printed: readonly Row[]): Row[] {
     if (row.title || !isFigures(row) || (amount ?? 0) < 0) return true;
 
     const products = [rows[at - 1], rows[at + 1]].filter(
-      (other): other is Row => Boolean(other?.title) && other?.unitPrice === undefined,
+      (other): other is Row =>
+        Boolean(other?.title) && other?.unitPrice === undefined && !joined.has(other),
     );
     const product =
       products.find((other) => amount === undefined || other.amount === amount) ??
       products.find((other) => row.amount === undefined && countIn(other.amount, unitPrice) > 1) ??
       products.find((other) => other.amount === undefined || other.amount === unitPrice);
-    if (!product) return row.amount !== undefined;
+    if (!product) {
+      row.title = row.code ?? '';
+      joined.add(row);
+      return row.amount !== undefined;
+    }
 
+    if (row.amount !== undefined) joined.add(product);
     if (product.amount === undefined || product.amount === unitPrice) product.amount = amount;
     product.quantity = countIn(product.amount, unitPrice) || (row.quantity ?? product.quantity);
     product.unitPrice = unitPrice;

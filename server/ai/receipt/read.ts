@@ -1,8 +1,9 @@
 import type { Recognise, TextLine } from '../ocr/engine';
-import type { Grey } from '../ocr/image';
+import { darken, type Grey } from '../ocr/image';
 import { confidenceOf, sureLetters } from '../ocr/lines';
 import { findPage, middleOf, printPage, upsideDown, type Page, type Print } from '../ocr/page';
 import { greatest } from '../rank';
+import { rowText, withoutMargins } from './columns';
 import { readPurchases, type Purchase } from './purchases';
 import { readRow, type Row } from './row';
 
@@ -16,12 +17,17 @@ const GLANCE: Print = { letterSize: 22, blur: 0.6 };
 const PRINTS: Print[] = [{ letterSize: 30, blur: 1 }, GLANCE, { letterSize: 40, blur: 2 }];
 /** No further pass starts after this, so that a slow server answers with what it has. */
 const PATIENCE_MS = 7_000;
-/** In letter heights. One space is about 1 wide. */
-const COLUMN_GAP = 1.6;
+
+export async function readReceipt(image: Grey, recognise: Recognise): Promise<Purchase[]> {
+  const until = performance.now() + PATIENCE_MS;
+  const purchases = await readPrint(image, recognise, until);
+  if (purchases.length > 0 || performance.now() > until) return purchases;
+  // Thermal paper fades.
+  return readPrint(await darken(image), recognise, until);
+}
 
 /** Reads the photo up to three times, until its lines add up to the printed total. */
-export async function readReceipt(image: Grey, recognise: Recognise): Promise<Purchase[]> {
-  const started = performance.now();
+async function readPrint(image: Grey, recognise: Recognise, until: number): Promise<Purchase[]> {
   const found = await findPage(image);
   if (!found) return [];
   const page = await rightWayUp(found, recognise);
@@ -29,11 +35,11 @@ export async function readReceipt(image: Grey, recognise: Recognise): Promise<Pu
   const seen: SeenRow[] = [];
   for (const print of PRINTS) {
     const lines = await recognise(await printPage(page, print), 'rows');
-    const rows = lines.map((line) => seeRow(line, print.letterSize));
+    const rows = seeRows(withoutMargins(lines), print.letterSize);
     seen.push(...rows);
     const reading = [agreedRows(seen), rows].map(readPurchases).find(({ balanced }) => balanced);
     if (reading) return reading.purchases;
-    if (performance.now() - started > PATIENCE_MS) break;
+    if (performance.now() > until) break;
   }
   return readPurchases(agreedRows(seen)).purchases;
 }
@@ -45,17 +51,15 @@ async function rightWayUp(page: Page, recognise: Recognise): Promise<Page> {
   return (await legibility(turned)) > (await legibility(page)) ? turned : page;
 }
 
-function seeRow(line: TextLine, letterSize: number): SeenRow {
-  const spaced = line.map(({ text, bbox }, at) => {
-    const gap = bbox.x0 - (line[at - 1]?.bbox.x1 ?? bbox.x0);
-    return gap > COLUMN_GAP * letterSize ? ` ${text}` : text;
+function seeRows(lines: readonly TextLine[], letterSize: number): SeenRow[] {
+  return lines.map((line, at) => {
+    const middle = line.reduce((sum, { bbox }) => sum + (bbox.y0 + bbox.y1) / 2, 0) / line.length;
+    return {
+      ...readRow(rowText(lines, at, letterSize)),
+      depth: middle / letterSize,
+      confidence: confidenceOf(line),
+    };
   });
-  const middle = line.reduce((sum, { bbox }) => sum + (bbox.y0 + bbox.y1) / 2, 0) / line.length;
-  return {
-    ...readRow(spaced.join(' ')),
-    depth: middle / letterSize,
-    confidence: confidenceOf(line),
-  };
 }
 
 /** Of each row's readings, the surest of those that have the amount read most often. */

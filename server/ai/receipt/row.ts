@@ -1,13 +1,15 @@
 import { limits } from '@/core/limits';
 import { tidy } from '@/core/text/fold';
-import { amountsIn, plainAmounts } from './amounts';
-import { topicOf, type Topic } from './vocabulary';
+import { amountsIn, plainAmounts, withPriceMark, type Amount } from './amounts';
+import { namesColumns, topicOf, type Topic } from './vocabulary';
 
 /** What one printed row says by itself. Amounts are in hundredths. */
 export interface Row {
-  topic: Topic | null;
+  topic: Topic | 'heading' | null;
   /** Empty unless the row may name a product. */
   title: string;
+  /** Too few letters for a name, but all that there is if no other row names the product. */
+  code?: string;
   quantity?: number;
   unitPrice?: number;
   amount?: number;
@@ -18,7 +20,7 @@ export interface Row {
 type Figures = Pick<Row, 'quantity' | 'unitPrice' | 'amount' | 'smudge'> & { words: string };
 
 const COUNT = String.raw`(?<![\p{L}\d.,])(\d{1,4})(?:[.,]0{1,3})?`;
-const TIMES = String.raw`(?:[x×*@]{1,2}|à|\bat(?: +1 +for)?)`;
+const TIMES = String.raw`(?:[x×*@]{1,2}|à|\bat(?: *1 *for)?)`;
 const PIECES = String.raw`(?:stk?|pcs?|ea|pz|uds?|szt|kpl)\.?`;
 const pattern = (source: string): RegExp => new RegExp(source, 'iu');
 
@@ -37,13 +39,19 @@ const LONE_COUNTS = [
   pattern(String.raw`^(\d{1,4}) ?(?:[x×*]|${PIECES}) +(?!\d)`),
   pattern(String.raw`(?<![\d ]) +[x×] ?(\d{1,4}) *$`),
   pattern(String.raw` {2}(\d{1,3}) *$`),
+  / {2}(\d{1,3}) +[A-Z]{1,2} *$/,
   pattern(String.raw`^([1-9]\d?) +(?!${PACK_SIZE})(?=\p{L}{2})`),
 ];
 
 export function readRow(printed: string): Row {
-  const { words, ...figures } = readFigures(plainAmounts(printed));
-  const topic = topicOf(words);
-  return { topic, title: topic ? '' : titleIn(words), ...figures };
+  const { words, ...figures } = readFigures(withPriceMark(plainAmounts(printed)));
+  if (namesColumns(printed)) return { topic: 'heading', title: '' };
+  const unpriced = (figures.amount ?? figures.unitPrice) === undefined;
+  // "Cashier: Dana" names no product.
+  const topic = topicOf(words) ?? (unpriced && /\p{L}\W*:/u.test(words) ? 'remark' : null);
+  const name = topic ? '' : nameIn(words);
+  if (/\p{L}{3}|\p{L}{2}.*\p{L}{2}/u.test(name)) return { topic, title: name, ...figures };
+  return { topic, title: '', code: /\p{L}.*\p{L}/u.test(name) ? name : '', ...figures };
 }
 
 function readFigures(text: string): Figures {
@@ -74,12 +82,24 @@ function readFigures(text: string): Figures {
     return { words, quantity, smudge: column?.[1]?.replace(/\D/g, '') };
   }
   const amount = total.value;
-  const price = amounts.at(-2);
+  const price = unitPriceAmong(amounts.slice(-3, -1), text);
   const words = text.slice(0, total.start);
   if (!price || /\p{L}{5}/u.test(words.slice(price.end))) {
     return { ...loneCount(words, amount), amount };
   }
-  return { ...tableCount(text.slice(0, price.start), amount / price.value), amount };
+  return { ...tableCount(text.slice(0, price.start), unitsIn(amount, price.value)), amount };
+}
+
+/** A table may have a column for the discount between a unit price and the line's amount. */
+function unitPriceAmong([first, second]: readonly Amount[], text: string): Amount | undefined {
+  const adjoining = first && second && text.slice(first.end, second.start).trim() === '';
+  return adjoining && second.value === 0 ? first : (second ?? first);
+}
+
+/** How many units make this amount, allowing for a rounded unit price. NaN if no number does. */
+function unitsIn(amount: number, price: number): number {
+  const units = Math.round(amount / price);
+  return Math.abs(units * price - amount) <= Math.min(units / 2, price / 20) ? units : NaN;
 }
 
 /** In a table the prices give the count, which tells it from the numbers in a product's name. */
@@ -99,11 +119,11 @@ function loneCount(words: string, amount: number): Figures {
 }
 
 /** Without article numbers, tax codes, and the specks that the paper's edge leaves. */
-function titleIn(words: string): string {
-  const title = tidy(
+function nameIn(words: string): string {
+  const name = tidy(
     words
       .replace(/(?<!\S)#?\d[\d.-]{4,}\d[A-Z]{0,2}(?: +[A-Z]{1,2} *$)?(?!\S)|<\S{1,3}>?/g, ' ')
       .replace(/^\S{1,2} {2,}| {2,}\S{1,2} *$/g, ''),
   ).replace(/^[^\p{L}\d]+|[^\p{L}\d)"]+$/gu, '');
-  return /\p{L}{3}|\p{L}{2}.*\p{L}{2}/u.test(title) ? title.slice(0, limits.nameLength) : '';
+  return name.slice(0, limits.nameLength);
 }

@@ -24,35 +24,49 @@ const VOCABULARY: Record<Topic, string[]> = {
     resto efectivo tarjeta cambio kort kontant`),
   charge:
     words(`delivery shipping postage handling carriage freight service surcharge charge fee tip
-    gratuity deposit rounding crv pfand leergut versand versandkosten livraison consigne ecopart
+    gratuity deposit rounding round crv pfand leergut versand versandkosten livraison consigne ecopart
     ecoparticipation statiegeld verzendkosten spedizione envio pant frakt`),
   remark: words(`reg regular was orig original rrp msrp normalpreis tel telefon phone fax date datum
     time open hours uhr order invoice receipt art artnr artikel article artean ean sku upc ref`),
-  measure: words(`qty quantity each pcs piece pieces stk stuck stueck menge qte aantal stuks uds lbs
-    eurkg`),
+  measure: words(
+    `qty quantity each pcs piece pieces stk stuck stueck menge qte aantal stuks uds lbs pkt`,
+  ),
 };
 
 /** Words that stand beside those above without making the row a product's name. */
 const FILLER = new Set(
   words(`amount net gross grand sale sales state city county local price unit item items you your our
     for the incl excl inkl with member instant store gift eur euro usd gbp chf sek nok dkk pln cad
-    aud betrag montant ttc articles immediate complessivo importo importe cui att`),
+    aud betrag montant ttc articles immediate complessivo importo importe cui att amt nett final rounded
+    after adj adjustment inclusive including included includes exclusive excluding count`),
 );
 
 /** These begin a sum whatever follows them. */
-const SUM_OPENING = /^(?:\d+ )?(sub ?)?(?:total[et]?|totaal|summe|gesamt\w*)\b/;
+const SUM_OPENING = /^(?:\d+ |\w\w? )?(sub ?)?(?:total[et]?|totaal|summe|gesamt\w*)\b|\bsubtotal\b/;
+
+const HEADINGS = new Set(
+  words(`item items product description desc code qty quantity price unit amount amt total artikel
+    bezeichnung menge anzahl preis betrag article designation qte prix montant aantal omschrijving
+    prijs bedrag descrizione prezzo descripcion cantidad precio importe`),
+);
 
 const entries = Object.entries(VOCABULARY) as [Topic, string[]][];
 
+/** A row such as "Qty Description Price". */
+export function namesColumns(text: string): boolean {
+  return !/\d\d/.test(text) && wordsIn(text).filter((word) => HEADINGS.has(word)).length > 1;
+}
+
+function wordsIn(text: string): string[] {
+  return fold(text.replaceAll('/', ' ')).match(/[a-z]{3,}/g) ?? [];
+}
+
 /** "Cash" is a payment, but "Cash box" is a product: every word has to be a till's own. */
 export function topicOf(text: string): Topic | null {
-  const folded = fold(text);
-  const said = (folded.match(/[a-z]{3,}/g) ?? []).filter(
-    (word) => !FILLER.has(word) && !/^x+$/.test(word),
-  );
+  const said = wordsIn(text).filter((word) => !FILLER.has(word) && !/^x+$/.test(word));
   const topics = said.map(topicOfWord);
   const leading = entries.find(([topic]) => topics.includes(topic))?.[0] ?? null;
-  return topics.every(Boolean) || SUM_OPENING.test(folded) ? leading : null;
+  return topics.every(Boolean) || SUM_OPENING.test(fold(text)) ? leading : null;
 }
 
 function topicOfWord(word: string): Topic | undefined {

@@ -104,7 +104,8 @@ test('adds one item after another on a shelf, and asks before dropping a half-ty
 }) => {
   const { locationId } = await team.seed((tx) => ensurePlace(tx, { path: ['Barn'] }));
   const { id: categoryId } = await team.create('category', { name: 'Linens' });
-  const { page } = await openDevice({ user: team.admin, path: `/item/new?placeId=${locationId}` });
+  const { page } = await openDevice({ user: team.admin, path: `/location/${locationId}` });
+  await button(page, 'Add item').click();
   await button(page, /^Category/).click();
   await page.getByRole('radio', { name: 'Linens' }).click();
   for (const title of ['Napkin', 'Runner']) {

@@ -24,7 +24,7 @@ export const editorText = {
   titleExample: 'Such as Gold Chiavari chair',
   pricing: 'Rental and cost',
   warnings: 'Warnings',
-  unitCostHint: 'What one costs to replace. It is proposed when one is lost.',
+  unitCostHint: 'The charge to propose when one is lost.',
   parHint: 'Warns when fewer than this are on hand.',
   saveAndAdd: 'Save and add another',
   added: (title: string): string => `“${title}” added`,
@@ -38,7 +38,7 @@ export const editorText = {
 
 export const quantityText = {
   picker: 'Choose a quantity',
-  question: 'The title has a number in it. How many are there?',
+  question: 'The title has a number. Is it the quantity?',
   use: (count: number): string => `Use ${formatCount(count)}`,
   keep: (count: number): string => `Keep ${formatCount(count)}`,
   blocked: 'Choose a quantity to save',

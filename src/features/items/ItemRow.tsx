@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import isEqual from 'fast-deep-equal';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { placeTrail } from '@/core/catalogue/places';
 import type { Item } from '@/core/records/registry';
 import { stockOf } from '@/core/stock/stock';
@@ -8,7 +9,7 @@ import { Thumbnail } from '@/features/photos/Thumbnail';
 import { PlacePill } from '@/features/places/PlacePill';
 import { useStoreSelector, useWorkspace } from '@/hooks/useWorkspace';
 import { itemText } from '@/i18n/items';
-import { Badge, CheckRow, Inline, Row, space } from '@/ui';
+import { Badge, CheckRow, Column, Inline, Row, space } from '@/ui';
 import { itemBadges } from './itemBadges';
 
 interface Props {
@@ -22,7 +23,7 @@ interface Props {
   trailing?: ReactNode;
   /** Buttons beside the row. */
   controls?: ReactNode;
-  /** Makes the row a checkbox. */
+  /** Makes the row a checkbox, whose box takes the quantity's room. */
   selected?: boolean;
   /** For the contents of one place. */
   hidePlace?: boolean;
@@ -51,16 +52,31 @@ export function ItemRow({
   const details = meta ?? itemText.availability(stock.available, stock.out);
   const phrases = [item.title, itemText.quantity(stock.quantity), details, place];
 
+  // An OK stands aside, under the quantity, so that a line of badges always means trouble.
+  const sound = item.condition === 'ok' && badges[0];
+  const warnings = badges.slice(sound ? 1 : 0);
+  const figures = (
+    <Column gap="xs" align="flex-end">
+      <View>
+        <Badge large label={itemText.quantityPill(stock.quantity)} />
+      </View>
+      {sound && (
+        <View>
+          <Badge {...sound} />
+        </View>
+      )}
+    </Column>
+  );
+
   const row = {
     ...rest,
     title: item.title,
     meta: details,
     label: [...phrases, ...badges.map(({ label }) => label)].filter(Boolean).join(', '),
     leading: <Thumbnail photoId={item.photoIds[0]} />,
-    trailing: trailing ?? <Badge large label={itemText.quantityPill(stock.quantity)} />,
-    children: (
+    children: (warnings.length > 0 || place !== undefined) && (
       <Inline wrap gap="xs" style={{ marginTop: space.xs }}>
-        {badges.map((badge, index) => (
+        {warnings.map((badge, index) => (
           <Badge key={index} {...badge} />
         ))}
         {place ? <PlacePill placement={item} /> : null}
@@ -68,8 +84,8 @@ export function ItemRow({
     ),
   };
   return selected === undefined ? (
-    <Row {...row} onPress={press} />
+    <Row {...row} trailing={trailing ?? figures} onPress={press} />
   ) : (
-    <CheckRow {...row} value={selected} onChange={press} />
+    <CheckRow {...row} trailing={trailing ?? <View />} value={selected} onChange={press} />
   );
 }

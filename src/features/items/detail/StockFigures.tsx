@@ -13,12 +13,13 @@ export function StockFigures({ stock }: { stock: Stock }): ReactElement {
   ] as const;
   return (
     <Card>
-      <Inline wrap justify="space-around">
+      <Inline wrap>
         {figures.map(([label, count]) => (
           <Column
             key={label}
             gap="none"
             align="center"
+            style={{ flexGrow: 1, minWidth: '30%' }}
             accessible
             role="group"
             aria-label={`${label} ${formatCount(count)}`}

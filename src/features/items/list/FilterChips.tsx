@@ -18,7 +18,9 @@ interface Props {
 
 export function FilterChips({ db, filters, onChange }: Props): ReactElement {
   const [open, setOpen] = useState<FilterName>();
+  // A mouse cannot swipe, so on a desk the chips wrap. Without chevrons they fit one line.
   const wide = useIsWide();
+  const chevron = wide ? undefined : 'chevron-down';
   const { conditions = [], placeId, whereabouts } = filters;
   const set = (patch: ItemFilters): void => onChange({ ...filters, ...patch });
 
@@ -40,7 +42,7 @@ export function FilterChips({ db, filters, onChange }: Props): ReactElement {
         label={active ? text.summary(chosen) : label}
         accessibilityLabel={[label, ...chosen].join(', ')}
         selected={active}
-        trailingIcon={active && cleared ? 'close' : 'chevron-down'}
+        trailingIcon={active && cleared ? 'close' : chevron}
         onPress={() => (active && cleared ? set(cleared) : setOpen(name))}
       />
     );

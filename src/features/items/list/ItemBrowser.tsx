@@ -117,12 +117,14 @@ export function ItemBrowser({ scope, empty, footer, ...header }: Props): ReactEl
                 ))}
               </Group>
             )}
-            <Inline style={{ marginVertical: -space.md }}>
-              <Text variant="label" grow>
-                {itemListText.count(shown.length, all.length)}
-              </Text>
-              <SortButton value={asked.sort} onChange={(sort) => ask({ sort })} />
-            </Inline>
+            {shown.length > 0 && (
+              <Inline style={{ marginVertical: -space.md }}>
+                <Text variant="label" grow>
+                  {itemListText.count(shown.length, all.length)}
+                </Text>
+                <SortButton value={asked.sort} onChange={(sort) => ask({ sort })} />
+              </Inline>
+            )}
           </>
         }
         empty={

@@ -5,7 +5,8 @@ import type { Container, DraftOf } from '../records/registry';
 import { fail, ok, type Result } from '../result';
 import { checkName, type NameFailure } from './names';
 
-export type ContainerFailure = NameFailure | CodeFailure | { kind: 'placeGone' };
+export type ContainerFailure =
+  NameFailure | CodeFailure | { kind: 'placeGone' } | { kind: 'notFound' };
 export type ContainerDraft = DraftOf<'container'>;
 
 type Outcome = Result<Container, ContainerFailure>;
@@ -40,7 +41,7 @@ export function updateContainer(
   tx: Tx,
   { base, ...patch }: Partial<ContainerDraft> & { base: Container },
 ): Outcome {
-  if (!getLive(tx.db, 'container', base.id)) return fail({ kind: 'placeGone' });
+  if (!getLive(tx.db, 'container', base.id)) return fail({ kind: 'notFound' });
   const checked = checkDraft(tx.db, { name: base.name, ...patch }, base);
   return checked.ok ? ok(tx.edit('container', base.id, checked.value, { base })) : checked;
 }
@@ -51,8 +52,7 @@ export function moveContainer(
   { id, locationId }: { id: string; locationId: string | null },
 ): Outcome {
   const { db } = tx;
-  if (!getLive(db, 'container', id) || (locationId && !getLive(db, 'location', locationId))) {
-    return fail({ kind: 'placeGone' });
-  }
+  if (!getLive(db, 'container', id)) return fail({ kind: 'notFound' });
+  if (locationId && !getLive(db, 'location', locationId)) return fail({ kind: 'placeGone' });
   return ok(tx.edit('container', id, { locationId }, { force: true }));
 }

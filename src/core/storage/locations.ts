@@ -13,6 +13,7 @@ import { checkName, type NameFailure } from './names';
 
 export type LocationFailure =
   | NameFailure
+  | { kind: 'notFound' }
   | { kind: 'placeGone' }
   | { kind: 'wrongParent' }
   | { kind: 'nameTaken'; holder: Location };
@@ -80,7 +81,7 @@ export function renameLocation(
   input: { id: string; name: string; kind?: LocationKind; base?: Location },
 ): Outcome {
   const location = getLive(tx.db, 'location', input.id);
-  if (!location) return fail({ kind: 'placeGone' });
+  if (!location) return fail({ kind: 'notFound' });
   const { base = location, kind = base.kind } = input;
   const name = checkName(input.name);
   if (!name.ok) return name;
@@ -98,7 +99,7 @@ export function moveLocation(
   { id, parentId }: { id: string; parentId: string | null },
 ): Outcome {
   const location = getLive(tx.db, 'location', id);
-  if (!location) return fail({ kind: 'placeGone' });
+  if (!location) return fail({ kind: 'notFound' });
   if (location.parentId === parentId) return ok(location);
   const position = checkPosition(tx.db, { ...location, parentId });
   return position.ok ? ok(tx.edit('location', id, { parentId })) : position;

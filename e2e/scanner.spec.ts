@@ -1,10 +1,7 @@
-import type { Page } from '@playwright/test';
 import { appLinkFor } from '@/core/catalogue/appLink';
 import { findByCode } from '@/core/catalogue/codes';
+import { button } from './support/items';
 import { expect, expectAccessible, test } from './support/test';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 test('labels and common barcodes open what they name, with no network', async ({
   team,

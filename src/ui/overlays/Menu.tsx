@@ -7,8 +7,7 @@ import { Text } from '../Text';
 import { sizes, space, type Paint } from '../theme';
 import { Touchable } from '../Touchable';
 import { Sheet } from './Sheet';
-
-const DISMISSAL_MS = 60;
+import { DISMISSAL_MS } from './useTurnToShow';
 
 /** iOS drops a picker or a second sheet that is presented while the first is still leaving. */
 export function afterDismissal(present: () => void): void {

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlatRows, useCardSurface } from '../Card';
 import { space, useColors } from '../theme';
+import { useTurnToShow } from './useTurnToShow';
 
 /** How many overlays lie under this point of the tree. */
 export const OverlayDepth = createContext(0);
@@ -26,6 +27,7 @@ export function Overlay({
   tall,
   children,
 }: Props): ReactElement {
+  const shown = useTurnToShow();
   const { scrim } = useColors();
   const insets = useSafeAreaInsets();
   const surface = useCardSurface();
@@ -36,6 +38,7 @@ export function Overlay({
 
   return (
     <Modal
+      visible={shown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

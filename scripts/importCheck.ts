@@ -86,11 +86,11 @@ async function main(): Promise<void> {
   const rows = readRows(table, choices);
   if (!rows.ok) {
     if (rows.failure.kind !== 'openQuestions') throw new Error(describeFileFailure(rows.failure));
-    const questions = rows.failure.questions.map((question) => ({
-      row: question.row,
-      kind: 'question',
-      cause: `${describeQuestion(question)} Answer with ${usageOf(OPTION_FOR[question.kind])}.`,
-    }));
+    const questions = rows.failure.questions.map((question) => {
+      const { title, message } = describeQuestion(question);
+      const cause = `${message} ${title} Answer with ${usageOf(OPTION_FOR[question.kind])}.`;
+      return { row: question.row, kind: 'question', cause };
+    });
     print([], questions);
     throw new Error(questions.map(({ cause }) => cause).join('\n'));
   }

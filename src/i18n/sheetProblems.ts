@@ -110,12 +110,18 @@ interface Question {
   value: string;
 }
 
-export function describeQuestion({ kind, heading, row, value }: Question): string {
-  const example = `Row ${row} has ${quoted(value)}${heading && ` under ${quoted(heading)}`}.`;
-  const questions = {
-    price: 'Is that what one cost you, or what you rent it for?',
-    mark: 'Does the mark set off thousands or decimals?',
-    order: 'Does the day or the month come first?',
+const questions = {
+  price: 'Is this price a cost or rent?',
+  mark: 'Thousands or decimals?',
+  order: 'Day or month first?',
+};
+
+export function describeQuestion({ kind, heading, row, value }: Question): {
+  title: string;
+  message: string;
+} {
+  return {
+    title: questions[kind],
+    message: `Row ${row} has ${quoted(value)}${heading && ` under ${quoted(heading)}`}.`,
   };
-  return `${example} ${questions[kind]}`;
 }

@@ -7,7 +7,7 @@ export const importText = {
   title: 'Import spreadsheet',
   startTitle: 'Bring in your stock list',
   startMessage:
-    'Choose an XLSX, CSV or TSV file with one row for each item. Exports from Sortly, Snipe-IT, Homebox and Shelf work as they are. You see every change before it is saved.',
+    'Choose an XLSX, CSV or TSV file: your own, or an export from Sortly, Snipe-IT, Homebox or Shelf. You see every change before it is saved.',
   choose: 'Choose a file',
   chooseAnother: 'Choose another file',
   template: 'Get a blank sheet',
@@ -17,6 +17,7 @@ export const importText = {
   rows: (count: number): string => plural(count, 'row'),
   change: 'Change',
   changeFile: 'Change file',
+  changeAnswer: (heading: string): string => `Change the answer for ${heading}`,
   sheet: 'Sheet',
   sheetMeta: (name: string, count: number): string =>
     `${name}, one of ${count}. Import each sheet in turn.`,
@@ -24,8 +25,8 @@ export const importText = {
     const listed = rows.slice(0, 5).join(', ');
     const more = rows.length > 5 ? ` and ${formatCount(rows.length - 5)} more` : '';
     return rows.length === 1
-      ? `Row ${listed} is left out: it is a total, folder or note.`
-      : `Rows ${listed}${more} are left out: they are totals, folders or notes.`;
+      ? `Row ${listed} is left out: it is a total, heading or note.`
+      : `Rows ${listed}${more} are left out: they are totals, headings or notes.`;
   },
   preview: 'What will happen',
   groups: { added: 'New', updated: 'Updated', unchanged: 'Unchanged', problems: 'Problems' },

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Question } from '@/core/sheets/questions';
 import { describeQuestion } from '@/i18n/sheetProblems';
-import { answerNames } from '@/i18n/sheets';
-import { ChoiceField, Notice } from '@/ui';
+import { answerNames, columnText, importText } from '@/i18n/sheets';
+import { Button, ChoiceField, Group, Notice, Row } from '@/ui';
 import { withChoice, type Draft } from './usePlan';
 
 interface Props {
@@ -22,21 +22,44 @@ export function Questions({ draft, open, onChange }: Props): ReactElement[] {
   const asked = [...new Map([...draft.asked, ...open].map((one) => [keyOf(one), one])).values()];
   return asked.map((question) => {
     const { column, kind } = question;
-    const answer = draft.choices[column]?.[kind] ?? null;
-    const message = describeQuestion(question);
-    return (
+    const answers = answersTo(question);
+    const given = draft.choices[column]?.[kind];
+    const answer = (value?: string): void =>
+      onChange(withChoice({ ...draft, asked }, column, { [kind]: value }));
+    const heading = question.heading || columnText.unnamed(column + 1);
+    const { title, message } = describeQuestion(question);
+    return given ? (
+      <Group key={keyOf(question)}>
+        <Row
+          icon="check"
+          tone="green"
+          title={heading}
+          meta={answers[given]}
+          controls={
+            <Button
+              label={importText.change}
+              accessibilityLabel={importText.changeAnswer(heading)}
+              variant="text"
+              compact
+              onPress={() => answer()}
+            />
+          }
+        />
+      </Group>
+    ) : (
       <Notice
         key={keyOf(question)}
-        tone={answer ? 'neutral' : 'amber'}
-        icon={answer ? 'check-circle-outline' : 'help-circle-outline'}
+        tone="amber"
+        icon="help-circle-outline"
+        title={title}
         message={message}
       >
         <ChoiceField<string>
-          label={message}
+          label={title}
           hideLabel
-          options={Object.entries(answersTo(question)).map(([value, label]) => ({ value, label }))}
-          value={answer}
-          onChange={(value) => onChange(withChoice({ ...draft, asked }, column, { [kind]: value }))}
+          options={Object.entries(answers).map(([value, label]) => ({ value, label }))}
+          value={null}
+          onChange={answer}
         />
       </Notice>
     );

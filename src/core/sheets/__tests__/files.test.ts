@@ -68,6 +68,16 @@ describe('workbooks', () => {
     ]);
   });
 
+  test('zeros drawn by a number format are kept, and formatting far to the right is ignored', async () => {
+    const rows = [['Item', 'Barcode'], ...Array.from({ length: 1300 }, () => ['Candle'])];
+    const cells = new Map([
+      ['1,1', { value: 12345678905, style: { numFmt: '0000000000000' } }],
+      ['1,16383', { value: null, style: { numFmt: '0.0' } }],
+    ]);
+    const items = await itemsOf(await writeXlsx({ sheets: [{ name: 'Stock', rows, cells }] }));
+    expect(items[0]).toMatchObject({ qrCode: '0012345678905' });
+  });
+
   test('a code of more digits than a spreadsheet keeps is reported', async () => {
     const rows = [
       ['Item', 'Barcode'],

@@ -1,5 +1,5 @@
-import { unzipSync } from 'fflate';
-import { readXlsx, writeXlsx } from 'hucre/xlsx';
+import { strFromU8, unzipSync } from 'fflate';
+import { rangeRef, readXlsx, XlsxStreamWriter } from 'hucre/xlsx';
 import type { CellValue, Sheet } from 'hucre';
 import { limits } from '../../limits';
 import { fail, ok, type Result } from '../../result';
@@ -20,8 +20,19 @@ function cellOf(value: CellValue): Cell {
   return typeof value === 'number' ? value : unescapeText(String(value ?? ''));
 }
 
-function gridOf({ name, rows: values, merges = [] }: Sheet): Grid {
-  const rows = values.map((row) => row.map(cellOf));
+function gridOf({ name, rows: values, cells, merges = [] }: Sheet): Grid {
+  let width = 0;
+  for (const row of values)
+    row.forEach((value, at) => value !== null && at >= width && (width = at + 1));
+  const rows = values.map((row) => row.slice(0, width).map(cellOf));
+  // A barcode is often a number, with a format that draws its leading zeros.
+  cells?.forEach(({ value, style }, position) => {
+    const format = style?.numFmt ?? '';
+    if (!Number.isInteger(value) || !/^00+$/.test(format) || `${value}`.length >= format.length)
+      return;
+    const [row = 0, column = 0] = position.split(',').map(Number);
+    rows[row]?.splice(column, 1, `${value}`.padStart(format.length, '0'));
+  });
   // A name merged down several rows is meant for each. A number would be counted twice.
   for (const { startRow, endRow, startCol } of merges) {
     const cell = rows[startRow]?.[startCol];
@@ -33,16 +44,19 @@ function gridOf({ name, rows: values, merges = [] }: Sheet): Grid {
   return { name, rows };
 }
 
-/** From the archive's directory, without unpacking anything. */
-function unpackedSize(bytes: Uint8Array): number {
+/** A look at the archive's directory and its styles, before any sheet is unpacked. */
+function survey(bytes: Uint8Array): { size: number; padsNumbers: boolean } {
   let size = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
+  const files = unzipSync(bytes, {
+    filter({ name, originalSize }) {
       size += originalSize;
-      return false;
+      return name === 'xl/styles.xml' && size <= limits.unpackedBytes;
     },
   });
-  return size;
+  const padsNumbers = Object.values(files).some((styles) =>
+    /formatCode="00+"/.test(strFromU8(styles)),
+  );
+  return { size, padsNumbers };
 }
 
 export async function readWorkbook(
@@ -50,9 +64,13 @@ export async function readWorkbook(
   maxRows: number,
 ): Promise<Result<Grid[], FileFailure>> {
   try {
-    if (unpackedSize(bytes) > limits.unpackedBytes) return fail({ kind: 'hugeWorkbook' });
+    const { size, padsNumbers } = survey(bytes);
+    if (size > limits.unpackedBytes) return fail({ kind: 'hugeWorkbook' });
     const { sheets } = await readXlsx(bytes, {
       maxRows,
+      // Formatting a whole row makes a sheet 16,384 columns wide.
+      range: rangeRef(0, 0, maxRows - 1, limits.importColumns),
+      readStyles: padsNumbers,
       sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden,
     });
     return ok(sheets.map(gridOf));
@@ -71,18 +89,16 @@ function valueFor(value: ReportValue, format: Format | undefined): CellValue {
   return text.replace(/_(?=x[\dA-Fa-f]{4}_)/g, '_x005F_');
 }
 
+/** A row at a time, which needs far less memory than a whole workbook does. */
 export function writeWorkbook({ name, columns, rows }: Report): Promise<Uint8Array> {
-  const style = { font: { bold: true } };
-  const sheet = {
+  const writer = new XlsxStreamWriter({
     name,
-    columns: columns.map(({ heading, format, width }, at) => {
-      return { key: `${at}`, header: heading, width, numFmt: NUMBER_FORMATS[format] };
+    columns: columns.map(({ heading, format, width }) => {
+      return { header: heading, width, style: { numFmt: NUMBER_FORMATS[format] } };
     }),
-    data: rows.map((row) =>
-      Object.fromEntries(row.map((value, at) => [at, valueFor(value, columns[at]?.format)])),
-    ),
-    cells: new Map(columns.map(({ heading }, at) => [`0,${at}`, { value: heading, style }])),
     freezePane: { rows: 1 },
-  };
-  return writeXlsx({ sheets: [sheet] });
+  });
+  for (const row of rows)
+    writer.addRow(row.map((value, at) => valueFor(value, columns[at]?.format)));
+  return writer.finish();
 }

@@ -124,7 +124,7 @@ export function transact<Value, Failure>(
       return record;
     },
     create(type, draft, id) {
-      const { defaults, appendOnly } = specOf(type);
+      const { defaults, appendOnly, deleters } = specOf(type);
       const existing = id === undefined ? undefined : find(type, id);
       if (existing && !existing.deleted) return existing;
       if (existing) {
@@ -134,7 +134,7 @@ export function transact<Value, Failure>(
       }
       const fields = withoutDefaults(draft, defaults);
       // Another device may have made and deleted this very record, unheard of here.
-      if (id !== undefined && !appendOnly) fields.deleted = false;
+      if (id !== undefined && !appendOnly && deleters !== 'server') fields.deleted = false;
       return write(type, id ?? actor.newId(), fields, true);
     },
     edit,

@@ -31,7 +31,7 @@ export const borrowLine = defineRecord(
     unitPrice: field.optional(field.amount),
     rentalUnit: field.optional(field.rentalUnit),
   },
-  { pairs: [{ fields: ['unitPrice', 'rentalUnit'] }], parents: ['itemId'] },
+  { pairs: [{ fields: ['unitPrice', 'rentalUnit'] }], parents: ['itemId'], deleters: 'server' },
 );
 
 /** Shared by all that adds up. An undo is a second entry that names the first and negates it. */

@@ -182,6 +182,7 @@ export const lendingFailures = {
     hasMoney: 'This rental has payments. Undo them before making it a plain loan.',
     alreadyReturned: 'Some of these units have come back. Undo their return first.',
     alreadyRecovered: 'Some of these units were found or repaired. Undo that first.',
+    lentAgain: 'Some of these units have been lent again. Undo that first.',
     depositUsed: 'This deposit was applied or refunded. Undo that first.',
   },
   unitsStillOut: (out: number): string =>

@@ -70,6 +70,11 @@ export const proposalText = {
   title: 'Proposed charges',
   note: 'None of these is on the bill yet. Tap one to change or waive it.',
   closedNote: 'None of these is on the bill. Reopen the session to add or waive them.',
+  closeAnyway: {
+    title: 'Close without the proposed charges?',
+    message: 'They are under Bill, where you can add or waive each one.',
+    confirmLabel: 'Close anyway',
+  },
   acceptAll: 'Accept all',
   acceptPriced: 'Accept priced',
   accept: 'Add to the bill',

@@ -2,6 +2,7 @@
 import type { Catalogue } from '../data/catalogue';
 import { isDerivedId } from '../ids';
 import {
+  actionKey,
   byAge,
   deviceOf,
   dismissalsOf,
@@ -10,7 +11,7 @@ import {
   standing,
   type Entry,
 } from './entries';
-import { gather } from './lists';
+import { gather, type Group } from './lists';
 
 export interface Duplicate {
   kept: Entry;
@@ -20,12 +21,17 @@ export interface Duplicate {
 
 /**
  * Two crews scanning one line unit by unit is ordinary work, and is flagged only if the sum is
- * impossible. A typed quantity, a loss or an amount that matches is too much of a coincidence.
+ * impossible. A typed quantity, a whole kit, a loss or an amount that matches is too much of a
+ * coincidence.
  */
-function isSuspect(entry: Entry): boolean {
-  if (isDerivedId(entry.id)) return false;
-  if (entry.type !== 'movement') return true;
-  return entry.qty > 1 || (entry.kind !== 'lend' && entry.kind !== 'return');
+function suspectsAmong(entries: readonly Entry[]): Entry[] {
+  const isOneScan = ([entry, ...others]: Group<Entry>): boolean =>
+    others.length === 0 &&
+    entry.type === 'movement' &&
+    entry.qty === 1 &&
+    (entry.kind === 'lend' || entry.kind === 'return');
+  const own = standing(entries).filter(({ id }) => !isDerivedId(id));
+  return gather(own, actionKey).flatMap((action) => (isOneScan(action) ? [] : action));
 }
 
 /** Any two extensions overlap, since both run on from the same due date. */
@@ -43,9 +49,7 @@ function asDuplicate(earlier: Entry, later: Entry): Duplicate {
 
 export function duplicatesIn(db: Catalogue, sessionId: string): Duplicate[] {
   const entries = entriesOf(db, sessionId);
-  const groups = gather(standing(entries).filter(isSuspect), likeness).filter(
-    (alike) => alike.length > 1,
-  );
+  const groups = gather(suspectsAmong(entries), likeness).filter((alike) => alike.length > 1);
   if (groups.length === 0) return [];
 
   // An entry has at most one twin on each other device, so three stacks of 10 against one stack

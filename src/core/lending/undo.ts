@@ -3,15 +3,17 @@ import { getRecord } from '../data/catalogue';
 import type { Tx } from '../data/transaction';
 import type { Movement } from '../records/registry';
 import { fail, ok, type Result } from '../result';
+import { stockOf } from '../stock/stock';
 import { isLoss, lineTally, stillLost, stillOut } from '../stock/tally';
 import { depositOf } from './bill';
 import { liftCondition } from './conditions';
 import { byAge, reverse, undoId, type Entry } from './entries';
 import type { SessionClosed } from './lifecycle';
+import { countsOf } from './lines';
 import { isClosed } from './sessions';
 
 export type UndoFailure =
-  SessionClosed | { kind: 'alreadyReturned' | 'alreadyRecovered' | 'depositUsed' };
+  SessionClosed | { kind: 'alreadyReturned' | 'alreadyRecovered' | 'lentAgain' | 'depositUsed' };
 
 /** Undoes an entry, and the change of condition that came with it. */
 export function retract(tx: Tx, entry: Entry, options?: { retyped: boolean }): void {
@@ -28,6 +30,13 @@ function movementObstacle({ db }: Tx, movement: Movement): UndoFailure | undefin
   }
   const recovered = isLoss(movement) && stillLost(db, movement.id) < movement.qty;
   return recovered ? { kind: 'alreadyRecovered' } : undefined;
+}
+
+/** Whether it put units on the shelf that have since left it. */
+function isLentAgain(tx: Tx, entry: Entry): boolean {
+  if (entry.type !== 'movement' || entry.kind === 'lend' || isLoss(entry)) return false;
+  const { excess } = countsOf(tx.db, tx.need('borrowLine', entry.lineId));
+  return entry.qty - excess > stockOf(tx.db, tx.need('item', entry.itemId)).available;
 }
 
 /** Payments, finds and repairs come after closing, so they can be undone after it too. */
@@ -54,6 +63,7 @@ export function undoEntries(
     if (entry.reverses !== null || getRecord(tx.db, type, undoId(entry))) continue;
     const obstacle = obstacleTo(tx, entry);
     if (obstacle) return fail(obstacle);
+    if (!retyped && isLentAgain(tx, entry)) return fail({ kind: 'lentAgain' });
     retract(tx, entry, { retyped });
   }
   return ok();

@@ -2,9 +2,11 @@ import { useRouter } from 'expo-router';
 import { planContainer } from '@/core/lending/lend';
 import { closeSession, reopenSession } from '@/core/lending/lifecycle';
 import { totalsOf, type LineCounts } from '@/core/lending/lines';
+import { proposalsFor } from '@/core/lending/proposals';
 import { likelyMode, type ScanMode } from '@/core/lending/scan';
 import { extendText, sessionText as text } from '@/i18n/lending';
-import { useToast, type Action } from '@/ui';
+import { proposalText } from '@/i18n/lendingBill';
+import { useConfirm, useToast, type Action } from '@/ui';
 import { useDocumentActions } from '../documents/useDocumentActions';
 import { scanHref } from '../links';
 import { useSession } from '../SessionScope';
@@ -26,6 +28,7 @@ interface SessionActions extends Record<
 export function useSessionActions(): SessionActions {
   const router = useRouter();
   const toast = useToast();
+  const confirm = useConfirm();
   const { db, session, sessionId, now, status, openSheet } = useSession();
   const { attempt } = useLedger();
   const documents = useDocumentActions();
@@ -65,7 +68,9 @@ export function useSessionActions(): SessionActions {
     label: isBooking ? text.cancelBooking : text.close,
     icon: isBooking ? 'calendar-remove-outline' : 'check-circle-outline',
     danger: isBooking,
-    onPress() {
+    async onPress() {
+      const unbilled = totals.stillOut === 0 && proposalsFor(db, session, now).length > 0;
+      if (unbilled && !(await confirm(proposalText.closeAnyway))) return;
       if (!attempt(closeSession, { sessionId }).ok) return;
       toast(isBooking ? text.cancelledToast : text.closedToast, { undo: reopen.onPress });
     },

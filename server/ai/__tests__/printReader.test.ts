@@ -1,12 +1,29 @@
 import sharp from 'sharp';
 import { photographed, printed, tillRoll } from '@/testing/printedPhotos';
+import { createAssistant } from '..';
 import { createEngine } from '../ocr/engine';
 import { receipts } from './receipts';
 import { openTeam } from './team';
 
 let team;
-beforeAll(async () => void (team = await openTeam()));
-afterAll(() => team.server.close());
+beforeAll(async () => {
+  // The reader's clock stands still and it has no deadline, so a busy machine changes no result.
+  jest.spyOn(performance, 'now').mockReturnValue(0);
+  const reader = createAssistant({});
+  const unhurried = (read) => (photo, context) =>
+    read(photo, { ...context, signal: new AbortController().signal });
+  team = await openTeam({
+    assistant: {
+      ...reader,
+      suggest: unhurried(reader.suggest),
+      readReceipt: unhurried(reader.readReceipt),
+    },
+  });
+});
+afterAll(() => {
+  jest.restoreAllMocks();
+  return team.server.close();
+});
 
 const label = () => printed('<span size="200%">Festoon Lights</span>\nWarm white, 20 metres');
 

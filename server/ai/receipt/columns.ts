@@ -3,15 +3,16 @@ import type { TextLine, Word } from '../ocr/engine';
 
 /** In letter heights. One space is about 1 wide. */
 const COLUMN_GAP = 1.6;
+const LIKELY = 50;
 const SURE = 80;
 const NEARBY_LINES = 3;
 
 /** The paper's edge and the table beside it are read as stray signs, outside the real print. */
 export function withoutMargins(lines: readonly TextLine[]): TextLine[] {
   const print = lines.flat().filter(({ text }) => /[\p{L}\d][\p{L}\d.,]{2}[\p{L}\d]/u.test(text));
-  const sure = print.filter(({ confidence }) => confidence >= SURE);
-  const left = Math.min(...sure.map(({ bbox }) => bbox.x0));
-  const right = Math.max(...sure.map(({ bbox }) => bbox.x1));
+  const likely = print.filter(({ confidence }) => confidence >= LIKELY);
+  const left = Math.min(...likely.map(({ bbox }) => bbox.x0));
+  const right = Math.max(...likely.map(({ bbox }) => bbox.x1));
   const isPrint = (word: Word): boolean =>
     (word.bbox.x0 + word.bbox.x1 > 2 * left && word.bbox.x0 < right) ||
     (word.confidence >= SURE && /\d/.test(word.text)) ||

@@ -5,6 +5,7 @@ import { parseCount } from '@/core/numbers';
 import { common } from '@/i18n/common';
 import { IconButton } from '../Button';
 import { fonts, radii, sizes, typeScale, useColors } from '../theme';
+import { selectOnFocus } from './selectOnFocus';
 
 interface Props {
   label: string;
@@ -52,7 +53,7 @@ export function Stepper({
         aria-label={label}
         value={(value === min ? unfinished : null) ?? String(value)}
         inputMode="numeric"
-        selectTextOnFocus
+        {...selectOnFocus()}
         maxFontSizeMultiplier={1.4}
         onChangeText={type}
         onBlur={() => setUnfinished(null)}

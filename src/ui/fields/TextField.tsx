@@ -4,6 +4,7 @@ import { TextInput } from 'react-native-paper';
 import { Text } from '../Text';
 import { radii, sizes, space, useColors } from '../theme';
 import { Field, type FieldProps } from './Field';
+import { selectOnFocus } from './selectOnFocus';
 
 type InputProps = Pick<
   TextInputProps,
@@ -47,6 +48,7 @@ export function TextField({
   suffix,
   highlighted,
   focusRequest,
+  selectTextOnFocus,
   ref,
   ...rest
 }: TextFieldProps): ReactElement {
@@ -63,6 +65,7 @@ export function TextField({
       <View>
         <TextInput
           {...rest}
+          {...(selectTextOnFocus && selectOnFocus(rest.onFocus))}
           ref={input}
           mode="outlined"
           accessibilityLabel={label}

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { demo, seedDemo } from '../scripts/demo/seed';
-import { button, itemRow, textbox } from './support/items';
+import { signInByCode } from './support/account';
+import { button, itemRow } from './support/items';
 import { test as base, expect } from './support/test';
 
 const test = base.extend({
@@ -13,10 +14,7 @@ const test = base.extend({
 
 test('the demo opens a stocked warehouse with work under way', async ({ server, openDevice }) => {
   const { page } = await openDevice();
-  await textbox(page, 'E-mail').fill(demo.admin);
-  await button(page, 'Send code').click();
-  await textbox(page, 'Code').fill(await server.codeFor(demo.admin));
-  await button(page, 'Sign in').click();
+  await signInByCode(page, server, demo.admin);
 
   const pole = itemRow(page, 'Arch pole – birch');
   await expect(pole).toContainText('0 available · 4 out');

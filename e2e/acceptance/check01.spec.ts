@@ -1,3 +1,4 @@
+import { signInByCode } from '../support/account';
 import { button, textbox } from '../support/items';
 import { expect, expectAccessible, test } from '../support/test';
 
@@ -6,10 +7,7 @@ test('check 1: a new organisation starts with an empty item list and three ways 
   server,
 }) => {
   const { page } = await openDevice();
-  await textbox(page, 'E-mail').fill('owner@example.com');
-  await button(page, 'Send code').click();
-  await textbox(page, 'Code').fill(await server.codeFor('owner@example.com'));
-  await button(page, 'Sign in').click();
+  await signInByCode(page, server, 'owner@example.com');
   await textbox(page, 'Organisation name').fill('Willow Events');
   await button(page, 'Create organisation').click();
 

@@ -21,7 +21,7 @@ export interface ItemForm {
   quantity: string;
   /** A person set the quantity, instead of leaving it as the form opened. */
   quantityChosen: boolean;
-  category: string | null;
+  category: string;
   tags: readonly string[];
   place: Placement;
   condition: Condition;
@@ -52,7 +52,7 @@ export function blankForm(start: Partial<ItemForm> = {}): ItemForm {
     title: '',
     quantity: '1',
     quantityChosen: false,
-    category: null,
+    category: '',
     tags: [],
     place: { locationId: null, containerId: null },
     condition: 'ok',
@@ -76,7 +76,7 @@ export function formOf(db: Catalogue, item: Item): ItemForm {
     title: item.title,
     quantity: String(stockOf(db, item).quantity),
     quantityChosen: false,
-    category: getLive(db, 'category', item.categoryId)?.name ?? null,
+    category: getLive(db, 'category', item.categoryId)?.name ?? '',
     tags: tagsOf(db, item).map(({ name }) => name),
     place: { locationId: item.locationId, containerId: item.containerId },
     condition: item.condition,

@@ -16,7 +16,7 @@ export function fillBlanks(form: ItemForm, { title, category, details }: Suggest
   const proposed: Proposed = {};
   for (const field of suggestedFields) {
     const value = offered[field];
-    if (value && !form[field]?.trim()) proposed[field] = value;
+    if (value && !form[field].trim()) proposed[field] = value;
   }
   return proposed;
 }

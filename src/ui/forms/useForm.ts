@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Rule } from './rules';
 
 type RulesFor<Values> = { [Name in keyof Values]?: Rule<Values[Name], unknown> };
+type Setter = (value: unknown) => void;
 type Errors<Values> = { [Name in keyof Values]?: string };
 
 /** The values, each as its rule reads it. */
@@ -46,6 +47,8 @@ export function useForm<Values extends object, Rules extends RulesFor<Values> = 
   const [values, setValues] = useState(opened);
   const [errors, setErrors] = useState<Errors<Values>>({});
   const [focus, setFocus] = useState<{ name?: keyof Values; request: number }>({ request: 0 });
+  // A field keeps its setter, so one wrapped in `memo` is not drawn again by typing in another.
+  const [setters] = useState(() => new Map<keyof Values, Setter>());
   const names = Object.keys(values) as (keyof Values)[];
   const touched = names.filter((name) => !isEqual(values[name], opened[name]));
 
@@ -64,6 +67,12 @@ export function useForm<Values extends object, Rules extends RulesFor<Values> = 
     );
   }
 
+  function setterOf(name: keyof Values): Setter {
+    const setter: Setter = setters.get(name) ?? ((value) => set({ [name]: value } as object));
+    setters.set(name, setter);
+    return setter;
+  }
+
   return {
     values,
     touched,
@@ -71,7 +80,7 @@ export function useForm<Values extends object, Rules extends RulesFor<Values> = 
     set,
     field: (name) => ({
       value: values[name],
-      onChange: (value) => set({ [name]: value } as object),
+      onChange: setterOf(name),
       error: errors[name],
       focusRequest: focus.name === name ? focus.request : undefined,
     }),

@@ -140,7 +140,7 @@ describe('saving the editor', () => {
     const phone = createCrew().phone();
     const draft = { qrCode: 'S-1', rentalPrice: 100, category: 'Seats', tags: ['Gold', 'Oak'] };
     const item = phone.must(createItem, { title: 'Chair', quantity: 9, ...draft });
-    const edits = { qrCode: '', rentalPrice: '', category: null, tags: ['Oak', 'Worn'] };
+    const edits = { qrCode: '', rentalPrice: '', category: '', tags: ['Oak', 'Worn'] };
     openEditor(phone, item)({ ...edits, condition: 'damaged' });
     expect(formOf(phone.db, getLive(phone.db, 'item', item.id)!)).toMatchObject(edits);
     expect(listLive(phone.db, 'conditionEvent')).toMatchObject([{ from: 'ok', to: 'damaged' }]);

@@ -16,7 +16,7 @@ describe('a suggestion from a photo', () => {
 
   it('needs no accepting in a field that the person has since edited', () => {
     const proposed = fillBlanks(blankForm(), suggestion);
-    const form = blankForm({ ...proposed, title: 'Haze fluid, water based', category: null });
+    const form = blankForm({ ...proposed, title: 'Haze fluid, water based', category: '' });
     expect(unreviewed(form, proposed)).toEqual(['notes']);
   });
 });

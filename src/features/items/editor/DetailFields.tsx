@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { settingsOf } from '@/core/catalogue/organisation';
 import type { ItemForm } from '@/core/items/form';
 import type { SuggestedField } from '@/core/items/suggestion';
@@ -31,6 +31,18 @@ const rentalUnits = field.rentalUnit.options.map((value) => ({
   label: rentalUnitNames[value],
 }));
 
+// The form is long, so a key that is typed draws only its own field again.
+const Place = memo(PlaceField);
+const Category = memo(CategoryField);
+const Tags = memo(TagsField);
+const Choice = memo(ChoiceField) as typeof ChoiceField;
+const Notes = memo(TextField);
+const Code = memo(CodeField);
+const Manuals = memo(ManualsField);
+const Money = memo(MoneyField);
+const Day = memo(DateField);
+const Count = memo(CountField);
+
 interface Props {
   form: Form<ItemForm>;
   highlighted: readonly SuggestedField[];
@@ -41,27 +53,23 @@ export function DetailFields({ form, highlighted }: Props): ReactElement {
   const currency = useCatalogueValue((db) => settingsOf(db).currency);
   return (
     <>
-      <PlaceField label={names.place} {...form.field('place')} />
-      <CategoryField
-        value={form.values.category ?? ''}
-        onChange={(name) => form.set({ category: name || null })}
-        highlighted={highlighted.includes('category')}
-      />
-      <TagsField {...form.field('tags')} />
-      <ChoiceField label={names.condition} options={conditions} {...form.field('condition')} />
-      <TextField
+      <Place label={names.place} {...form.field('place')} />
+      <Category {...form.field('category')} highlighted={highlighted.includes('category')} />
+      <Tags {...form.field('tags')} />
+      <Choice label={names.condition} options={conditions} {...form.field('condition')} />
+      <Notes
         label={names.notes}
         multiline
         highlighted={highlighted.includes('notes')}
         {...form.field('notes')}
       />
-      <CodeField type="item" {...form.field('qrCode')} />
-      <ManualsField {...form.field('manualIds')} />
+      <Code type="item" {...form.field('qrCode')} />
+      <Manuals {...form.field('manualIds')} />
 
       <Heading title={text.pricing} />
-      <MoneyField label={names.rentalPrice} currency={currency} {...form.field('rentalPrice')} />
-      <ChoiceField label={names.rentalUnit} options={rentalUnits} {...form.field('rentalUnit')} />
-      <MoneyField
+      <Money label={names.rentalPrice} currency={currency} {...form.field('rentalPrice')} />
+      <Choice label={names.rentalUnit} options={rentalUnits} {...form.field('rentalUnit')} />
+      <Money
         label={names.unitCost}
         hint={text.unitCostHint}
         currency={currency}
@@ -69,8 +77,8 @@ export function DetailFields({ form, highlighted }: Props): ReactElement {
       />
 
       <Heading title={text.warnings} />
-      <DateField label={names.expiryDate} {...form.field('expiryDate')} />
-      <CountField label={names.parLevel} hint={text.parHint} {...form.field('parLevel')} />
+      <Day label={names.expiryDate} {...form.field('expiryDate')} />
+      <Count label={names.parLevel} hint={text.parHint} {...form.field('parLevel')} />
     </>
   );
 }

@@ -149,3 +149,25 @@ test('a shelf deleted while an offline phone puts a box on it comes back with th
   await expect(button(page, 'Synced')).toBeVisible();
   await expect(button(page, 'Crate, box, Empty')).toBeVisible();
 });
+
+test('a long tree draws only the rows in view, and keeps its place while it is covered', async ({
+  team,
+  openDevice,
+}) => {
+  await team.seed((tx) => {
+    for (let bay = 1; bay <= 500; bay++) ensurePlace(tx, { path: ['Warehouse', `Bay ${bay}`] });
+  });
+  const { page } = await openDevice({ user: team.admin, path: '/storage' });
+  await expect(button(page, 'Warehouse, unit, 500 bays')).toBeVisible();
+  await button(page, 'Expand Warehouse').click();
+  const bay = button(page, 'Bay 40, bay, Empty');
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(bay).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+
+  await bay.click();
+  await button(page, 'Back').click();
+  await expect(bay).toBeInViewport();
+  expect(await page.getByLabel(', bay, ').count()).toBeLessThan(60);
+});

@@ -26,6 +26,14 @@
         display: flex;
         flex: 1;
       }
+      /*
+       * The navigator takes a covered screen out of the layout. Its list would then measure each row
+       * as zero high and draw thousands of them, so the screen keeps its size and is only hidden.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -9,7 +9,7 @@ interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string; count?: number }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Tabs within a screen. */

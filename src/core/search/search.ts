@@ -42,19 +42,22 @@ export function searchPlaces(
   const coded = findByCode(db, text);
   if (coded && coded.type !== 'item') return [coded].filter(wanted);
 
-  const startsWord = (name: string, term: string): boolean =>
-    name.startsWith(term) || name.includes(` ${term}`);
-  const byName: Place[] = [];
-  const byPath: Place[] = [];
+  const matches: { place: Place; path: string; distance: number }[] = [];
   for (const place of [...listLive(db, 'location'), ...listLive(db, 'container')]) {
     const name = foldedName(place);
     if (!terms.some((term) => name.includes(term)) || !wanted(place)) continue;
-    if (terms.every((term) => startsWord(name, term))) byName.push(place);
-    else if (byPath.length < most && containsAll(foldedPath(db, place), terms)) byPath.push(place);
+    const path = foldedPath(db, place);
+    if (!containsAll(path, terms)) continue;
+    // A match in the name alone leads. Then whole words do: "Bay 1" before "Bay 12".
+    const inName = terms.every((term) => ` ${name}`.includes(` ${term}`));
+    const partWords = terms.filter((term) => !` ${path} `.includes(` ${term} `)).length;
+    matches.push({ place, path, distance: partWords + (inName ? 0 : terms.length + 1) });
   }
-  // The shortest name is the closest match: "Bay 1" before "Bay 12".
-  const closest = byName.sort((a, b) => a.name.length - b.name.length).slice(0, most);
-  return [...sortByText(closest, ({ name }) => name), ...byPath].slice(0, most);
+  matches.sort((a, b) => a.distance - b.distance || a.place.name.length - b.place.name.length);
+  const closest = matches.slice(0, most);
+  return sortByText(closest, ({ distance, path }) => `${distance} ${path}`).map(
+    ({ place }) => place,
+  );
 }
 
 function containsAll(folded: string, terms: readonly string[]): boolean {

@@ -28,7 +28,7 @@ export function CheckScreen(): ReactElement {
       scroll={false}
       actions={isAdmin ? [settings] : []}
       toolbar={
-        <Segments<keyof typeof tabs>
+        <Segments
           label={text.title}
           value={tab}
           onChange={setTab}

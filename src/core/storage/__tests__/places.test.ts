@@ -125,3 +125,18 @@ describe('deleting a place', () => {
     expect(getLive(phone.db, 'location', unit.id)?.qrCode).toBe(unit.qrCode);
   });
 });
+
+describe('a place that was deleted meanwhile', () => {
+  it('is told apart from the deletion of where it was to go', () => {
+    const { phone, bay } = warehouse();
+    const box = phone.must(addContainer, { name: 'Crate' });
+    phone.must(deletePlace, bay);
+    expect(phone.run(movePlace, { place: box, parentId: bay.id })).toMatchObject(
+      refusal('placeGone'),
+    );
+    phone.must(deletePlace, box);
+    for (const place of [bay, box]) {
+      expect(phone.run(renamePlace, { place, name: 'Other' })).toMatchObject(refusal('notFound'));
+    }
+  });
+});

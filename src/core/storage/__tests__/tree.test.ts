@@ -139,3 +139,15 @@ describe('a new place', () => {
     expect(proposeName(phone.db, null, 'unit')).toBe('');
   });
 });
+
+describe('searching among namesakes', () => {
+  it('puts first the place whose path has each word in full, however many others match', () => {
+    const phone = createCrew().phone();
+    for (const path of ['Bay 177/Shelf B', 'Bay 77/Shelf A', 'Bay 77/Shelf B', 'Bay 770/Shelf B']) {
+      phone.must((tx) => ok(ensurePlace(tx, { path: ['Depot', ...path.split('/')] })), 0);
+    }
+    expect(searchPlaces(phone.db, 'bay 77 shelf b', 1)).toEqual([
+      findLocationPath(phone.db, ['Depot', 'Bay 77', 'Shelf B']),
+    ]);
+  });
+});

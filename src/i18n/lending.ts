@@ -35,6 +35,7 @@ export const countText = {
   broken: (qty: number): string => `${formatCount(qty)} broken`,
   missing: (qty: number): string => `${formatCount(qty)} missing`,
   short: (qty: number): string => `${formatCount(qty)} short`,
+  excess: (qty: number): string => `${formatCount(qty)} too many`,
   resolved: 'Done',
 };
 
@@ -94,6 +95,7 @@ export const sessionText = {
     out > 0
       ? `${formatCount(out)} of ${formatCount(lent)} still out`
       : `All accounted for (${formatCount(lent)} lent)`,
+  excess: (qty: number): string => `${formatCount(qty)} more came back than went out`,
   scanToLend: 'Scan to lend',
   scanToReturn: 'Scan to return',
   planItem: 'Plan an item',

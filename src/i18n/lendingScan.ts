@@ -19,7 +19,7 @@ export const scanText = {
   chooseItem: 'Choose an item',
   chooseKit: 'Choose a box or kit',
   search: { lend: 'Add item', return: 'Find item' },
-  kit: { lend: 'Add kit', return: 'Find kit' },
+  kit: 'Box or kit',
   change: (units: string): string => `${units}, change`,
   moved: {
     lend: (what: string): string => `Lent ${what}`,

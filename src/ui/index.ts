@@ -19,7 +19,7 @@ export { Column, Inline, useIsWide } from './layout';
 export { List, Scroll } from './List';
 export { Notice } from './Notice';
 export { ActionSheet, afterDismissal, Menu } from './overlays/Menu';
-export { useConfirm, useToast } from './overlays/messages';
+export { useClearedToast, useConfirm, useToast } from './overlays/messages';
 export { OptionPicker, type Option } from './overlays/OptionPicker';
 export { Sheet } from './overlays/Sheet';
 export { ProgressBar } from './ProgressBar';

@@ -37,7 +37,7 @@ export function sessionsIn(flag: Flag): BorrowSession[] {
   return flag.kind === 'overLent' ? flag.holdings.map(({ session }) => session) : [flag.session];
 }
 
-function newestOf(db: Catalogue, line: BorrowLine, kind: Movement['kind']): Movement[] {
+export function newestOf(db: Catalogue, line: BorrowLine, kind: Movement['kind']): Movement[] {
   return standing(movementsOn(db, line))
     .filter((movement) => movement.kind === kind)
     .sort(byAge)

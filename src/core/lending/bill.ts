@@ -4,6 +4,7 @@ import { byAge, chargesOf, extensionsOf, paymentsOf, standing } from './entries'
 import { countsOf, linesOf } from './lines';
 import { sumOf } from './lists';
 import { rentalDays } from './periods';
+import { isClosed } from './sessions';
 
 const TAX_SCALE = 100_000;
 
@@ -24,7 +25,8 @@ export interface Deposit {
 export interface Bill {
   days: number;
   lines: BillLine[];
-  /** The rent on what is planned and not lent yet. It is no part of any total. */
+  /** What is planned and not lent yet. Its rent is no part of any total. */
+  planned: BillLine[];
   plannedRent: number;
   extensions: Extension[];
   rentalTotal: number;
@@ -67,10 +69,13 @@ export function depositOf(db: Catalogue, sessionId: string): Deposit {
 
 export function billOf(db: Catalogue, session: BorrowSession): Bill {
   const days = rentalDays(session.startAt, session.dueAt, session.timeZone);
-  const lines = linesOf(db, session.id).map((line) => {
-    const qty = countsOf(db, line).qtyOut;
-    return { line, qty, amount: rentFor(line, qty, days) };
-  });
+  const rentOn = (units: 'qtyOut' | 'toLend'): BillLine[] =>
+    linesOf(db, session.id).flatMap((line) => {
+      const qty = countsOf(db, line)[units];
+      return qty > 0 ? { line, qty, amount: rentFor(line, qty, days) } : [];
+    });
+  const lines = rentOn('qtyOut');
+  const planned = isClosed(db, session.id) ? [] : rentOn('toLend');
   const extensions = standing(extensionsOf(db, session.id)).sort(byAge);
   const rentalTotal = sumOf(lines, ({ amount }) => amount) + sumOf(extensions, ({ fee }) => fee);
 
@@ -87,8 +92,9 @@ export function billOf(db: Catalogue, session: BorrowSession): Bill {
   const deposit = depositOf(db, session.id);
   return {
     days,
-    lines: lines.filter(({ qty }) => qty > 0),
-    plannedRent: sumOf(lines, ({ line }) => rentFor(line, countsOf(db, line).toLend, days)),
+    lines,
+    planned,
+    plannedRent: sumOf(planned, ({ amount }) => amount),
     extensions,
     rentalTotal,
     charges,

@@ -45,7 +45,8 @@ th,td{padding:1.6mm 0 1.6mm 6mm;border-bottom:.5pt solid #c9d0d9;text-align:righ
 th:first-child{width:100%;padding-left:0;text-align:left;white-space:normal}
 thead th{border-bottom:1pt solid #12161c}
 tbody th{font-weight:400}
-small{display:block;font-size:8.5pt;font-weight:400}
+tbody span{margin-right:2mm}
+small{display:inline-block;font-size:8.5pt;font-weight:400}
 .total{break-before:avoid}
 .total>*{border-bottom:1pt solid #12161c;font-size:11pt;font-weight:700}
 footer{margin-top:8mm}
@@ -54,7 +55,7 @@ footer{margin-top:8mm}
 
 function renderRow({ label, detail, cells, total }: DocumentRow): Html {
   return html`<tr class="${total && 'total'}">
-    <th scope="row">${label}${detail && html`<small>${detail}</small>`}</th>
+    <th scope="row"><span>${label}</span> ${detail && html`<small>${detail}</small>`}</th>
     ${cells.map((cell) => html`<td>${cell}</td>`)}
   </tr>`;
 }

@@ -4,11 +4,12 @@ import type { Catalogue } from '@/core/data/catalogue';
 import type { Outing } from '@/core/lending/itemHistory';
 import { countsOf } from '@/core/lending/lines';
 import { statusOf } from '@/core/lending/sessions';
+import { lineTally } from '@/core/stock/tally';
 import { joinParts, statusNames } from '@/i18n/lending';
 import { Badge, Inline, Row } from '@/ui';
 import { sessionHref } from './links';
 import { StatusBadge } from './StatusBadge';
-import { describeCounts, describeOutstanding, keyDateOf } from './wording';
+import { describeCounts, describeHarm, describeOutstanding, keyDateOf } from './wording';
 
 /** One item's part in a session: who has it, how many and until when. */
 export function OutingRow({
@@ -20,7 +21,11 @@ export function OutingRow({
   const router = useRouter();
   const status = statusOf(db, session, now);
   const count = describeOutstanding(countsOf(db, line), status);
-  const meta = joinParts(keyDateOf(db, session, status), !count && describeCounts(db, line));
+  const meta = joinParts(
+    keyDateOf(db, session, status),
+    !count && describeCounts(db, line),
+    ...describeHarm(lineTally(db, line.id)),
+  );
   return (
     <Row
       title={session.borrowerName}

@@ -37,19 +37,17 @@ export function describeOutstanding(
 }
 
 export function describeCounts(db: Catalogue, line: BorrowLine): string {
-  const { qtyOut, qtyReturned, qtyMissing, toLend } = countsOf(db, line);
+  const { qtyOut, qtyReturned, toLend } = countsOf(db, line);
   const moved = qtyOut + qtyReturned > 0;
   return joinParts(
     toLend > 0 && countText.planned(line.qtyPlanned),
     moved && countText.lent(qtyOut),
     moved && countText.returned(qtyReturned),
-    qtyMissing > 0 && countText.missing(qtyMissing),
   );
 }
 
-/** Units that came back, but not as they left. */
-export function describeHarm(units: Record<'damaged' | 'broken', number>): string[] {
-  return (['damaged', 'broken'] as const)
+export function describeHarm(units: Record<'damaged' | 'broken' | 'missing', number>): string[] {
+  return (['damaged', 'broken', 'missing'] as const)
     .filter((state) => units[state] > 0)
     .map((state) => countText[state](units[state]));
 }

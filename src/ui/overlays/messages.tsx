@@ -116,3 +116,9 @@ export function useConfirm(): Controls['confirm'] {
 export function useToast(): Controls['toast'] {
   return useMessages().toast;
 }
+
+/** For a form that opens while the last toast still shows, and would have a field hidden by it. */
+export function useClearedToast(): void {
+  const { dismissToast } = useMessages();
+  useEffect(() => dismissToast(), [dismissToast]);
+}

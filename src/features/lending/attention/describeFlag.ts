@@ -1,5 +1,5 @@
 import type { Catalogue } from '@/core/data/catalogue';
-import type { Flag, Verdict } from '@/core/lending/attention';
+import { newestOf, type Flag, type Verdict } from '@/core/lending/attention';
 import type { Entry } from '@/core/lending/entries';
 import { countsOf } from '@/core/lending/lines';
 import { countText, firstFew, joinParts } from '@/i18n/lending';
@@ -50,8 +50,12 @@ export function describeFlag(db: Catalogue, flag: Flag): FlagWording {
     message: text.overLent.message(qty, qty - by),
     mistake: text.overLent.mistake(by),
     happened: text.overLent.happened(qty),
-    evidence: holdings.map((held) => ({
-      fact: joinParts(held.session.borrowerName, countText.out(held.qty)),
-    })),
+    evidence: holdings.map((held) => {
+      const [latest] = newestOf(db, held.line, 'lend');
+      return {
+        fact: joinParts(held.session.borrowerName, countText.out(held.qty)),
+        detail: latest && whoAndWhen(db, held.session, latest),
+      };
+    }),
   };
 }

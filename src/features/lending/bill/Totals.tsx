@@ -7,9 +7,9 @@ import { useSession } from '../SessionScope';
 
 /** The figures that people ask for first. */
 export function Totals(): ReactElement {
-  const { db, session, status } = useSession();
+  const { db, session } = useSession();
   const { rentalTotal, plannedRent, balance } = billOf(db, session);
-  const onlyPlanned = rentalTotal === 0 && plannedRent > 0 && status !== 'closed';
+  const onlyPlanned = rentalTotal === 0 && plannedRent > 0;
   const figures = [
     onlyPlanned
       ? { label: text.plannedRent, amount: plannedRent }

@@ -47,7 +47,7 @@ export function describeReason(
   return joinParts(reason, covers < 0 && proposalText.noLongerOwed);
 }
 
-export function lineRows(db: Catalogue, { lines, days }: Bill): BillRow[] {
+function lineRows(db: Catalogue, { lines, days }: Bill): BillRow[] {
   return lines.map(({ line, qty, amount }) => ({
     label: titleOf(db, line),
     detail: describeWorking(line, qty, days),
@@ -56,15 +56,26 @@ export function lineRows(db: Catalogue, { lines, days }: Bill): BillRow[] {
   }));
 }
 
-/** From the extensions down to the rental total. */
-export function rentalTotalRows({ timeZone }: BorrowSession, bill: Bill): BillRow[] {
+/** A quote for what has not gone out yet. */
+export function plannedRows(db: Catalogue, bill: Bill): BillRow[] {
+  const rows = lineRows(db, { ...bill, lines: bill.planned });
+  const sum = { label: text.plannedRent, amount: bill.plannedRent, total: true };
+  return rows.length > 0 ? [...rows, sum] : [];
+}
+
+/** Lines and extensions, down to the rental total. */
+export function rentRows(db: Catalogue, { timeZone }: BorrowSession, bill: Bill): BillRow[] {
   const extensions = bill.extensions.map((source) => ({
     label: text.extension,
     detail: joinParts(text.until(formatInstant(source.newDue, timeZone)), source.note),
     amount: source.fee,
     source,
   }));
-  return [...extensions, { label: text.rentalTotal, amount: bill.rentalTotal, total: true }];
+  return [
+    ...lineRows(db, bill),
+    ...extensions,
+    { label: text.rentalTotal, amount: bill.rentalTotal, total: true },
+  ];
 }
 
 /** From below the rental total down to the balance. */

@@ -12,8 +12,9 @@ import type { BorrowLine } from '@/core/records/registry';
 import { lineTally } from '@/core/stock/tally';
 import { formatCount } from '@/i18n/common';
 import { joinParts, statusNames, termsText } from '@/i18n/lending';
+import { billText } from '@/i18n/lendingBill';
 import { documentText as text } from '@/i18n/lendingDocuments';
-import { balanceRows, lineRows, rentalTotalRows } from '../bill/rows';
+import { balanceRows, plannedRows, rentRows, type BillRow } from '../bill/rows';
 import type { SessionView } from '../SessionScope';
 import { describeHarm, describeRate, titleOf } from '../wording';
 
@@ -80,21 +81,10 @@ function handOver(view: SessionView): SessionDocument {
   };
 }
 
-function billTable({ db, session }: SessionView): DocumentTable {
-  const bill = billOf(db, session);
-  const rows = [
-    ...lineRows(db, bill),
-    ...rentalTotalRows(session, bill),
-    ...balanceRows(db, session, bill),
-  ];
+function amountsTable(heading: string, currency: string, rows: BillRow[]): DocumentTable {
   return {
-    headings: [text.description, text.amountIn(session.currency)],
-    rows: rows.map(({ label, detail, amount, total }) => ({
-      label,
-      detail,
-      total,
-      cells: [formatMoney(amount)],
-    })),
+    headings: [heading, text.amountIn(currency)],
+    rows: rows.map((row) => ({ ...row, cells: [formatMoney(row.amount)] })),
   };
 }
 
@@ -115,8 +105,21 @@ function countsTable({ db, session }: SessionView): DocumentTable {
 }
 
 function statement(view: SessionView): SessionDocument {
-  const tables = view.session.isRental ? [billTable(view), countsTable(view)] : [countsTable(view)];
-  return { ...letterhead(view), title: text.titles.statement, tables };
+  const { db, session } = view;
+  const head = { ...letterhead(view), title: text.titles.statement };
+  if (!session.isRental) return { ...head, tables: [countsTable(view)] };
+
+  const { id, currency } = session;
+  const bill = billOf(db, session);
+  const rows = [...rentRows(db, session, bill), ...balanceRows(db, session, bill)];
+  const tables = [
+    amountsTable(billText.planned, currency, plannedRows(db, bill)),
+    amountsTable(text.description, currency, rows),
+  ];
+  const { stillOut, qtyOut } = totalsOf(db, id);
+  if (stillOut < qtyOut) tables.push(countsTable(view));
+  const balance = { label: billText.balance, value: `${formatMoney(bill.balance)} ${currency}` };
+  return { ...head, facts: [...head.facts, balance], tables };
 }
 
 export const compose = { handOver, statement };

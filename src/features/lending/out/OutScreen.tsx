@@ -5,7 +5,7 @@ import { Screen } from '@/features/shell/Screen';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useNow } from '@/hooks/useNow';
 import { outText as text } from '@/i18n/lending';
-import { Button, Empty, SearchField, Segments, type Action } from '@/ui';
+import { Button, Column, Empty, SearchField, Segments, type Action } from '@/ui';
 import { SessionList } from './SessionList';
 import { StillOutList } from './StillOutList';
 
@@ -42,7 +42,7 @@ export function OutScreen(): ReactElement {
       title={text.title}
       scroll={false}
       toolbar={
-        <>
+        <Column gap="md">
           <Segments
             label={text.views.label}
             options={options}
@@ -50,7 +50,7 @@ export function OutScreen(): ReactElement {
             onChange={(next) => setView(next)}
           />
           <SearchField label={text.search[view]} value={typed} onChange={setTyped} />
-        </>
+        </Column>
       }
       footer={<Button {...create} />}
     >

@@ -8,7 +8,7 @@ import { useGoBack } from '@/features/shell/useGoBack';
 import { common } from '@/i18n/common';
 import { sessionText } from '@/i18n/lending';
 import { scanText as text } from '@/i18n/lendingScan';
-import { ActionSheet, Button, Inline, Segments, useToast } from '@/ui';
+import { ActionSheet, Button, Column, Inline, Segments, space, useToast } from '@/ui';
 import { sessionHref } from '../links';
 import { SessionScope, useSession } from '../SessionScope';
 import { TallyList } from './TallyList';
@@ -65,12 +65,14 @@ function Scanner({ mode }: { mode: ScanMode }): ReactElement {
       scroll={false}
       onScan={null}
       toolbar={
-        <Segments
-          label={text.modes.label}
-          options={options}
-          value={mode}
-          onChange={(next) => router.setParams({ mode: next })}
-        />
+        <Column style={{ paddingBottom: space.sm }}>
+          <Segments
+            label={text.modes.label}
+            options={options}
+            value={mode}
+            onChange={(next) => router.setParams({ mode: next })}
+          />
+        </Column>
       }
       footer={
         <Inline wrap>

@@ -63,10 +63,9 @@ export function TallyList({ mode, steps, all, onAsk }: Props): ReactElement {
 
   function metaOf({ item, movements }: TallyRow): string {
     if (mode === 'lend') return countText.available(stockOf(db, item).available);
-    const split = splitOf(movements);
     return joinParts(
-      ...describeHarm(split),
-      split.missing > 0 && countText.missing(split.missing),
+      ...describeHarm(splitOf(movements)),
+
       countText.stillOut(countsFor(db, sessionId, item.id).stillOut),
     );
   }

@@ -84,7 +84,7 @@ export function useMoves(mode: ScanMode, onStep?: (step: Step) => void): Moves {
     scan: (scanned) => record(move(scanned), scanned),
     search: { label: scanText.search[mode], icon: 'magnify', onPress: () => openSheet(picker()) },
     kit: {
-      label: scanText.kit[mode],
+      label: scanText.kit,
       icon: 'package-variant-closed',
       onPress: () => openSheet(<KitPicker onPick={(kit) => report(move(kit), kit)} />),
     },

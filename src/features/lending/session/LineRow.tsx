@@ -26,6 +26,7 @@ export function LineRow({ line, short }: { line: BorrowLine; short: number }): R
   const outstanding = describeOutstanding(counts, status);
   const meta = describeCounts(db, line);
   const warnings = describeHarm(lineTally(db, line.id));
+  if (counts.excess > 0) warnings.push(countText.excess(counts.excess));
   if (short > 0) warnings.push(countText.short(short));
 
   function offerActions(chosen: Item): void {
@@ -64,7 +65,8 @@ export function LineRow({ line, short }: { line: BorrowLine; short: number }): R
         outstanding ? (
           <Badge label={outstanding} large />
         ) : (
-          counts.qtyOut > 0 && <Badge label={countText.resolved} tone="green" icon="check" />
+          counts.qtyOut > 0 &&
+          counts.excess === 0 && <Badge label={countText.resolved} tone="green" icon="check" />
         )
       }
       onPress={item && (() => offerActions(item))}

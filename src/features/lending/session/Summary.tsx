@@ -15,7 +15,12 @@ export function Summary(): ReactElement {
   const { startAt, timeZone, contactNote, isRental } = session;
   const extensions = standing(extensionsOf(db, session.id)).length;
   const resolved = totals.qtyOut - totals.stillOut;
-  const progress = text.progress(totals.stillOut, totals.qtyOut);
+  const due = outText.due(formatInstant(dueOf(db, session), timeZone));
+  const start = formatInstant(startAt, timeZone);
+  const [main, other] =
+    status === 'upcoming' ? [outText.starts(start), due] : [due, text.from(start)];
+  const progress =
+    totals.excess > 0 ? text.excess(totals.excess) : text.progress(totals.stillOut, totals.qtyOut);
   return (
     <Card>
       <Inline>
@@ -28,9 +33,9 @@ export function Summary(): ReactElement {
       </Inline>
       <Column gap="xs">
         <Text variant="heading" color={status === 'overdue' ? 'red' : 'ink'}>
-          {outText.due(formatInstant(dueOf(db, session), timeZone))}
+          {main}
         </Text>
-        <Text variant="meta">{text.from(formatInstant(startAt, timeZone))}</Text>
+        <Text variant="meta">{other}</Text>
       </Column>
       {contactNote !== '' && <Text selectable>{contactNote}</Text>}
       {totals.qtyOut > 0 && (

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Button, Sheet, type Action } from '@/ui';
+import { Button, Sheet, useClearedToast, type Action } from '@/ui';
 import { useSession } from '../SessionScope';
 
 interface Props {
@@ -13,6 +13,7 @@ interface Props {
 
 export function FormSheet({ submit, other, ...sheet }: Props): ReactElement {
   const { closeSheet } = useSession();
+  useClearedToast();
   const footer = (
     <>
       <Button {...submit} />

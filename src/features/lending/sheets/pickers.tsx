@@ -17,7 +17,7 @@ export function ItemThenSheet({ sheetFor }: { sheetFor(item: Item): ReactElement
     <ItemPicker
       title={scanText.chooseItem}
       onClose={closeSheet}
-      onPick={([item]) => item && afterDismissal(() => openSheet(sheetFor(item)))}
+      onPick={([item]) => item && openSheet(sheetFor(item))}
     />
   );
 }

@@ -49,6 +49,23 @@ module.exports = [
     rules: { 'import/no-unresolved': ['error', { ignore: ['^@nozbe/', '^rxdb/'] }] },
   },
   {
+    // Node and browsers have these, so no test would notice that a phone's engine does not.
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**', '**/*.web.*', 'src/testing/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Array', property: 'fromAsync' },
+          { object: 'crypto' },
+        ].map((missing) => ({ ...missing, message: 'Hermes lacks it.' })),
+      ],
+    },
+  },
+  {
     // The compiler checks these, without parsing every dependency again.
     rules: {
       'import/namespace': 'off',

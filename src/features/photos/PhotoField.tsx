@@ -25,7 +25,7 @@ import { PhotoCapture } from './PhotoCapture';
 import { Thumbnail } from './Thumbnail';
 import { usePhotoQueue } from './usePhotoQueue';
 
-const TILE = 100;
+const TILE = 76;
 
 interface Props {
   label: string;
@@ -143,7 +143,7 @@ function AddTile({ icon, label, onPress }: Action & { icon: IconName }): ReactEl
       onPress={onPress}
       style={[styles.tile, styles.add, { backgroundColor: card, borderColor: control }]}
     >
-      <Icon name={icon} color="accent" size={28} />
+      <Icon name={icon} color="accent" />
       <Text variant="badge" color="accent" align="center">
         {label}
       </Text>

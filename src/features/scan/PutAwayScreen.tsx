@@ -4,7 +4,7 @@ import { placementIn } from '@/core/catalogue/places';
 import type { Stowed } from '@/core/scan/putAway';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { putAwayText as text } from '@/i18n/scan';
-import { IconButton, List, Notice, SectionHeading, Text, useToast } from '@/ui';
+import { Button, IconButton, List, Notice, SectionHeading, Text, useToast } from '@/ui';
 import { PlacePicker } from '../places/PlacePicker';
 import { PlaceRow } from '../places/PlaceRow';
 import { Screen } from '../shell/Screen';
@@ -35,10 +35,11 @@ export function PutAwayScreen({ placeId }: { placeId?: string }): ReactElement {
     const controls = (
       <>
         {move.thing.type === 'container' && (
-          <IconButton
-            icon="tray-arrow-down"
-            color="accent"
-            label={text.fill(name)}
+          <Button
+            variant="text"
+            compact
+            label={text.fill}
+            accessibilityLabel={`${text.fill} ${name}`}
             onPress={() => fill(move.thing.id)}
           />
         )}

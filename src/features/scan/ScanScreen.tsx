@@ -43,7 +43,7 @@ export function ScanScreen({ linked = '' }: { linked?: string }): ReactElement {
       footer={
         <Button
           variant="secondary"
-          icon="tray-arrow-down"
+          icon="archive-arrow-down-outline"
           label={putAwayText.title}
           onPress={() => router.replace('/put-away')}
         />

@@ -6,6 +6,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
+import { jpegOf } from '../photos/jpegOf.web';
 import type { LensProps } from './types';
 
 const BETWEEN_LOOKS_MS = 150;
@@ -69,9 +70,8 @@ export function Lens({ lit, onReady, onBroken, onSight, ref }: LensProps): React
   useImperativeHandle(ref, () => ({
     async takePicture() {
       if (!video.current) return undefined;
-      const canvas = new OffscreenCanvas(video.current.videoWidth, video.current.videoHeight);
-      canvas.getContext('2d')?.drawImage(video.current, 0, 0);
-      return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 }));
+      const { videoWidth: width, videoHeight: height } = video.current;
+      return jpegOf(video.current, { width, height }, 0.95);
     },
   }));
 

@@ -1,5 +1,5 @@
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
-import type { FileStore } from './types';
+import { DOWNLOAD_TIMEOUT_MS, type FileStore } from './types';
 
 /** Photos stop short of filling the phone, so that records can still be saved. */
 const RESERVE_BYTES = 50 * 1024 * 1024;
@@ -41,7 +41,8 @@ export function openFiles(name: string): FileStore {
       // Android writes straight into the target, so a broken transfer would leave half a file.
       const part = new File(folder, `${path}.part`);
       try {
-        await File.downloadFileAsync(url, part, { headers, idempotent: true });
+        const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
+        await File.downloadFileAsync(url, part, { headers, signal, idempotent: true });
         if (isWebPage(part)) throw new Error('The reply is a web page');
         await part.move(new File(folder, path), { overwrite: true });
       } catch (error) {

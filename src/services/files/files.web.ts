@@ -1,7 +1,5 @@
 import { createStore, del, get, set } from 'idb-keyval';
-import type { FileStore } from './types';
-
-const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
+import { DOWNLOAD_TIMEOUT_MS, type FileStore } from './types';
 
 const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 

@@ -1,5 +1,7 @@
 import type { Endpoint } from '../api/client';
 
+export const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
+
 export interface Upload extends Endpoint {
   mimeType: string;
   /** Sent beside the part named `file`. */

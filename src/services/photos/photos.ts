@@ -1,6 +1,6 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { fail, ok, type Result } from '@/core/result';
-import { shrink } from './shrink';
+import { discardOriginal, shrink } from './shrink';
 import { PHOTO_EDGE, THUMB_EDGE } from './sizes';
 
 /** Resized, upright and without a position, but not yet kept. */
@@ -29,6 +29,7 @@ export async function preparePhoto(
   try {
     const uri = await shrink(sourceUri, longEdge);
     const thumbUri = await shrink(uri, THUMB_EDGE);
+    discardOriginal(sourceUri).catch(() => undefined);
     return ok({ kind: 'photo', fileName: 'photo.jpg', mimeType: 'image/jpeg', uri, thumbUri });
   } catch {
     return fail({ kind: 'unreadablePhoto' });

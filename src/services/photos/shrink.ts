@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { JPEG_QUALITY, fitWithin } from './sizes';
 
@@ -15,4 +16,9 @@ export async function shrink(uri: string, longEdge: number): Promise<string> {
   } finally {
     for (const native of held) native.release();
   }
+}
+
+/** The camera and the picker leave a full-size copy in the cache: gigabytes over a warehouse. */
+export async function discardOriginal(uri: string): Promise<void> {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
 }

@@ -26,7 +26,10 @@ jest.mock('@/services/device/host', () => ({
   },
 }));
 
-jest.mock('@/services/photos/shrink', () => ({ shrink: async (uri: string) => uri }));
+jest.mock('@/services/photos/shrink', () => ({
+  shrink: async (uri: string) => uri,
+  discardOriginal: async () => undefined,
+}));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({
     assets: [{ uri: jest.requireActual('./hardware').newPhoto() }],

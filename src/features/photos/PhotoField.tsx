@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { limits } from '@/core/limits';
@@ -32,6 +32,8 @@ interface Props {
   value: readonly string[];
   onChange(ids: string[]): void;
   most?: number;
+  /** True while chosen photos are being prepared. Saving then would leave them out. */
+  onBusyChange?(busy: boolean): void;
 }
 
 /** A form's photos. They stay on this device until the form saves a record that names them. */
@@ -39,6 +41,7 @@ export function PhotoField({
   label,
   value,
   onChange,
+  onBusyChange,
   most = limits.photosPerRecord,
 }: Props): ReactElement {
   const { drafts } = useWorkspace();
@@ -65,6 +68,8 @@ export function PhotoField({
   const room = most - value.length - queue.waiting;
   const failure = unkept ? 'cannotStore' : queue.failure;
   const others = value.filter((id) => id !== opened);
+  const busy = queue.waiting > 0;
+  useEffect(() => onBusyChange?.(busy), [busy, onBusyChange]);
 
   return (
     <Field

@@ -35,3 +35,12 @@ jest.mock('expo-image-picker', () => ({
     assets: [{ uri: jest.requireActual('./hardware').newPhoto() }],
   }),
 }));
+
+// It takes Node's Buffer as a sign that the TextDecoder beside it is Node's. A phone has neither.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const asOnAPhone = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer });
+  return asOnAPhone;
+});

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
 
-const { TEST_DATABASE_URL = '' } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL ?? '';
 
 export type DatabaseKind = 'SQLite' | 'PostgreSQL';
 

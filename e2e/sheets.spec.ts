@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { listLive } from '@/core/data/catalogue';
+import { button } from './support/items';
 import { chooseSpreadsheet } from './support/sheets';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -13,9 +14,6 @@ const STOCK = [
   'Round table;a few;Tables;Barn;12;;',
   'Total;1.400;;;;;',
 ].join('\r\n');
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function download(page: Page, name: string) {
   const started = page.waitForEvent('download');

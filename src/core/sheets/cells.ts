@@ -16,6 +16,10 @@ const CONDITIONS: [Condition, RegExp][] = [
   ['missing', /^(?:missing|lost|stolen|lost ?stolen)$/],
 ];
 
+// Nearly every number is this plain, and is spared the full reading.
+const PLAIN_COUNT = /^\d{1,5}$/;
+const PLAIN_AMOUNT = /^\d{1,5}(?:\.\d\d?)?$/;
+
 const PIECES = /^[x×] ?| ?(?:[x×]|pcs?|pieces?|units?|items?|each|ea)\.?$/gi;
 const PER_PERIOD = / ?(?:\/|\bper |\ban? ) ?(day|event)$/i;
 
@@ -28,11 +32,13 @@ export function machineNumber(cell: Cell): string | undefined {
 }
 
 export function readCount(cell: Cell): ParsedNumber {
+  if (PLAIN_COUNT.test(`${cell}`)) return ok(Number(cell));
   return parseCount(machineNumber(cell) ?? textOf(cell).replace(PIECES, ''));
 }
 
 /** A cost worked out from a pack's price has more than two decimals, and is rounded. */
 export function readMoney(cell: Cell, mark?: DecimalMark): ParsedNumber {
+  if (PLAIN_AMOUNT.test(`${cell}`)) return ok(Math.round(Number(cell) * 100));
   const text = machineNumber(cell) ?? textOf(cell).replace(PER_PERIOD, '').replace(PIECES, '');
   const exact = parseMoney(text, mark);
   if (exact.ok || exact.failure.kind !== 'tooManyDecimals') return exact;

@@ -101,6 +101,7 @@ describe('what cannot be imported', () => {
     ['emptyFile', '\n \n'],
     ['notASpreadsheet', '%PDF-1.7\n'],
     ['notASpreadsheet', Buffer.from('ffd8ffe000104a464946', 'hex')],
+    ['notASpreadsheet', '{"items": [{"title": "Chair", "quantity": 4}]}'],
     ['oldOrLocked', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     ['damagedWorkbook', zipSync({ 'word/document.xml': new Uint8Array(4) })],
     ['damagedWorkbook', 'PK\x03\x04 cut short'],
@@ -124,7 +125,7 @@ describe('what cannot be imported', () => {
   test.each([
     ['noTitleColumn', 'Name,E-mail,Phone\nAda,ada@example.com,555'],
     ['noTitleColumn', 'Date,Description,Amount,Balance\n2027-01-04,Fuel,-40.10,912.55'],
-    ['noTitleColumn', '{"items": [{"title": "Chair", "quantity": 4}]}'],
+
     ['noTitleColumn', 'Dear team,\nthe van leaves at six.'],
     ['noRows', 'Item,Qty\n'],
   ])('%s: %j', async (kind, file) => {

@@ -20,20 +20,18 @@ function cellOf(value: CellValue): Cell {
   return typeof value === 'number' ? value : unescapeText(String(value ?? ''));
 }
 
-function gridOf({ name, rows: values, cells, merges = [] }: Sheet): Grid {
-  let width = 0;
-  for (const row of values)
-    row.forEach((value, at) => value !== null && at >= width && (width = at + 1));
-  const rows = values.map((row) => row.slice(0, width).map(cellOf));
-  // A barcode is often a number, with a format that draws its leading zeros.
+/** A barcode is often a number, with a format that draws its leading zeros. */
+function restoreZeros(rows: Cell[][], { cells }: Sheet): void {
   cells?.forEach(({ value, style }, position) => {
-    const format = style?.numFmt ?? '';
-    if (!Number.isInteger(value) || !/^00+$/.test(format) || `${value}`.length >= format.length)
-      return;
+    const digits = /^00+$/.exec(style?.numFmt ?? '')?.[0].length ?? 0;
+    if (!Number.isInteger(value) || `${value}`.length >= digits) return;
     const [row = 0, column = 0] = position.split(',').map(Number);
-    rows[row]?.splice(column, 1, `${value}`.padStart(format.length, '0'));
+    rows[row]?.splice(column, 1, `${value}`.padStart(digits, '0'));
   });
-  // A name merged down several rows is meant for each. A number would be counted twice.
+}
+
+/** A name merged down several rows is meant for each. A number would be counted twice. */
+function fillMerged(rows: Cell[][], { merges = [] }: Sheet): void {
   for (const { startRow, endRow, startCol } of merges) {
     const cell = rows[startRow]?.[startCol];
     if (typeof cell !== 'string') continue;
@@ -41,7 +39,18 @@ function gridOf({ name, rows: values, cells, merges = [] }: Sheet): Grid {
       if (row.some(isFilled)) row[startCol] = cell;
     }
   }
-  return { name, rows };
+}
+
+function gridOf(sheet: Sheet): Grid {
+  // Columns at the right that hold only formatting are left off.
+  let width = 0;
+  for (const row of sheet.rows) {
+    for (let at = width; at < row.length; at++) if (row[at] !== null) width = at + 1;
+  }
+  const rows = sheet.rows.map((row) => row.slice(0, width).map(cellOf));
+  restoreZeros(rows, sheet);
+  fillMerged(rows, sheet);
+  return { name: sheet.name, rows };
 }
 
 /** A look at the archive's directory and its styles, before any sheet is unpacked. */

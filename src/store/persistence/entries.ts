@@ -5,7 +5,7 @@ import type { Catalogue } from '@/core/data/catalogue';
 import { tableFromPages, type Page, type Table } from '@/core/data/table';
 import { isRecordType, recordTypes, type AnyRecord } from '@/core/records/registry';
 import type { Change } from '@/core/sync/change';
-import { compactRecord, expandRecord } from '@/core/sync/compact';
+import { compactRecord, expandToKeep } from '@/core/sync/compact';
 import { compactRecords } from '@/core/sync/wire';
 import type { DeviceData } from '../state';
 
@@ -110,7 +110,7 @@ export function decode(entries: Record<string, string | null>): DeviceData {
     const rows: unknown = JSON.parse(text ?? '');
     const pages = parts.get(name) ?? [];
     (pages[Number(page)] ??= [])[Number(part)] = isRecordType(name)
-      ? compactRecords.parse(rows).map(expandRecord)
+      ? compactRecords.parse(rows).map(expandToKeep)
       : storedRows.parse(rows);
     parts.set(name, pages);
   }

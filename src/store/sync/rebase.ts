@@ -14,7 +14,7 @@ import {
 import { emptyTable, getRow, putRows, removeRows, rowsOf, type Table } from '@/core/data/table';
 import { isRecordType, specOf, type AnyRecord } from '@/core/records/registry';
 import type { Change } from '@/core/sync/change';
-import { expandRecord, type CompactRecord } from '@/core/sync/compact';
+import { expandToKeep, type CompactRecord } from '@/core/sync/compact';
 import { applyChange } from '@/core/sync/merge';
 import { offerRecords } from '@/core/sync/offer';
 import type { PullReply, PushReply } from '@/core/sync/wire';
@@ -104,7 +104,7 @@ function replay(current: AnyRecord | undefined, change: Change, { userId }: Meta
 }
 
 function rebase({ db, queue, meta }: DeviceData, incoming: readonly CompactRecord[]): Catalogue {
-  let records = incoming.filter(({ type }) => isRecordType(type)).map(expandRecord);
+  let records = incoming.filter(({ type }) => isRecordType(type)).map(expandToKeep);
   if (queue.size > 0 && records.length > 0) {
     const byId = new Map(records.map((record) => [record.id, record]));
     for (const change of rowsOf(queue)) {

@@ -42,6 +42,7 @@ export const reviewText = {
   name: 'Title',
   quantity: 'Quantity',
   price: 'Price each',
+  priceNotRead: 'Not read',
   addLine: 'Add line',
   removeLine: (number: number): string => `Remove line ${number}`,
   lineRemoved: 'Line removed',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { manualsText, viewerText as text } from '@/i18n/manuals';
-import { Card, Empty, Text } from '@/ui';
+import { Card, Column, Empty, Text } from '@/ui';
 import { NotFound } from '../shell/NotFound';
 import { Screen } from '../shell/Screen';
 import { PdfDownload } from './PdfDownload';
@@ -13,9 +13,11 @@ export function ManualScreen({ id }: { id: string }): ReactElement {
   return (
     <Screen title={manual.fileName} scroll={manual.state === 'note'}>
       {manual.state === 'note' && (
-        <Card>
-          <Text selectable>{manual.noteText}</Text>
-        </Card>
+        <Column tabIndex={0}>
+          <Card>
+            <Text selectable>{manual.noteText}</Text>
+          </Card>
+        </Column>
       )}
       {manual.state === 'here' && <PdfViewer key={id} title={manual.fileName} path={manual.path} />}
       {manual.state === 'onServer' && <PdfDownload id={id} />}

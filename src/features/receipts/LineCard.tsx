@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { reviewText as text } from '@/i18n/receipts';
 import {
   Card,
@@ -8,6 +9,7 @@ import {
   Inline,
   MoneyField,
   TextField,
+  useIsWide,
   type Binding,
 } from '@/ui';
 import { CategoryField } from '../taxonomy/CategoryField';
@@ -34,6 +36,7 @@ export const LineCard = memo(function LineCard({
   onChange,
   onRemove,
 }: Props): ReactElement {
+  const wide = useIsWide();
   const read = readLine(line);
   const errors = showErrors && !read.ok ? read.failure : {};
   const [firstBad] = Object.entries(errors).find(([, error]) => error) ?? [];
@@ -49,15 +52,27 @@ export const LineCard = memo(function LineCard({
     focusRequest: name === firstBad ? focusRequest : undefined,
   });
 
+  const Cells = wide ? Inline : Column;
   return (
     <Card>
-      <Column gap="md" role="group" aria-label={text.line(number)}>
-        <TextField label={text.name} {...bind('title')} />
-        <Inline gap="md" align="flex-start">
+      <Cells
+        gap="md"
+        align={wide ? 'flex-start' : 'stretch'}
+        role="group"
+        aria-label={text.line(number)}
+      >
+        <TextField grow={wide} label={text.name} {...bind('title')} />
+        <Inline gap="md" align="flex-start" grow={wide}>
           <CountField grow label={text.quantity} {...bind('quantity')} />
-          <MoneyField grow label={text.price} currency={currency} {...bind('price')} />
+          <MoneyField
+            grow
+            label={text.price}
+            currency={wide ? '' : currency}
+            hint={line.aiSuggested && !line.price ? text.priceNotRead : undefined}
+            {...bind('price')}
+          />
         </Inline>
-        <Inline align="flex-end">
+        <Inline align="flex-end" style={wide && styles.lastCell}>
           <CategoryField
             grow
             value={line.category}
@@ -70,7 +85,9 @@ export const LineCard = memo(function LineCard({
             onPress={() => onRemove(line)}
           />
         </Inline>
-      </Column>
+      </Cells>
     </Card>
   );
 });
+
+const styles = StyleSheet.create({ lastCell: { flex: 1.2 } });

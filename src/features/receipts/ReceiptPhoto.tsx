@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, ScrollView, StyleSheet } from 'react-native';
 import { useStoredFile } from '@/hooks/useStoredFile';
 import { reviewText as text } from '@/i18n/receipts';
-import { radii, Row, Scroll, sizes } from '@/ui';
+import { contentColumn, radii, Row, sizes } from '@/ui';
 import { FullScreen } from '../photos/FullScreen';
 
 function measure(uri: string): Promise<{ uri: string; aspectRatio: number }> {
@@ -27,13 +27,13 @@ export function ReceiptPhoto({ path }: { path: string }): ReactElement | null {
       />
       {enlarged && (
         <FullScreen title={text.photo} onClose={() => setEnlarged(false)}>
-          <Scroll>
+          <ScrollView tabIndex={0} contentContainerStyle={contentColumn}>
             <Image
               source={{ uri }}
               accessibilityLabel={text.photo}
               style={{ width: '100%', aspectRatio }}
             />
-          </Scroll>
+          </ScrollView>
         </FullScreen>
       )}
     </>

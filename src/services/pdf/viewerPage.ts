@@ -10,8 +10,10 @@ declare const WORKER_SOURCE: string;
 declare const RESOURCES: Record<string, string>;
 declare const window: Window & { ReactNativeWebView?: { postMessage(text: string): void } };
 
-/** Sharp under a pinch, and well within what a phone allows one canvas. */
-const PAGE_PIXELS = 6_000_000;
+/** A page stays sharp when pinched to this size. Drawn any larger, it looks ragged unpinched. */
+const ZOOM = 2;
+/** Well within what a phone allows one canvas. */
+const MOST_PIXELS = 6_000_000;
 
 const parts: Uint8Array<ArrayBuffer>[] = [];
 let pdf: PDFDocumentProxy;
@@ -26,7 +28,9 @@ function tell(message: FromViewer): void {
 
 function decode(base64: string): Uint8Array<ArrayBuffer> {
   const text = atob(base64);
-  return new Uint8Array(text.length).map((_, index) => text.charCodeAt(index));
+  const bytes = new Uint8Array(text.length);
+  for (let at = 0; at < bytes.length; at++) bytes[at] = text.charCodeAt(at);
+  return bytes;
 }
 
 class BundledResources {
@@ -52,7 +56,9 @@ async function open(): Promise<void> {
 async function draw(number: number): Promise<HTMLCanvasElement> {
   const page = await pdf.getPage(number);
   const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: Math.sqrt(PAGE_PIXELS / (width * height)) });
+  const sharp = (document.body.clientWidth * window.devicePixelRatio * ZOOM) / width;
+  const largest = Math.sqrt(MOST_PIXELS / (width * height));
+  const viewport = page.getViewport({ scale: Math.min(sharp, largest) || largest });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;

@@ -34,10 +34,11 @@ export async function photographed(paper: Buffer, { turn = 0, table = 90 } = {})
   for (let at = 0; at < pixels.length; at++) {
     const x = at % width;
     const y = (at - x) / width;
-    const cover = data[at * 4 + 3] / 255;
+    const cover = data.readUInt8(at * 4 + 3) / 255;
     const wood = table * (1 + 0.25 * sin(x / 3 + 4 * sin(y / 40)) * sin(y / 9 + x / 50));
     const light = 0.78 + 0.2 * tanh((x + y / 2 - width * 0.8) / 60);
-    pixels[at] = (cover * (60 + data[at * 4] * 0.72) + (1 - cover) * wood) * light + random.int(20);
+    pixels[at] =
+      (cover * (60 + data.readUInt8(at * 4) * 0.72) + (1 - cover) * wood) * light + random.int(20);
   }
   return sharp(pixels, { raw: { width, height, channels: 1 } })
     .blur(0.8)

@@ -21,7 +21,8 @@ export function StepsField({
   onChange,
   error,
   focusRequest,
-}: Binding<Step[]>): ReactElement {
+  onBusyChange,
+}: Binding<Step[]> & { onBusyChange(busy: boolean): void }): ReactElement {
   const { device } = useWorkspace();
   const confirm = useConfirm();
   const [addedId, setAddedId] = useState<string>();
@@ -61,6 +62,7 @@ export function StepsField({
           />
           <PhotoField
             most={1}
+            onBusyChange={onBusyChange}
             label={text.photo(index + 1)}
             value={step.photoId ? [step.photoId] : []}
             onChange={([photoId = null]) => replace({ ...step, photoId })}

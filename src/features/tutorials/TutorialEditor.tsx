@@ -38,6 +38,7 @@ export function TutorialEditor({ id }: { id?: string }): ReactElement {
     }),
     tutorialRules,
   );
+  const [preparingPhoto, setPreparingPhoto] = useState(false);
   const release = useLeaveGuard(form.dirty);
   if (id && !base) return <NotFound what={tutorialsText.noun} back="/tutorials" />;
 
@@ -57,10 +58,10 @@ export function TutorialEditor({ id }: { id?: string }): ReactElement {
     <Screen
       title={base ? text.edit : tutorialsText.add}
       back="/tutorials"
-      footer={<Button label={common.save} onPress={save} />}
+      footer={<Button label={common.save} busy={preparingPhoto} onPress={save} />}
     >
       <TextField label={text.name} placeholder={text.namePlaceholder} {...form.field('title')} />
-      <StepsField {...form.field('steps')} />
+      <StepsField {...form.field('steps')} onBusyChange={setPreparingPhoto} />
       <RequiredItemsField {...form.field('requiredItemIds')} />
       <ManualsField linkable {...form.field('manualIds')} />
     </Screen>

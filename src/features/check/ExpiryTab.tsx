@@ -11,7 +11,8 @@ import { Empty, List, SectionHeading } from '@/ui';
 
 export function ExpiryTab(): ReactElement {
   const db = useCatalogue();
-  const { today, warnUntil } = expiryWindow(db, useNow());
+  const now = useNow();
+  const { today, warnUntil } = useMemo(() => expiryWindow(db, now), [db, now]);
   const items = useMemo(() => expiringItems(db, warnUntil), [db, warnUntil]);
 
   function renderItem(item: Item): ReactElement {

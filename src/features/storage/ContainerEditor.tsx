@@ -49,7 +49,8 @@ export function ContainerEditor({ base }: { base?: Container }): ReactElement {
     photoIds: base?.photoIds ?? [],
     qrCode: base?.qrCode ?? '',
   });
-  const release = useLeaveGuard(form.dirty);
+  const [preparingPhotos, setPreparingPhotos] = useState(false);
+  const release = useLeaveGuard(form.dirty || preparingPhotos);
   const { kind, locationId, qrCode } = form.values;
 
   function save(): void {
@@ -69,7 +70,7 @@ export function ContainerEditor({ base }: { base?: Container }): ReactElement {
     <Screen
       title={base ? text.editTitle : text.newTitle}
       back={back}
-      footer={<Button label={common.save} onPress={save} />}
+      footer={<Button label={common.save} busy={preparingPhotos} onPress={save} />}
     >
       <TextField
         {...form.field('name')}
@@ -90,7 +91,11 @@ export function ContainerEditor({ base }: { base?: Container }): ReactElement {
         error={form.field('locationId').error}
         onChange={(placement) => form.set({ locationId: placement.locationId })}
       />
-      <PhotoField {...form.field('photoIds')} label={text.photos} />
+      <PhotoField
+        {...form.field('photoIds')}
+        label={text.photos}
+        onBusyChange={setPreparingPhotos}
+      />
       <CodeField {...form.field('qrCode')} type="container" />
     </Screen>
   );

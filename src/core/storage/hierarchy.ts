@@ -7,7 +7,7 @@ export type PlaceKind = Place['kind'];
 /** What each kind of location stands in. */
 export const PARENT_KIND = { unit: null, bay: 'unit', shelf: 'bay', zone: 'bay' } as const;
 
-export const locationKinds = Object.keys(PARENT_KIND) as LocationKind[];
+const locationKinds = Object.keys(PARENT_KIND) as LocationKind[];
 export const containerKinds = ['box', 'structureKit'] as const;
 
 export function isLocationKind(kind: PlaceKind): kind is LocationKind {

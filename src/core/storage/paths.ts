@@ -15,7 +15,7 @@ const containersNamed = groupBy('container', ({ locationId, name }) =>
 );
 
 /** The names of a unit, a bay and a shelf. Deeper levels are kept in the shelf's name. */
-export function pathLevels(path: readonly string[]): string[] {
+function pathLevels(path: readonly string[]): string[] {
   const names = path.map(tidy).filter(Boolean);
   return names.length > 3 ? [...names.slice(0, 2), names.slice(2).join(' – ')] : names;
 }
@@ -25,20 +25,7 @@ function kindAt(level: number, name: string): LocationKind {
   return /\b(zone|floor)\b/i.test(name) ? 'zone' : 'shelf';
 }
 
-/** Null for an empty path, and undefined when some part of it does not exist. */
-export function findLocationPath(
-  db: Catalogue,
-  path: readonly string[],
-): Location | null | undefined {
-  let location: Location | null | undefined = null;
-  for (const name of pathLevels(path)) {
-    location = findLocation(db, location?.id ?? null, name);
-    if (!location) return undefined;
-  }
-  return location;
-}
-
-export function ensureLocationPath(tx: Tx, path: readonly string[]): Location | null {
+function ensureLocationPath(tx: Tx, path: readonly string[]): Location | null {
   return pathLevels(path).reduce<Location | null>((parent, name, level) => {
     const parentId = parent?.id ?? null;
     return (
@@ -48,7 +35,7 @@ export function ensureLocationPath(tx: Tx, path: readonly string[]): Location | 
   }, null);
 }
 
-export function findContainer(
+function findContainer(
   db: Catalogue,
   locationId: string | null,
   name: string,

@@ -7,7 +7,7 @@ import { searchPlaces } from '@/core/search/search';
 import { createCrew, type Phone } from '@/testing/crew';
 import { countsIn } from '../counts';
 import { kindsInside } from '../hierarchy';
-import { ensurePlace, findLocationPath } from '../paths';
+import { ensurePlace } from '../paths';
 import { addPlace, deletePlace, movePlace } from '../places';
 import { loosePlaces, proposeName, placesIn, treeRows, unitsOf } from '../tree';
 
@@ -22,7 +22,7 @@ describe('places by path', () => {
     expect(ensure(phone, ' WAREHOUSE //bay  1/floor zone', 'crate')).toEqual(first);
     const kinds = placeTrail(phone.db, first).map(({ kind }) => kind);
     expect(kinds).toEqual(['unit', 'bay', 'zone', 'box']);
-    expect(findLocationPath(phone.db, ['Warehouse', 'Bay 2'])).toBeUndefined();
+    expect(listLive(phone.db, 'location')).toHaveLength(3);
   });
 
   it('keeps levels below the third in the name of the shelf', () => {
@@ -64,10 +64,10 @@ describe('the tree', () => {
   it('finds places by name, by words of their path and by code', () => {
     const phone = createCrew().phone();
     ensure(phone, 'Dépôt/Linen/Top');
-    ensure(phone, 'Van/Left/Top');
+    const inVan = ensure(phone, 'Van/Left/Top');
     expect(names(searchPlaces(phone.db, 'DEPOT', 9))).toEqual(['Dépôt']);
     expect(searchPlaces(phone.db, 'top', 9)).toHaveLength(2);
-    const top = findLocationPath(phone.db, ['Van', 'Left', 'Top'])!;
+    const top = placeTrail(phone.db, inVan).pop()!;
     expect(searchPlaces(phone.db, 'van top', 9)).toEqual([top]);
     expect(searchPlaces(phone.db, top.qrCode!.toLowerCase(), 9)).toEqual([top]);
   });
@@ -144,10 +144,10 @@ describe('searching among namesakes', () => {
   it('puts first the place whose path has each word in full, however many others match', () => {
     const phone = createCrew().phone();
     for (const path of ['Bay 177/Shelf B', 'Bay 77/Shelf A', 'Bay 77/Shelf B', 'Bay 770/Shelf B']) {
-      phone.must((tx) => ok(ensurePlace(tx, { path: ['Depot', ...path.split('/')] })), 0);
+      ensure(phone, `Depot/${path}`);
     }
-    expect(searchPlaces(phone.db, 'bay 77 shelf b', 1)).toEqual([
-      findLocationPath(phone.db, ['Depot', 'Bay 77', 'Shelf B']),
+    expect(searchPlaces(phone.db, 'bay 77 shelf b', 1)).toMatchObject([
+      { id: ensure(phone, 'Depot/Bay 77/Shelf B').locationId },
     ]);
   });
 });

@@ -27,12 +27,12 @@ function summaryOf(values: Edits): string[] {
   const worded = (field: Field, word = (text: string): string => text): string =>
     show(values, field) && word(show(values, field));
   return [
-    worded('category'),
-    [worded('path'), worded('container')].filter(Boolean).join(' › '),
     values.condition === 'ok' ? '' : worded('condition'),
     worded('rentalPrice', (price) => importText.rent(price, show(values, 'rentalUnit'))),
     worded('unitCost', importText.cost),
     worded('expiryDate', importText.expires),
+    worded('category'),
+    [worded('path'), worded('container')].filter(Boolean).join(' › '),
     worded('qrCode'),
   ].filter(Boolean);
 }

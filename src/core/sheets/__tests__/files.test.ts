@@ -3,7 +3,6 @@ import { writeXlsx } from 'hucre/xlsx';
 import { limits } from '@/core/limits';
 import { unwrap } from '@/testing/crew';
 import { itemsOf, openFile, planOf, rowsIn } from '@/testing/sheets';
-import { readSpreadsheet } from '../files';
 
 const CLEAN = 'Item,Qty,Cost\nCafé chair,40,4.50\nTotal station,1,900\n';
 

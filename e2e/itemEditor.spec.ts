@@ -126,6 +126,28 @@ test('adds one item after another on a shelf, and asks before dropping a half-ty
   await expect.poll(async () => listLive(await team.read(), 'item')).toMatchObject([kept, kept]);
 });
 
+test("asks before the browser's Back button or a reload drops an edit", async ({
+  team,
+  openDevice,
+}) => {
+  const { id } = await team.create('item', { title: 'Chair', quantity: 1 });
+  const { page } = await openDevice({ user: team.admin, path: `/item/${id}` });
+  await button(page, 'Edit').click();
+  await textbox(page, 'Notes').fill('Covers on');
+
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await asked;
+  await page.evaluate(() => history.back());
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL(`/item/${id}/edit`);
+  await expect(textbox(page, 'Notes')).toHaveValue('Covers on');
+
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('heading', { name: 'Chair' })).toBeVisible();
+});
+
 test('counts the units that are out, and records a change of condition', async ({
   team,
   openDevice,

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { unsavedQuestion } from '@/i18n/common';
+import { guardLeaving } from '@/services/device/leaving';
 import { useConfirm } from '@/ui';
 
 /**
@@ -12,11 +13,17 @@ export function useLeaveGuard(dirty: boolean): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const released = useRef(false);
+  const ask = useCallback(
+    async () => (released.current = await confirm(unsavedQuestion)),
+    [confirm],
+  );
   useEffect(() => {
     released.current = false;
-  }, [dirty]);
+    const holds = (): boolean => !released.current && navigation.isFocused();
+    return dirty ? guardLeaving({ holds, ask }) : undefined;
+  }, [dirty, navigation, ask]);
   usePreventRemove(dirty, async ({ data }) => {
-    if (released.current || (await confirm(unsavedQuestion))) navigation.dispatch(data.action);
+    if (released.current || (await ask())) navigation.dispatch(data.action);
   });
   return () => {
     released.current = true;

@@ -28,6 +28,7 @@ export const editorText = {
   parHint: 'Warns when fewer than this are on hand.',
   saveAndAdd: 'Save and add another',
   added: (title: string): string => `“${title}” added`,
+  preparingPhoto: 'Adding the photo…',
   saved: 'Changes saved',
   view: 'View',
   check: (fields: readonly string[]): string => `Not saved. Check: ${fields.join(', ')}`,

@@ -7,7 +7,7 @@ export const itemListText = {
     shown === all ? plural(all, 'item') : `${formatCount(shown)} of ${plural(all, 'item')}`,
   emptyTitle: 'No items yet',
   emptyMessage:
-    'Add what you own, photograph a receipt or scan a label. It all works with no signal.',
+    'Start your catalogue by hand, from a receipt, or from a label that is already on something.',
   importReceipt: 'Import receipt',
   importSheet: 'Import a spreadsheet',
   exportSheet: 'Export a spreadsheet',

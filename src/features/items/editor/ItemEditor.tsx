@@ -56,12 +56,19 @@ function EditorForm({
   const suggestion = useSuggestion(form);
   const release = useLeaveGuard(form.dirty);
   const out = useCatalogueValue((db) => (item ? itemTally(db, item.id).out : 0));
+  const [preparingPhoto, setPreparingPhoto] = useState(false);
   // A second tap can land while the screen is still sliding away.
   const saved = useRef(false);
 
   const { values } = form;
   const asking = awaitsQuantity(values, item?.title);
   const reviewing = suggestion.pending.length > 0;
+
+  function blockedBy(): string | undefined {
+    if (reviewing) return proposalText.blocked;
+    if (asking) return quantityText.blocked;
+    return preparingPhoto ? text.preparingPhoto : undefined;
+  }
 
   function save(then: () => void): void {
     if (saved.current) return;
@@ -91,7 +98,7 @@ function EditorForm({
       footer={
         <SaveBar
           form={form}
-          blockedBy={reviewing ? proposalText.blocked : asking ? quantityText.blocked : undefined}
+          blockedBy={blockedBy()}
           onSave={() => save(goBack)}
           onSaveAndAdd={item ? undefined : () => save(() => onNext(nextForm(values)))}
         />
@@ -114,7 +121,11 @@ function EditorForm({
         out={out}
         onChoose={(quantity) => form.set({ quantity, quantityChosen: true })}
       />
-      <PhotoField label={names.photoIds} {...form.field('photoIds')} />
+      <PhotoField
+        label={names.photoIds}
+        onBusyChange={setPreparingPhoto}
+        {...form.field('photoIds')}
+      />
       <SuggestFromPhoto photoId={values.photoIds[0]} onSuggestion={suggestion.offer} />
       {reviewing && (
         <Notice

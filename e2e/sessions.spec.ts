@@ -140,10 +140,10 @@ test('a plain loan shows no money, and its lost units come back from the item', 
     await expect((await printed(page, document)).locator('body')).not.toContainText(money);
   }
 
-  await press(page, 'Back', /^Found · 2 missing/);
+  await press(page, 'Back', /^Mark found · 2 missing/);
   await fill(page, { 'Units found': '1' });
   await press(page, 'Put back in stock');
-  await expect(button(page, /^Found · 1 missing/)).toBeVisible();
+  await expect(button(page, /^Mark found · 1 missing/)).toBeVisible();
   await press(page, /^Lend or book/);
   await expectShown(page, '199 available');
 });

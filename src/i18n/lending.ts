@@ -162,7 +162,7 @@ export const itemLendingText = {
 export const lossText = {
   title: 'Missing and broken',
   note: 'These units are out of stock until they are found or repaired.',
-  recover: { missing: 'Found', broken: 'Repaired' },
+  recover: { missing: 'Mark found', broken: 'Mark repaired' },
   howMany: { missing: 'Units found', broken: 'Units repaired' },
   confirm: 'Put back in stock',
   done: (units: string): string => `${units} back in stock`,

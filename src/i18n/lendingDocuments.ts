@@ -8,6 +8,7 @@ export const documentText = {
   reference: (code: string): string => `Ref. ${code}`,
   status: 'Status',
   found: (qty: number): string => `${formatCount(qty)} found since`,
+  extendedTo: 'Extended to',
   issued: 'Issued',
   depositHeld: 'Deposit held',
   item: 'Item',

@@ -4,9 +4,9 @@ import { getRecord, type Catalogue } from '../data/catalogue';
 import type { BorrowLine, BorrowSession, Item } from '../records/registry';
 import { stockOf } from '../stock/stock';
 import { extensionsOf, standing } from './entries';
-import { countsOf, linesOf, linesOfItem } from './lines';
+import { countsOf, linesOf } from './lines';
 import { sumOf } from './lists';
-import { dueOf, isClosed } from './sessions';
+import { dueOf, isClosed, openLinesOf } from './sessions';
 
 interface Claim {
   session: BorrowSession;
@@ -17,7 +17,7 @@ interface Claim {
   made?: Stamp;
 }
 
-export interface Availability {
+interface Availability {
   item: Item;
   /** Units that no other session needs at the busiest moment. */
   free: number;
@@ -48,7 +48,7 @@ function planStamp(db: Catalogue, session: BorrowSession, line: BorrowLine): Sta
 
 function claimsOf(db: Catalogue, line: BorrowLine, now: number): Claim[] {
   const session = getRecord(db, 'borrowSession', line.sessionId);
-  if (!session || isClosed(db, session.id)) return [];
+  if (!session) return [];
   const { stillOut, toLend } = countsOf(db, line);
   const due = dueOf(db, session);
   return [
@@ -62,7 +62,7 @@ export function availabilityOf(db: Catalogue, item: Item, query: Query): Availab
   const { session, now, newDue, asOf } = query;
   const due = dueOf(db, session);
   const from = Math.max(now, newDue === undefined ? session.startAt : due);
-  const claims = linesOfItem(db, item.id)
+  const claims = openLinesOf(db, item.id)
     .flatMap((line) => (line.sessionId === session.id ? [] : claimsOf(db, line, now)))
     .filter((claim) => claim.from < (newDue ?? due) && claim.to > from)
     .filter(({ made }) => !asOf || !made || made < asOf);

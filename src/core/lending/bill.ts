@@ -8,7 +8,7 @@ import { isClosed } from './sessions';
 
 const TAX_SCALE = 100_000;
 
-export interface BillLine {
+interface BillLine {
   line: BorrowLine;
   qty: number;
   amount: number;

@@ -1,7 +1,7 @@
 /** Lays out a hand-over note or a statement. Everything given to it is text, never markup. */
 import { html, htmlPage, type Html } from '../text/html';
 
-export interface DocumentRow {
+interface DocumentRow {
   label: string;
   detail?: string;
   cells: readonly string[];

@@ -10,7 +10,7 @@ export interface Outing {
   line: BorrowLine;
 }
 
-export interface ItemHistory {
+interface ItemHistory {
   /** Open sessions and bookings, earliest first. */
   current: Outing[];
   /** Latest first. A booking that was cancelled is left out. */

@@ -19,7 +19,7 @@ export interface LineCounts {
   excess: number;
 }
 
-const linesBySession = groupBy('borrowLine', ({ sessionId }) => sessionId);
+export const linesBySession = groupBy('borrowLine', ({ sessionId }) => sessionId);
 const linesByItem = groupBy('borrowLine', ({ itemId }) => itemId);
 
 export function countsOf(db: Catalogue, line: Pick<BorrowLine, 'id' | 'qtyPlanned'>): LineCounts {
@@ -35,7 +35,7 @@ export function countsOf(db: Catalogue, line: Pick<BorrowLine, 'id' | 'qtyPlanne
 }
 
 /** A line is never deleted, since another phone may be lending on it. An empty one is hidden. */
-function isUsed(db: Catalogue, line: BorrowLine): boolean {
+export function isUsed(db: Catalogue, line: BorrowLine): boolean {
   const tally = lineTally(db, line.id);
   return line.qtyPlanned + tally.lend + qtyReturned(tally) + tally.missing > 0;
 }

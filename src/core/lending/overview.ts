@@ -8,6 +8,7 @@ import { gather } from './lists';
 import { dueOf, statusOf, type SessionStatus } from './sessions';
 import { stillOutByItem, type ItemOut } from './stillOut';
 
+const REFERENCE_LENGTH = 8;
 const STATUSES = ['overdue', 'open', 'upcoming', 'closed'] as const;
 
 /** `unsettled` is a rental with a balance either way, or with a deposit still held. */
@@ -32,6 +33,18 @@ function matching<Row>(rows: readonly Row[], text: string, foldedOf: (row: Row) 
   return rows.filter((row) => terms.every((term) => foldedOf(row).includes(term)));
 }
 
+/** What documents call a session by. */
+export function referenceOf({ id }: BorrowSession): string {
+  return id.slice(0, REFERENCE_LENGTH).toUpperCase();
+}
+
+function searchSessions(db: Catalogue, text: string): BorrowSession[] {
+  const sessions = listLive(db, 'borrowSession');
+  const reference = text.trim().toUpperCase();
+  const named = sessions.filter((session) => referenceOf(session) === reference);
+  return named.length > 0 ? named : matching(sessions, text, textOf);
+}
+
 function isUnsettled(db: Catalogue, session: BorrowSession): boolean {
   if (!session.isRental) return false;
   const { balance, deposit } = billOf(db, session);
@@ -47,7 +60,7 @@ export function sessionSections(
     if (status === 'closed') return -(session.closedAt ?? 0);
     return status === 'upcoming' ? session.startAt : dueOf(db, session);
   };
-  const found = matching(listLive(db, 'borrowSession'), text, textOf).filter(
+  const found = searchSessions(db, text).filter(
     (session) => filter !== 'unsettled' || isUnsettled(db, session),
   );
   return STATUSES.filter((status) => [status, 'all', 'unsettled'].includes(filter))

@@ -28,7 +28,7 @@ export interface TallyRow {
   movements: Movement[];
 }
 
-export interface Tally {
+interface Tally {
   /** Latest first. */
   rows: TallyRow[];
   units: number;
@@ -36,7 +36,7 @@ export interface Tally {
   latest: readonly Movement[];
 }
 
-export type Caution = 'damaged' | 'broken' | 'missing' | 'expired';
+type Caution = 'damaged' | 'broken' | 'missing' | 'expired';
 
 /** An item's code moves one unit. A box's or a kit's moves its contents. */
 export function scanInto(

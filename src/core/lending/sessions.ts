@@ -1,11 +1,11 @@
 import { getLive, type Catalogue } from '../data/catalogue';
 import { joinedIndex } from '../data/joinedIndex';
 import { diffTable } from '../data/table';
-import type { BorrowSession } from '../records/registry';
-import { sessionTally } from '../stock/tally';
-import { extensionsOf, standing } from './entries';
+import type { BorrowLine, BorrowSession } from '../records/registry';
+import { sessionsWithUnitsOut, sessionTally } from '../stock/tally';
+import { byAge, extensionsOf, standing } from './entries';
 import { sessionFlags } from './flags';
-import { linesOfItem } from './lines';
+import { isUsed, linesBySession } from './lines';
 
 /** An upcoming session is a booking: it starts later, and nothing is out on it yet. */
 export type SessionStatus = 'overdue' | 'open' | 'upcoming' | 'closed';
@@ -19,8 +19,25 @@ function staysClosed(db: Catalogue, session: BorrowSession): boolean {
   return out === 0 && lends <= session.lendsAtClose && sessionFlags(db, session).length === 0;
 }
 
-const openById = joinedIndex(
-  () => new Map<string, BorrowSession>(),
+interface Open {
+  sessions: Map<string, BorrowSession>;
+  /** The ids of each item's lines on them, so that a scan reads none of its past. */
+  lines: Map<string, Set<string>>;
+}
+
+function review({ sessions, lines }: Open, db: Catalogue, sessionId: string): void {
+  const session = getLive(db, 'borrowSession', sessionId);
+  const isOpen = session && !staysClosed(db, session);
+  if (isOpen) sessions.set(sessionId, session);
+  else if (!sessions.delete(sessionId)) return;
+  for (const { id, itemId } of linesBySession(db, sessionId)) {
+    if (isOpen) lines.set(itemId, (lines.get(itemId) ?? new Set<string>()).add(id));
+    else lines.get(itemId)?.delete(id);
+  }
+}
+
+const openIn = joinedIndex(
+  (): Open => ({ sessions: new Map(), lines: new Map() }),
   (open, before, db) => {
     const touched = new Set<string | undefined>();
     diffTable(before?.borrowSession, db.borrowSession, (old, row) => touched.add((row ?? old)?.id));
@@ -30,26 +47,29 @@ const openById = joinedIndex(
         touched.add((row ?? old)?.sessionId),
       );
     }
-    for (const id of touched) {
-      const session = getLive(db, 'borrowSession', id);
-      if (session && !staysClosed(db, session)) open.set(session.id, session);
-      else if (id) open.delete(id);
-    }
+    for (const id of touched) if (id) review(open, db, id);
   },
 );
 
 export function isClosed(db: Catalogue, sessionId: string): boolean {
-  return !openById(db).has(sessionId);
+  return !openIn(db).sessions.has(sessionId);
 }
 
 /** Every session that is not closed, bookings included, in no particular order. */
 export function openSessions(db: Catalogue): BorrowSession[] {
-  return [...openById(db).values()];
+  return [...openIn(db).sessions.values()];
+}
+
+export function openLinesOf(db: Catalogue, itemId: string): BorrowLine[] {
+  return [...(openIn(db).lines.get(itemId) ?? [])]
+    .flatMap((id) => getLive(db, 'borrowLine', id) ?? [])
+    .filter((line) => isUsed(db, line))
+    .sort(byAge);
 }
 
 /** The open sessions and bookings that an item is on. While there is one, it cannot be deleted. */
 export function openSessionsOf(db: Catalogue, itemId: string): BorrowSession[] {
-  return linesOfItem(db, itemId).flatMap((line) => openById(db).get(line.sessionId) ?? []);
+  return openLinesOf(db, itemId).flatMap((line) => openIn(db).sessions.get(line.sessionId) ?? []);
 }
 
 /** The due date in force: the one first agreed, or the furthest extension. */
@@ -64,6 +84,9 @@ export function statusOf(db: Catalogue, session: BorrowSession, now: number): Se
   return session.startAt > now ? 'upcoming' : 'open';
 }
 
+/** The tab bar asks at start-up, so this leaves closed sessions unread. */
 export function overdueCount(db: Catalogue, now: number): number {
-  return openSessions(db).filter((session) => statusOf(db, session, now) === 'overdue').length;
+  return sessionsWithUnitsOut(db)
+    .flatMap((id) => getLive(db, 'borrowSession', id) ?? [])
+    .filter((session) => now > dueOf(db, session)).length;
 }

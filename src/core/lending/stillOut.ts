@@ -5,7 +5,7 @@ import { countsOf, linesOf } from './lines';
 import { gather, sumOf, type Group } from './lists';
 import { dueOf, openSessions } from './sessions';
 
-export interface Holding {
+interface Holding {
   session: BorrowSession;
   line: BorrowLine;
   qty: number;

@@ -15,7 +15,7 @@ import { undoEntries, type UndoFailure } from './undo';
 /** From best to worst, so that the worst is the condition that the item is left in. */
 export const returnStates = ['ok', 'damaged', 'broken', 'missing'] as const;
 export type ReturnSplit = Partial<Record<(typeof returnStates)[number], number>>;
-export type NotOut = { kind: 'notOut'; out: number };
+type NotOut = { kind: 'notOut'; out: number };
 export type ReturnFailure = NotOut | NoUnits | UndoFailure;
 export type RecoverFailure = NoUnits | { kind: 'notLost'; lost: number };
 

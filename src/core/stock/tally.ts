@@ -29,6 +29,7 @@ interface Tallies {
   lines: Map<string, LineTally>;
   items: Map<string, ItemTally>;
   sessions: Map<string, SessionTally>;
+  withUnitsOut: Set<string>;
   losses: Map<string, Loss>;
 }
 
@@ -63,6 +64,7 @@ const start = (): Tallies => ({
   lines: new Map(),
   items: new Map(),
   sessions: new Map(),
+  withUnitsOut: new Set(),
   losses: new Map(),
 });
 
@@ -83,6 +85,7 @@ function count(tallies: Tallies, movement: Movement, sign: 1 | -1): void {
   const lent = movement.kind === 'lend' && movement.reverses === null ? sign : 0;
   const { out, lends } = tallies.sessions.get(movement.sessionId) ?? NOTHING_LENT;
   tallies.sessions.set(movement.sessionId, { out: out + wentOut, lends: lends + lent });
+  tallies.withUnitsOut[out + wentOut > 0 ? 'add' : 'delete'](movement.sessionId);
   bump(tallies, movement.itemId, 'out', wentOut);
   countLoss(tallies, movement, sign);
 }
@@ -121,6 +124,10 @@ export function itemTally(db: Catalogue, itemId: string): ItemTally {
 
 export function sessionTally(db: Catalogue, sessionId: string): SessionTally {
   return talliesOf(db).sessions.get(sessionId) ?? NOTHING_LENT;
+}
+
+export function sessionsWithUnitsOut(db: Catalogue): string[] {
+  return [...talliesOf(db).withUnitsOut];
 }
 
 /** The units of a missing or broken movement that are still lost. */

@@ -6,6 +6,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { sizes, space, type Paint } from '../theme';
 import { Touchable } from '../Touchable';
+import { useClearedToast } from './messages';
 import { Sheet } from './Sheet';
 import { DISMISSAL_MS } from './useTurnToShow';
 
@@ -21,6 +22,7 @@ interface SheetProps {
 }
 
 export function ActionSheet({ title, actions, onClose }: SheetProps): ReactElement {
+  useClearedToast();
   return (
     <Sheet title={title} onClose={onClose}>
       <View style={styles.actions}>

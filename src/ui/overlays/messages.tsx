@@ -117,7 +117,7 @@ export function useToast(): Controls['toast'] {
   return useMessages().toast;
 }
 
-/** For a form that opens while the last toast still shows, and would have a field hidden by it. */
+/** For a short sheet, whose last field or action the toast before it would hide. */
 export function useClearedToast(): void {
   const { dismissToast } = useMessages();
   useEffect(() => dismissToast(), [dismissToast]);

@@ -144,8 +144,9 @@ describe('the overview', () => {
     ]);
   });
 
-  test('narrows by words, by state and by money owed', () => {
+  test('narrows by words, by reference, by state and by money owed', () => {
     expect(listed('CAFE lea', 'all')).toEqual(['open: café noël']);
+    expect(listed(sessionId.slice(0, 8), 'all')).toEqual(['closed: Café Noël']);
     expect(listed('', 'upcoming')).toEqual(['upcoming: June']);
     expect(listed('', 'unsettled')).toEqual(['closed: Café Noël']);
   });

@@ -7,7 +7,7 @@ import { attentionText as text } from '@/i18n/lendingHistory';
 import { describeEntries, whoAndWhen } from '../history/describe';
 import { dayOf, titleOf } from '../wording';
 
-export interface FlagWording extends Record<Verdict, string> {
+interface FlagWording extends Record<Verdict, string> {
   title: string;
   message: string;
   /** What was recorded, to decide by. */

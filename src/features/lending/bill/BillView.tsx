@@ -4,6 +4,7 @@ import { billText as text } from '@/i18n/lendingBill';
 import { Button, Card, Scroll } from '@/ui';
 import { AttentionNotice } from '../attention/AttentionNotice';
 import { ButtonPair } from '../ButtonPair';
+import { DocumentRows } from '../documents/DocumentRows';
 import { useSession } from '../SessionScope';
 import { BillGroup } from './BillGroup';
 import { ChargeSheet } from './ChargeSheet';
@@ -31,6 +32,7 @@ export function BillView(): ReactElement {
       />
       <BillGroup title={text.charges} rows={balanceRows(db, session, bill)} />
       <DepositCard bill={bill} />
+      <DocumentRows kind="statement" />
     </Scroll>
   );
 }

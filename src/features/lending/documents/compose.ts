@@ -6,6 +6,7 @@ import { billOf, depositOf } from '@/core/lending/bill';
 import type { DocumentTable, SessionDocument } from '@/core/lending/document';
 import { countsOf, linesOf, totalsOf, type LineCounts } from '@/core/lending/lines';
 import { gather } from '@/core/lending/lists';
+import { referenceOf } from '@/core/lending/overview';
 import { dueOf, statusOf } from '@/core/lending/sessions';
 import { formatMoney } from '@/core/numbers';
 import type { BorrowLine } from '@/core/records/registry';
@@ -18,22 +19,25 @@ import { balanceRows, plannedRows, rentRows, type BillRow } from '../bill/rows';
 import type { SessionView } from '../SessionScope';
 import { describeHarm, describeRate, titleOf } from '../wording';
 
-const REFERENCE_LENGTH = 8;
-
 function letterhead({ db, session, now }: SessionView): Omit<SessionDocument, 'title' | 'tables'> {
   const { name, businessDetails } = settingsOf(db);
   const { id, borrowerName, contactNote, startAt, timeZone, currency, isRental } = session;
+  const due = dueOf(db, session);
+  const dates = [
+    { label: termsText.start, at: startAt },
+    { label: termsText.due, at: session.dueAt },
+    ...(due > session.dueAt ? [{ label: text.extendedTo, at: due }] : []),
+    { label: text.issued, at: now },
+  ];
   const facts = [
-    { label: termsText.start, value: formatInstant(startAt, timeZone) },
-    { label: termsText.due, value: formatInstant(dueOf(db, session), timeZone) },
-    { label: text.issued, value: formatInstant(now, timeZone) },
+    ...dates.map(({ label, at }) => ({ label, value: formatInstant(at, timeZone) })),
     { label: text.status, value: statusNames[statusOf(db, session, now)] },
   ];
   const { held } = depositOf(db, id);
   if (isRental && held > 0)
     facts.push({ label: text.depositHeld, value: `${formatMoney(held)} ${currency}` });
   return {
-    reference: text.reference(id.slice(0, REFERENCE_LENGTH).toUpperCase()),
+    reference: text.reference(referenceOf(session)),
     issuer: { name, details: businessDetails },
     borrower: { label: termsText.borrower, name: borrowerName, details: contactNote },
     facts,
@@ -123,3 +127,4 @@ function statement(view: SessionView): SessionDocument {
 }
 
 export const compose = { handOver, statement };
+export type DocumentKind = keyof typeof compose;

@@ -4,15 +4,15 @@ import { deviceLocale } from '@/services/device/locale';
 import { canSharePdf, printHtml, sharePdf } from '@/services/print/print';
 import { useToast, type Action } from '@/ui';
 import { useSession } from '../SessionScope';
-import { compose } from './compose';
+import { compose, type DocumentKind } from './compose';
 
 const MARGIN_MM = 16;
 
-export function useDocumentActions(): Action[] {
+export function useDocumentActions(...kinds: DocumentKind[]): Action[] {
   const view = useSession();
   const toast = useToast();
 
-  return (['handOver', 'statement'] as const).flatMap((kind) => {
+  return kinds.flatMap((kind) => {
     const sendTo = (output: typeof printHtml) => (): void => {
       const document = compose[kind](view);
       output({

@@ -58,5 +58,5 @@ export function whoAndWhen(
   { timeZone }: BorrowSession,
   { createdBy, at }: Pick<Entry, 'createdBy' | 'at'>,
 ): string {
-  return joinParts(memberOf(db, createdBy)?.email ?? text.someone, formatInstant(at, timeZone));
+  return `${memberOf(db, createdBy)?.email ?? text.someone}\n${formatInstant(at, timeZone)}`;
 }

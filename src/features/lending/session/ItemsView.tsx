@@ -10,6 +10,7 @@ import { sessionText as text } from '@/i18n/lending';
 import { Chip, Chips, Empty, List, SectionHeading, type Action } from '@/ui';
 import { AttentionNotice } from '../attention/AttentionNotice';
 import { ClashNotice } from '../ClashNotice';
+import { DocumentRows } from '../documents/DocumentRows';
 import { Losses } from '../Losses';
 import { useMoves } from '../scan/useMoves';
 import { useSession } from '../SessionScope';
@@ -65,7 +66,14 @@ export function ItemsView(): ReactElement {
           {...text.empty[status === 'overdue' ? 'open' : status]}
         />
       }
-      footer={<Losses db={db} losses={lossesOn(db, lines)} naming="item" />}
+      footer={
+        lines.length > 0 && (
+          <>
+            <Losses db={db} losses={lossesOn(db, lines)} naming="item" />
+            <DocumentRows kind="handOver" />
+          </>
+        )
+      }
     />
   );
 }
@@ -77,10 +85,10 @@ function Shortcuts(): ReactElement {
   const lending = useMoves('lend');
   const returning = useMoves('return');
   const actions: Action[] = status === 'upcoming' ? [planKit] : [lending.search, lending.kit];
-  if (totals.toLend > 0) actions.push(lending.all);
-  if (totals.stillOut > 0) actions.push(returning.all);
+  if (totals.toLend > 0) actions.unshift(lending.all);
+  if (totals.stillOut > 0) actions.unshift(returning.all);
   return (
-    <Chips>
+    <Chips scroll>
       {actions.map(({ label, icon, onPress }) => (
         <Chip key={label} label={label} icon={icon} onPress={onPress} />
       ))}

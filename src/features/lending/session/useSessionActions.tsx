@@ -31,7 +31,7 @@ export function useSessionActions(): SessionActions {
   const confirm = useConfirm();
   const { db, session, sessionId, now, status, openSheet } = useSession();
   const { attempt } = useLedger();
-  const documents = useDocumentActions();
+  const documents = useDocumentActions('handOver', 'statement');
   const totals = totalsOf(db, sessionId);
   const isBooking = status === 'upcoming' && totals.qtyOut === 0;
   const scanTo = (mode: ScanMode) => (): void => router.push(scanHref(sessionId, mode));
@@ -89,8 +89,6 @@ export function useSessionActions(): SessionActions {
     close,
     reopen,
     menu:
-      status === 'closed'
-        ? [...documents, reopen]
-        : [edit, extend, planItem, planKit, ...documents, close],
+      status === 'closed' ? [...documents, reopen] : [edit, planItem, planKit, ...documents, close],
   };
 }

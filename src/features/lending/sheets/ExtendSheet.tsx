@@ -61,7 +61,7 @@ export function ExtendSheet(): ReactElement {
           {...form.field('newDue')}
           onChange={moveTo}
         />
-        <Chips>
+        <Chips scroll>
           {QUICK_DAYS.map((days) => (
             <Chip
               key={days}

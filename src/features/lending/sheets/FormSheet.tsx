@@ -5,7 +5,7 @@ import { useSession } from '../SessionScope';
 interface Props {
   title: string;
   dirty: boolean;
-  submit: Action;
+  submit: Action & { busy?: boolean };
   /** A quieter way out, under the main button. */
   other?: Action;
   children: ReactNode;

@@ -45,9 +45,10 @@ export function ReturnSheet({ item, replaces = [], onMoved }: MoveSheetProps): R
   );
   const [okTyped, setOkTyped] = useState(false);
   const [wantsEvidence, setWantsEvidence] = useState(false);
+  const [busy, setBusy] = useState(false);
   const harmed = sumOf(HARMS, (state) => countSoFar(form.values[state]));
   const left = out - countSoFar(form.values.ok) - harmed;
-  const hasEvidence = form.values.note !== '' || form.values.photoIds.length > 0;
+  const hasEvidence = busy || form.values.note !== '' || form.values.photoIds.length > 0;
 
   /** Until OK is typed, harmed units come out of it, so "12 back, 1 of them broken" is one entry. */
   function setHarm(state: (typeof HARMS)[number], typed: string): void {
@@ -59,7 +60,7 @@ export function ReturnSheet({ item, replaces = [], onMoved }: MoveSheetProps): R
 
   function save(): void {
     const values = form.validate();
-    if (!values) return;
+    if (!values || busy) return;
     const { note, photoIds, ...units } = values;
     const [photoId] = photoIds;
     const result = run(takeBack, { sessionId, itemId: item.id, units, note, photoId, replaces });
@@ -72,7 +73,7 @@ export function ReturnSheet({ item, replaces = [], onMoved }: MoveSheetProps): R
     <FormSheet
       title={item.title}
       dirty={form.dirty}
-      submit={{ label: text.confirm, onPress: save }}
+      submit={{ label: text.confirm, onPress: save, busy }}
     >
       <CountField
         label={text.states.ok}
@@ -111,6 +112,7 @@ export function ReturnSheet({ item, replaces = [], onMoved }: MoveSheetProps): R
           <PhotoField
             label={text.photo}
             most={1}
+            onBusyChange={setBusy}
             value={form.values.photoIds}
             onChange={(photoIds) => form.set({ photoIds })}
           />

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { reviewText as text } from '@/i18n/receipts';
 import {
   Card,
@@ -9,11 +9,13 @@ import {
   Inline,
   MoneyField,
   TextField,
-  useIsWide,
   type Binding,
 } from '@/ui';
 import { CategoryField } from '../taxonomy/CategoryField';
 import { readLine, type Line, type LineErrors } from './lines';
+
+/** From here a line's four fields fit side by side, next to the rail. */
+const ONE_ROW_WIDTH = 1000;
 
 interface Props {
   line: Line;
@@ -36,7 +38,7 @@ export const LineCard = memo(function LineCard({
   onChange,
   onRemove,
 }: Props): ReactElement {
-  const wide = useIsWide();
+  const wide = useWindowDimensions().width >= ONE_ROW_WIDTH;
   const read = readLine(line);
   const errors = showErrors && !read.ok ? read.failure : {};
   const [firstBad] = Object.entries(errors).find(([, error]) => error) ?? [];

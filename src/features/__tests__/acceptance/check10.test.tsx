@@ -2,7 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { limits } from '@/core/limits';
 import { renderApp } from '@/testing/renderApp';
 
-afterEach(() => jest.restoreAllMocks());
+let answerLate;
+afterEach(() => {
+  answerLate?.(null);
+  jest.restoreAllMocks();
+});
 
 test.each([
   ['is unreachable', (server) => server.fail('/ai', 'unreachable')],
@@ -11,7 +15,8 @@ test.each([
     'takes too long',
     (server) => {
       jest.replaceProperty(limits, 'aiTimeoutMs', 50);
-      jest.spyOn(server.services.assistant, 'suggest').mockReturnValue(new Promise(() => {}));
+      const late = new Promise((resolve) => (answerLate = resolve));
+      jest.spyOn(server.services.assistant, 'suggest').mockReturnValue(late);
     },
   ],
 ])(

@@ -13,6 +13,8 @@ export interface FakeHost extends Host {
   setOnline(online: boolean): void;
   /** Files by address. Put one here to stand for a picked or captured file. */
   disk: Map<string, Uint8Array>;
+  /** The entries of each storage, by its name. */
+  databases: Map<string, Map<string, string>>;
 }
 
 export function adapterFor(transport: Transport): AxiosAdapter {
@@ -43,6 +45,7 @@ export function fakeHost(server: Transport): FakeHost {
 
   return {
     disk,
+    databases,
     now: () => Date.now(),
     newId: randomUUID,
     homeServer: null,

@@ -32,6 +32,7 @@ export function createJournal(): Journal {
   const saved = new Set<Change>();
   const caps = new Map<string, Set<Stamp>>();
   const refused = new Set<string>();
+  let restored = false;
 
   /** A stamp in the future is capped, and after a restore may be capped again. */
   const stampsOf = ({ id, stamp }: Pick<Change, 'id' | 'stamp'>): Stamp[] => [
@@ -42,8 +43,15 @@ export function createJournal(): Journal {
   function lastWriteWins(record: AnyRecord, key: string, edits: Change[]): boolean {
     const wasRefused = (stamp: Stamp): boolean =>
       refused.has(`${record.id} ${stamp} ${key}`) || refused.has(`${record.id} ${stamp} *`);
+    const refusedStamps = edits
+      .map(stampsOf)
+      .filter((stamps) => stamps.some(wasRefused))
+      .flat();
+    // A restore can lose the only copy of a value that a refused edit had written over.
+    const mayBeLost = (stamp: Stamp): boolean =>
+      refusedStamps.some((other) => other === stamp || (restored && other > stamp));
     const newestSure = edits
-      .filter((edit) => saved.has(edit) && !stampsOf(edit).some(wasRefused))
+      .filter((edit) => saved.has(edit) && !stampsOf(edit).some(mayBeLost))
       .map((edit) => stampsOf(edit).sort()[0])
       .sort()
       .pop();
@@ -53,9 +61,7 @@ export function createJournal(): Journal {
     return edits.some(
       (edit) =>
         stampsOf(edit).some((stamp) => stamp >= newestSure) &&
-        // A code that was refused still leaves the record without its old one.
-        (same(edit.fields[key], valueAt(record, key)) ||
-          (key === 'qrCode' && valueAt(record, key) === null && stampsOf(edit).some(wasRefused))),
+        same(edit.fields[key], valueAt(record, key)),
     );
   }
 
@@ -86,6 +92,7 @@ export function createJournal(): Journal {
       results.forEach(({ ok, reason, field = '*', stamp: cap }, index) => {
         const { id, stamp, by } = changes[index] as Change;
         const key = `${id} ${stamp}`;
+        restored ||= by !== undefined;
         if (cap) caps.set(key, (caps.get(key) ?? new Set<Stamp>()).add(cap));
         // Offered history that clashes is sent again, so only a refusal that a user sees counts.
         if (!ok && (!by || reason === 'forbidden')) refused.add(`${key} ${field}`);

@@ -142,3 +142,11 @@ test('a save too big for one batch is whole after the app is killed between batc
   expect(Object.keys(storage.setMany.mock.calls[0][0]).length).toBeLessThan(999);
   expect(titles(await reopened(entries))).toHaveLength(66_001);
 });
+
+test('a release that knows a new record type pulls everything again', async () => {
+  const { entries } = await withChair();
+  const meta = { ...JSON.parse(entries.get('meta')), cursor: 40 };
+  const cursorWith = async (types) =>
+    (await reopened(entries.set('meta', JSON.stringify({ ...meta, types })))).data().meta.cursor;
+  expect([await cursorWith(meta.types), await cursorWith(meta.types.slice(1))]).toEqual([40, 0]);
+});

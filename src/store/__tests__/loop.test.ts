@@ -101,6 +101,14 @@ test.each([200, 302, 401, 403, 511])(
   },
 );
 
+test('on a signal too weak for a large push, the queue goes out in small ones', async () => {
+  const { ana, ben } = await openRig();
+  ana.network = (_path, send, { body = '' }) => (body.length > 50_000 ? cut() : send());
+  for (let n = 0; n < 100; n++) ana.addItem('Chair', { notes: 'x'.repeat(5_000) });
+  await pass(10 * MINUTE);
+  expect([ben.titles().length, ana.light()]).toEqual([100, 'green']);
+});
+
 test('a restart of the server goes unnoticed', async () => {
   const { server, ana, ben } = await openRig();
   server.restart();

@@ -7,8 +7,11 @@ import { pulled, pushed, serverRestored, statusChanged, type Timed } from '../ac
 import type { Device } from '../device';
 
 const BATCH_CHANGES = 2_000;
-/** Small enough to get through on a weak signal. */
-const BATCH_LENGTH = 750_000;
+/** Characters of JSON. */
+const BATCH_LENGTH = { least: 16_000, most: 750_000 };
+
+/** Halves with each push that fails and grows with each that works, to suit a weak signal. */
+const batchLengths = new WeakMap<Device, number>();
 
 /** Pushes the whole queue and pulls to the end. Run one at a time. */
 export async function syncOnce(device: Device, api: Api): Promise<ApiResult<void>> {
@@ -32,8 +35,14 @@ export async function syncOnce(device: Device, api: Api): Promise<ApiResult<void
   for (;;) {
     const { queue, meta } = device.data();
     if (queue.size > 0) {
-      const body = { changes: nextBatch(queue), epoch: meta.epoch };
+      const { least, most } = BATCH_LENGTH;
+      const length = batchLengths.get(device) ?? most;
+      const body = { changes: nextBatch(queue, length), epoch: meta.epoch };
       const result = await exchange({ method: 'POST', path: '/sync/push', body, reply: pushReply });
+      batchLengths.set(
+        device,
+        result.ok ? Math.min(length * 1.25, most) : Math.max(length / 2, least),
+      );
       if (!result.ok) return result;
       if (result.value) dispatch(pushed(result.value));
       // What was written meanwhile waits for one pull, so that steady scanning cannot starve it.
@@ -55,9 +64,9 @@ export async function syncOnce(device: Device, api: Api): Promise<ApiResult<void
   }
 }
 
-function nextBatch(queue: Table<Change>): Change[] {
+function nextBatch(queue: Table<Change>, length: number): Change[] {
   let batch = rowsOf(queue, BATCH_CHANGES);
-  while (batch.length > 1 && JSON.stringify(batch).length > BATCH_LENGTH) {
+  while (batch.length > 1 && JSON.stringify(batch).length > length) {
     batch = batch.slice(0, Math.ceil(batch.length / 2));
   }
   return batch;

@@ -1,5 +1,7 @@
+import { addPurchases } from '@/core/assist/receipt';
 import { assignCode } from '@/core/catalogue/codes';
 import { setCondition } from '@/core/catalogue/condition';
+import { saveSettings } from '@/core/catalogue/organisation';
 import { placementIn } from '@/core/catalogue/places';
 import { recordCount } from '@/core/checks/restock';
 import { editNote } from '@/core/guides/manuals';
@@ -22,6 +24,9 @@ import { packByCode, undoPackedScan } from '@/core/packing/scan';
 import { condition } from '@/core/records/fields';
 import { ok } from '@/core/result';
 import { putAway, undoPutAway } from '@/core/scan/putAway';
+import { applySteps } from '@/core/sheets/apply';
+import { planImport } from '@/core/sheets/plan';
+import { removeUnused, undoWrites } from '@/core/sheets/undo';
 import { addPlace, deletePlace, movePlace, renamePlace, restorePlace } from '@/core/storage/places';
 import { undoable, type Action, type Choices } from './choices';
 
@@ -90,8 +95,24 @@ const itemActions: Record<string, Action> = {
   renameNamed: (tx, { live, name }) => renameNamed(tx, { ...live(...NAMED), name: name() }),
   deleteNamed: (tx, { live }) => deleteNamed(tx, live(...NAMED)),
   restoreNamed: (tx, { deleted }) => restoreNamed(tx, deleted(...NAMED)),
-  changeSettings: (tx, { live, int }) =>
-    ok(tx.edit('organisation', live('organisation').id, { taxRate: int(20_000) })),
+  saveSettings: (tx, { int }) => saveSettings(tx, { taxRate: int(20_000) }),
+  addPurchases: (tx, { text, name, int }) =>
+    addPurchases(tx, [
+      { title: text(), quantity: int(9), unitCost: 950, category: name(), aiSuggested: true },
+    ]),
+  importSheet(tx, choose) {
+    const { text, name, code, live, int } = choose;
+    const rows = [undefined, live('item').id].map((id, row) => {
+      const place = { path: [name().trim()], container: name().trim() };
+      const values = { title: text(), quantity: int(30), qrCode: code(), ...place };
+      return { id, row, values, extras: [], causes: [] };
+    });
+    const { added, updated } = planImport(tx.db, rows);
+    return undoable(choose, applySteps(tx, [...updated, ...added]), (then, { written, made }) => {
+      undoWrites(then, written);
+      return removeUnused(then, [...made].reverse());
+    });
+  },
 };
 
 const placeActions: Record<string, Action> = {

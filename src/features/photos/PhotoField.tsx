@@ -69,7 +69,11 @@ export function PhotoField({
   const failure = unkept ? 'cannotStore' : queue.failure;
   const others = value.filter((id) => id !== opened);
   const busy = queue.waiting > 0;
-  useEffect(() => onBusyChange?.(busy), [busy, onBusyChange]);
+  useEffect(() => {
+    if (!busy) return;
+    onBusyChange?.(true);
+    return () => onBusyChange?.(false);
+  }, [busy, onBusyChange]);
 
   return (
     <Field

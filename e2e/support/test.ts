@@ -21,6 +21,7 @@ interface Fixtures {
 /** Each test has its own server and data. It fails if one of its devices met a fault. */
 export const test = base.extend<Fixtures>({
   serverSettings: [{}, { option: true }],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
   folder: async ({}, provide) => {
     const folder = await mkdtemp(join(tmpdir(), 'catalogue-e2e-'));
     await provide(folder);

@@ -19,6 +19,7 @@ export const historyText = {
   someone: 'A team member',
   undone: (whoAndWhen: string): string => `Undone by ${whoAndWhen}`,
   undo: (what: string): string => `Undo: ${what}`,
+  undoConfirm: 'Undo it',
   undoQuestion: 'Undo this?',
   undoMessage: (what: string): string => `${what}. It stays in the history, marked as undone.`,
   note: (note: string): string => `“${note}”`,

@@ -5,7 +5,6 @@ import { outlivesClosing, undoEntries } from '@/core/lending/undo';
 import { createdAt, type Movement } from '@/core/records/registry';
 import { PhotoView } from '@/features/photos/PhotoView';
 import { Thumbnail } from '@/features/photos/Thumbnail';
-import { common } from '@/i18n/common';
 import { historyText as text } from '@/i18n/lendingHistory';
 import {
   IconButton,
@@ -80,7 +79,7 @@ function DeedRow({ entries, undo }: Deed): ReactElement {
 
   async function askToUndo(): Promise<void> {
     const question = { title: text.undoQuestion, message: text.undoMessage(title) };
-    if (await confirm({ ...question, confirmLabel: common.undo }))
+    if (await confirm({ ...question, confirmLabel: text.undoConfirm }))
       attempt(undoEntries, { entries });
   }
 

@@ -1,0 +1,63 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { printToFileAsync } from 'expo-print';
+import { takeBack } from '@/core/lending/takeBack';
+import { addSession, addWeddingStock, twoAtFifteenADay } from '@/testing/lending';
+import { renderApp } from '@/testing/renderApp';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+async function press(...names) {
+  for (const name of names) fireEvent.press(await findButton(name));
+}
+
+function openSession(seed, rest = '') {
+  return renderApp({
+    camera: 'granted',
+    seed: async (team) => `/session/${(await team.seed(seed)).id}${rest}`,
+  });
+}
+
+test('a label that stays before the camera is one scan, whose quantity can then be typed', async () => {
+  const { showCode } = await openSession(
+    (tx) => addSession(tx, { planned: [[addWeddingStock(tx).chair, 190]] }),
+    '/scan',
+  );
+  for (let frame = 0; frame < 3; frame++) await showCode('CHAIR');
+  await press(/^1 × Chair/);
+  fireEvent.changeText(await screen.findByLabelText('Quantity'), '180');
+  await press('Lend');
+  expect(await screen.findByText('Lent just now: 180')).toBeOnTheScreen();
+  expect(screen.getByText('10 to lend')).toBeOnTheScreen();
+});
+
+test('closing asks about proposed charges, and a reopened session is corrected from its history', async () => {
+  await renderApp({
+    async seed(team) {
+      const { chair } = await team.seed(addWeddingStock);
+      const { id } = await team.seed((tx) =>
+        addSession(tx, { isRental: true, lent: [[chair, 2]] }),
+      );
+      await team.run(takeBack, { sessionId: id, itemId: chair.id, units: { missing: 2 } });
+      return `/session/${id}`;
+    },
+  });
+  await press('Close session', 'Close anyway', 'Reopen session');
+  fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+  await press('Undo: Marked 2 × Chair missing', 'Undo it');
+  expect(await screen.findByText(/^Undone by admin@example.com/)).toBeOnTheScreen();
+  expect(await findButton('Scan to return')).toBeOnTheScreen();
+});
+
+test('a statement that cannot be made into a PDF says so', async () => {
+  jest.mocked(printToFileAsync).mockRejectedValue(new Error('No space left'));
+  await openSession(twoAtFifteenADay);
+  await press('More actions', 'Share statement as PDF');
+  await waitFor(() =>
+    expect(screen.getByText(/^The document could not be made/)).toBeOnTheScreen(),
+  );
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ html: expect.stringContaining('2 × 15.00 × 3 days') }),
+  );
+});

@@ -22,8 +22,8 @@ async function main(): Promise<void> {
   }
 
   // Nothing else is inherited, so the demo never reaches a real database or mail server.
-  const { HOST, PORT = '8090' } = process.env;
-  const { url } = await startServer({ HOST, PORT, DATA_DIR: dataDir, WEB_DIR: webDir });
+  const address = { HOST: process.env.HOST, PORT: process.env.PORT ?? '8090' };
+  const { url } = await startServer({ ...address, DATA_DIR: dataDir, WEB_DIR: webDir });
   console.log(`
 ${demo.name} is open at ${url}
 

@@ -22,7 +22,7 @@ export interface Restored {
   lostPlace: Item[];
 }
 
-export function whyInUse(db: Catalogue, item: Item): InUse | null {
+function whyInUse(db: Catalogue, item: Item): InUse | null {
   const borrowers = [...new Set(openSessionsOf(db, item.id).map((one) => one.borrowerName))];
   const inUse = borrowers.length > 0 || itemTally(db, item.id).out > 0;
   return inUse ? { kind: 'itemInUse', item, borrowers } : null;

@@ -117,7 +117,7 @@ export function useToast(): Controls['toast'] {
   return useMessages().toast;
 }
 
-/** For a short sheet, whose last field or action the toast before it would hide. */
+/** For a sheet or a screen whose fields or actions the toast before it would hide. */
 export function useClearedToast(): void {
   const { dismissToast } = useMessages();
   useEffect(() => dismissToast(), [dismissToast]);

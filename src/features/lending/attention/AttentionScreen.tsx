@@ -16,6 +16,7 @@ import {
   Inline,
   List,
   Text,
+  useClearedToast,
   useToast,
 } from '@/ui';
 import { sessionHref } from '../links';
@@ -25,6 +26,7 @@ import { describeFlag } from './describeFlag';
 export function AttentionScreen(): ReactElement {
   const db = useCatalogue();
   const flags = useMemo(() => allFlags(db), [db]);
+  useClearedToast();
   return (
     <Screen title={text.title} back="/out" scroll={false}>
       <List

@@ -46,6 +46,7 @@ export function Shortlist<Choice extends Item | Container>({
   );
   function pick(pickedId: string): void {
     const choice = choices.find(({ id }) => id === pickedId);
+    // The picker closes after this, which would take a sheet opened now with it.
     if (choice) afterDismissal(() => onPick(choice));
   }
   return (

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { renderApp } from '@/testing/renderApp';
 
 async function openRestock() {
@@ -14,7 +14,7 @@ async function openRestock() {
 }
 
 test('check 8: Restock lists an item with par level 5 and quantity 3 as short by 2', async () => {
-  expect(await openRestock()).toHaveTextContent(/Short by 2$/);
+  expect(within(await openRestock()).getByText('Short by 2')).toBeOnTheScreen();
   expect(screen.queryByText('Vase')).toBeNull();
 });
 

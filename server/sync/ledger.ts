@@ -1,15 +1,22 @@
 import { ZERO_STAMP } from '@/core/clock';
 import type { Database } from '../db/tables';
 import type { Services } from '../services';
+import { createDraft } from './draft';
 import type { Turn } from './turn';
 import type { Watcher } from './watcher';
 
-const WRITES_PER_COMMIT = 16;
+const WRITES_PER_COMMIT = 32;
 
 /** May be rolled back and run again, so it changes nothing outside its turn. */
 type Work<Value> = (turn: Turn) => Promise<Value>;
 
+export interface Reads {
+  recordIds: string[];
+  changeIds: string[];
+}
+
 interface Write {
+  reads?: () => Reads;
   work: Work<unknown>;
   resolve(value: unknown): void;
   reject(error: unknown): void;
@@ -20,8 +27,8 @@ interface Write {
  * that is held until the commit, so they follow commit order and no cursor can skip a change.
  */
 export interface Ledger {
-  /** Settles once the work is durable or rolled back. */
-  write<Value>(orgId: string, work: Work<Value>): Promise<Value>;
+  /** Settles once the work is durable or rolled back. `reads` is only a hint, for speed. */
+  write<Value>(orgId: string, work: Work<Value>, reads?: () => Reads): Promise<Value>;
   /** The same, in an organisation made for the purpose. */
   found<Value>(work: Work<Value>): Promise<Value>;
 }
@@ -31,14 +38,16 @@ export function createLedger({ db: database, now, random }: Services, watcher: W
     lock: (db: Database) => Promise<Turn['org']>,
     work: Work<Value>,
   ): Promise<Value> {
-    const { org, value } = await database.transaction().execute(async (db) => {
-      const turn = { db, org: await lock(db), now: now() };
-      const outcome = await work(turn);
-      const { id, seq, clock } = turn.org;
+    const { head, value } = await database.transaction().execute(async (db) => {
+      const org = await lock(db);
+      const draft = createDraft(db, org);
+      const outcome = await work({ db, org, draft, now: now() });
+      await draft.flush();
+      const { id, seq, clock } = org;
       await db.updateTable('organisations').set({ seq, clock }).where('id', '=', id).execute();
-      return { org: turn.org, value: outcome };
+      return { head: org, value: outcome };
     });
-    watcher.announce(org);
+    watcher.announce(head);
     return value;
   }
 
@@ -54,6 +63,7 @@ export function createLedger({ db: database, now, random }: Services, watcher: W
   async function settle(orgId: string, writes: Write[]): Promise<void> {
     try {
       const values = await commit(lockOf(orgId), async (turn) => {
+        if (writes.length > 1) await readAhead(turn, writes);
         const done: unknown[] = [];
         for (const { work } of writes) done.push(await work(turn));
         return done;
@@ -75,9 +85,9 @@ export function createLedger({ db: database, now, random }: Services, watcher: W
   }
 
   return {
-    write: (orgId, work) =>
+    write: (orgId, work, reads) =>
       new Promise((resolve, reject) => {
-        const write: Write = { work, resolve, reject };
+        const write: Write = { work, reads, resolve, reject };
         const queue = queues.get(orgId);
         if (queue) queue.push(write);
         else void drain(orgId, [write]);
@@ -99,4 +109,10 @@ export function createLedger({ db: database, now, random }: Services, watcher: W
         work,
       ),
   };
+}
+
+async function readAhead({ draft }: Turn, writes: Write[]): Promise<void> {
+  const all = writes.flatMap(({ reads }) => reads?.() ?? []);
+  await draft.records(all.flatMap(({ recordIds }) => recordIds));
+  await draft.remembered(all.flatMap(({ changeIds }) => changeIds));
 }

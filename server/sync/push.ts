@@ -1,22 +1,40 @@
 import type { z } from 'zod';
+import * as field from '@/core/records/fields';
+import { specOf } from '@/core/records/registry';
 import { acceptChanges } from '@/core/sync/accept';
 import { compactRecord } from '@/core/sync/compact';
-import type { PushReply, pushRequest } from '@/core/sync/wire';
+import { changeSchema, type PushReply, type pushRequest } from '@/core/sync/wire';
 import { userIdOf, type Member } from '../auth/callers';
-import { sourceOf, storeRecords, storeResults, type Turn } from './turn';
+import type { Reads } from './ledger';
+import type { Turn } from './turn';
+
+type PushRequest = z.infer<typeof pushRequest>;
+
+const parentId = field.id.nullish().catch(null);
+
+/** The ids that a push is going to look up. */
+export function readsOf({ changes }: PushRequest): Reads {
+  const valid = changes.flatMap((raw) => changeSchema.safeParse(raw).data ?? []);
+  return {
+    changeIds: valid.map(({ changeId }) => changeId),
+    recordIds: valid.flatMap(({ type, id, fields }) => [
+      id,
+      ...(specOf(type).parents ?? []).flatMap((name) => parentId.parse(fields[name]) ?? []),
+    ]),
+  };
+}
 
 export async function applyPush(
-  turn: Turn,
+  { org, draft, now }: Turn,
   { email, orgId, role }: Member,
-  request: z.infer<typeof pushRequest>,
+  request: PushRequest,
 ): Promise<PushReply> {
-  const { org, now } = turn;
   const { epoch } = org;
   // The device has yet to learn of a restore, and must offer its history before these edits to it.
   if ((request.epoch ?? epoch) !== epoch)
     return { epoch, clock: org.clock, now, results: [], records: [] };
 
-  const { results, written, remember, corrected, clock } = await acceptChanges(sourceOf(turn), {
+  const { results, written, remember, corrected, clock } = await acceptChanges(draft, {
     changes: request.changes,
     actor: { userId: userIdOf(email), orgId, role },
     clock: org.clock,
@@ -24,7 +42,7 @@ export async function applyPush(
     restoredAt: org.restored_at,
   });
   org.clock = clock;
-  await storeRecords(turn, written);
-  await storeResults(turn, remember);
+  draft.store(written);
+  draft.remember(remember);
   return { epoch, clock, now, results, records: corrected.map(compactRecord) };
 }

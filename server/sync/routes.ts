@@ -5,7 +5,7 @@ import { compressedJson } from '../http/compressed';
 import { Refusal } from '../http/refusal';
 import { route } from '../http/route';
 import { inFull, pullPage } from './pull';
-import { applyPush } from './push';
+import { applyPush, readsOf } from './push';
 
 const since = z.coerce.number().int().min(0).default(0);
 
@@ -27,7 +27,11 @@ export const syncRoutes = [
     bodyBytes: limits.pushBytes,
     reply: pushReply,
     handle: ({ ledger }, { caller, body }) =>
-      ledger.write(caller.orgId, (turn) => applyPush(turn, caller, body)),
+      ledger.write(
+        caller.orgId,
+        (turn) => applyPush(turn, caller, body),
+        () => readsOf(body),
+      ),
   }),
   route({
     method: 'GET',

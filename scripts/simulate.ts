@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { repertoire } from '@/testing/simulation/events';
 import { simulate } from '@/testing/simulation/simulate';
@@ -18,6 +19,8 @@ async function main(): Promise<void> {
   const untried = new Set(seeds < USUAL_SEEDS ? [] : repertoire);
   let failed = 0;
   for (let seed = from; seed < from + seeds; seed++) {
+    // A run is all promises. Without a turn of the event loop, memory and Ctrl-C would go unattended.
+    await setImmediate();
     const { faults, happened } = await simulate(seed);
     for (const name of happened) untried.delete(name);
     if (faults.length === 0) continue;

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '@/testing/renderApp';
+import { renderApp, SERVER_URL } from '@/testing/renderApp';
 
 test('check 1: a new organisation starts with an empty item list and three ways to add', async () => {
   await renderApp({ role: null });
+  fireEvent.changeText(screen.getByLabelText('Server address'), SERVER_URL);
   for (const [field, typed, name] of [
     ['E-mail', 'owner@example.com', 'Send code'],
     ['Code', '123456', 'Sign in'],

@@ -8,6 +8,7 @@ import { readSpreadsheet } from '@/core/sheets/files';
 import { planImport, type Step } from '@/core/sheets/plan';
 import { firstChoices, readRows } from '@/core/sheets/reading';
 import { describeCause, describeFileFailure, describeQuestion } from '@/i18n/sheetProblems';
+import { columnText } from '@/i18n/sheets';
 
 const ANSWERS = {
   price: { cost: 'unitCost', day: 'dayPrice', event: 'eventPrice' },
@@ -79,7 +80,9 @@ async function main(): Promise<void> {
     console.error(`Read sheet "${table.grid.name}". --sheet takes any of: ${names.join(', ')}`);
   }
   if (table.passedOver.length > 0) {
-    console.error(`Rows passed over as totals, folders or notes: ${table.passedOver.join(', ')}`);
+    console.error(
+      `Rows passed over as totals, headings, folders or notes: ${table.passedOver.join(', ')}`,
+    );
   }
 
   const choices = firstChoices(table).map((choice) => ({ ...choice, price, mark, order }));
@@ -95,6 +98,7 @@ async function main(): Promise<void> {
     throw new Error(questions.map(({ cause }) => cause).join('\n'));
   }
 
+  if (!choices.some(({ target }) => target === 'quantity')) console.error(columnText.noQuantity);
   const { added, problems } = planImport(emptyCatalogue(), rows.value);
   print(
     added.map(itemOf),

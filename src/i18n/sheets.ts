@@ -83,6 +83,7 @@ export const resultText = {
 export const columnText = {
   title: 'Columns',
   match: 'Match the columns',
+  noQuantity: 'No column is matched to Quantity, so each new item gets a quantity of 1.',
   summary: (matched: number, inNotes: number, skipped: number): string =>
     [`${matched} matched`, inNotes && `${inNotes} kept in notes`, skipped && `${skipped} left out`]
       .filter(Boolean)

@@ -60,6 +60,14 @@ export function matchColumns(table: Table): Target[] {
   if (fits('rentalUnit', cellsIn(table, keys.indexOf('unit')))) assign(/^unit$/, 'rentalUnit');
   else if (has('bay', 'shelf') && !has('unit', 'location')) assign(/^unit$/, 'unit');
 
+  // "Total" is mostly a value, but before what is out or available it is the number owned.
+  const totalAt = keys.indexOf('total');
+  const isSplit = totalAt >= 0 && DERIVED.test(keys[totalAt + 1] ?? '');
+  if (isSplit && fits('quantity', cellsIn(table, totalAt))) {
+    assign(DERIVED, 'extra');
+    if (!has('quantity')) matched[totalAt] = 'quantity';
+  }
+
   // Beside a description, "Item" is often a line number and "Model" a part number.
   const names = (at: number): boolean =>
     !keys[at]?.startsWith('model') && cellsIn(table, at).some((cell) => /[^\d.]/.test(`${cell}`));

@@ -7,15 +7,18 @@ import { fold } from '../text/fold';
 const HEADINGS = {
   title: `title, item name, asset name, entry name, product name, equipment name, item title, name,
     item, items, product, equipment, article, asset, accessory name, consumable name,
-    component name, part name, gear, prop, model, model name`,
+    component name, part name, inventory item, stock item, rental item, hire item, gear, prop,
+    model, model name`,
   quantity: `quantity, qty, qnty, quantity on hand, qty on hand, on hand, quantity in stock,
     qty in stock, stock quantity, stock qty, item quantity, total quantity, total qty,
-    quantity owned, qty owned, stock level, stock count, current stock, count, in stock?, stock?,
-    owned?, units?, pieces?, pcs?, how many, amount?, qty available, quantity available, available?`,
+    quantity owned, qty owned, total owned, number owned, units owned, total stock, total units,
+    stock on hand, stock level, stock count, inventory count, current stock, count, in stock?,
+    stock?, inventory?, owned?, units?, pieces?, pcs?, how many, amount?, qty available,
+    quantity available, available?`,
   category: 'category, category name, item category, product category, categories, group, type',
   tags: 'tags, labels, keywords, tag',
   location: `location, location path, storage location, location name, default location, place,
-    storage, where, stored at, stored in, folder, room, area`,
+    storage, storage area, warehouse location, where, stored at, stored in, folder, room, area`,
   unit: 'storage unit, primary folder, warehouse, site, building',
   bay: 'bay, subfolder level 1, aisle, rack',
   shelf: `shelf or zone, shelf zone, shelf, zone, floor zone, subfolder level 2, subfolder level 3,
@@ -36,9 +39,10 @@ const HEADINGS = {
   rentalUnit: 'rental unit, rental period, rate unit, price unit?, price per?, per?',
   unitCost: `unit cost, purchase cost, purchase price, cost, cost each, cost per unit, cost per item,
     cost price, item cost, buy price, price paid, replacement cost, replacement value, valuation,
-    unit value`,
+    unit value, replacement price`,
   /** A cost or a rental price: the user is asked which. */
-  price: 'price, unit price, price each, price per unit, item price',
+  price: `price, unit price, price each, price per unit, item price, rental cost, hire cost,
+    cost per day, cost per event`,
   qrCode: `qr code, qr, qr id, asset tag, asset id, barcode qr1 data, barcode, barcode qr2 data, ean,
     upc, gtin, code?, item code?, sku?`,
   notes:
@@ -73,18 +77,31 @@ for (const target of targets) {
   }
 }
 
-const PRICE_PER = /^(?:rental|rent|hire|price|rate|fee|charge)+(?:per|a)?(day|event)$/;
+const PRICE_PER = /^(?:rental|rent|hire|price|rate|fee|charge)+(?:per|a|1|one)?(day|event)$/;
 /** Shelf.nu has a column for each kind of barcode, and lists several codes in a cell. */
 export const BARCODE_LIST = /^barcode(?:code\d+|datamatrix|externalqr|ean\d+)$/;
 const CURRENCY_CODE = /\b(?:in )?(?:USD|EUR|GBP|CAD|AUD|NZD|CHF|ZAR|INR|SEK|NOK|DKK|PLN)\b/i;
+const TAX = /\b(?:(?:ex|exc|inc)(?:l|luding)?\.?|plus) ?(?:VAT|GST|tax)\b/i;
+const BRACKETS = /\(.*\)|\[.*\]/;
+/** A figure headed with one of these is not the number owned, or the price of one for one period. */
+const OTHER_FIGURE =
+  /\b(?:total|out|lent|loan(?:ed)?|hired?|rent(?:al|ed)?|booked|reserved|damaged|broken|missing|lost|sold|needed|(?:re)?order(?:ed)?|min|max|(?:hour|day|week|weekend|month|event|pack|case)(?:s|ly)?|box)\b/i;
+const FIGURES: readonly Target[] = ['quantity', 'rentalPrice', 'unitCost'];
 
 function lookUp(heading: string): Meaning | undefined {
-  const key = headingKey(heading.replace(CURRENCY_CODE, ''));
-  return meanings.get(key.replace(PRICE_PER, 'per$1').replace(BARCODE_LIST, 'barcode'));
+  const key = headingKey(heading.replace(CURRENCY_CODE, '').replace(TAX, ''));
+  const meaning = meanings.get(key.replace(PRICE_PER, 'per$1').replace(BARCODE_LIST, 'barcode'));
+  // "Box #" names a box, but "Item #" does not name an item.
+  return meaning?.target === 'title' && heading.includes('#') ? undefined : meaning;
 }
 
-/** What is in brackets counts in `Price (per day)`, and is a remark in `Quantity (pcs)`. */
+/** What is in brackets counts in `Price (per day)` and `Qty (out)`, but not in `Quantity (pcs)`. */
 export function meaningOf(heading: string): Meaning | undefined {
   if (heading.length > 100) return undefined;
-  return lookUp(heading) ?? lookUp(heading.replace(/\(.*\)|\[.*\]/, ''));
+  const remark = BRACKETS.exec(heading)?.[0];
+  if (!remark) return lookUp(heading);
+  const bare = heading.replace(BRACKETS, '');
+  const plain = lookUp(bare);
+  const isOther = plain && FIGURES.includes(plain.target) && OTHER_FIGURE.test(remark);
+  return lookUp(heading) ?? lookUp(remark + bare) ?? (isOther ? undefined : plain);
 }

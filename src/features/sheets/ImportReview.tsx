@@ -36,6 +36,8 @@ export function ImportReview({ fileName, tables, onChoose, onConfirm }: Props): 
   const count = plan ? plan.added.length + plan.updated.length : 0;
   const action = open.length > 0 ? importText.answerFirst(open.length) : importText.confirm(count);
   const match = { label: columnText.match, onPress: () => setMatching(true) };
+  const uncounted =
+    Boolean(plan?.added.length) && !draft.choices.some(({ target }) => target === 'quantity');
 
   const header = (
     <Column>
@@ -53,6 +55,7 @@ export function ImportReview({ fileName, tables, onChoose, onConfirm }: Props): 
           actions={failure.kind === 'noTitleColumn' ? [match] : []}
         />
       )}
+      {uncounted && <Notice tone="amber" message={columnText.noQuantity} actions={[match]} />}
       {plan && <PlanCounts plan={plan} value={group} onChange={setPicked} />}
       {plan?.[group].length === 0 ? (
         <Text color="quiet" align="center">

@@ -78,25 +78,27 @@ function stepOf(db: Catalogue, read: SheetRow, item: Item | undefined): Step {
 export function planImport(db: Catalogue, rows: readonly SheetRow[]): Plan {
   const plan: Plan = { added: [], updated: [], unchanged: [], problems: [] };
   const matches = matchItems(db, rows);
-  const rowsBy = { sameId: new Map<string, number>(), sameCode: new Map<string, number>() };
+  const rowsOfItem = new Map<string, number[]>();
+  for (const [{ row }, { id }] of matches) {
+    if (!rowsOfItem.get(id)?.push(row)) rowsOfItem.set(id, [row]);
+  }
+  const rowOfCode = new Map<string, number>();
 
   for (const read of rows) {
     const step = stepOf(db, read, matches.get(read));
     const { row, title, values, existing } = step;
-    const claims = [
-      ['sameId', existing?.id],
-      ['sameCode', values.qrCode && codeKey(values.qrCode)],
-    ] as const;
     const causes = [...read.causes, ...pastLimits(values), ...conflictsOf(db, step)];
-    for (const [kind, key] of claims) {
-      const earlier = key && rowsBy[kind].get(key);
-      if (earlier) causes.push({ kind, as: earlier });
-    }
+    // A row copied to start a new item may stand above its original, so neither can be trusted.
+    const sameId = existing && rowsOfItem.get(existing.id)?.find((other) => other !== row);
+    if (sameId) causes.push({ kind: 'sameId', as: sameId });
+    const code = values.qrCode && codeKey(values.qrCode);
+    const sameCode = code && rowOfCode.get(code);
+    if (sameCode) causes.push({ kind: 'sameCode', as: sameCode });
     if (causes.length > 0) {
       plan.problems.push({ row, title, causes });
       continue;
     }
-    for (const [kind, key] of claims) if (key) rowsBy[kind].set(key, row);
+    if (code) rowOfCode.set(code, row);
     if (!existing) plan.added.push(step);
     else plan[Object.keys(values).length > 0 ? 'updated' : 'unchanged'].push(step);
   }

@@ -89,10 +89,10 @@ describe.each(['csv', 'xlsx'] as const)('items as %s', (format) => {
 
   test('a deleted item stays deleted, and a copied row does not overwrite its original', async () => {
     const { phone, chair, report } = await withChair();
-    const rows = [...report.rows, ...edited(report, { Title: 'Stool' }).rows];
+    const rows = [...edited(report, { Title: 'Stool' }).rows, ...report.rows];
     expect(await planOf(await fileOf({ ...report, rows }), phone.db)).toMatchObject({
       updated: [],
-      problems: [{ row: 3, causes: [{ kind: 'sameId', as: 2 }] }],
+      problems: [{ causes: [{ kind: 'sameId', as: 3 }] }, { causes: [{ kind: 'sameId', as: 2 }] }],
     });
     editOn(phone, chair, { deleted: true });
     expect(await planOf(await fileOf(report), phone.db)).toMatchObject({

@@ -50,6 +50,18 @@ describe('importing', () => {
     expect(again.unchanged).toHaveLength(7);
   });
 
+  test.each([
+    ['corrected', 'White,10 Ivory,x Black,30', 'White,10 Ivory,20 Black,30', [10, 30, 20]],
+    ['corrected, with only counts to go by', ',10 ,x ,30', ',10 ,20 ,30', [10, 30, 20]],
+    ['sorted and counted again', 'White,10 Black,30', 'Black,29 White,9', [9, 29]],
+  ])('namesakes keep their own rows in a file that was %s', async (_, first, second, counts) => {
+    const phone = createCrew().phone();
+    for (const rows of [first, second]) {
+      await importOn(phone, `Item,Colour,Qty ${rows}`.replaceAll(' ', '\nCloth,'));
+    }
+    expect(catalogueValues(phone.db).map(({ quantity }) => quantity)).toEqual(counts);
+  });
+
   test('a row finds its item by code, and its empty cells clear nothing', async () => {
     const phone = createCrew().phone();
     phone.create('item', {

@@ -87,9 +87,10 @@ export function writeTags(tags: readonly string[]): string {
   return tags.length === 1 && text.includes(',') ? `${text};` : text;
 }
 
+/** The stroke of "Van w/ trailer" parts nothing. */
 export function readPath(cell: Cell): string[] {
   return textOf(cell)
-    .split(/->|[/\\>›»→|]/)
+    .split(/->|(?<! w)\/|[\\>›»→|]/)
     .map(tidy)
     .filter(Boolean);
 }

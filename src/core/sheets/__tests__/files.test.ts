@@ -31,6 +31,13 @@ describe('text files as people save them', () => {
     ]);
   });
 
+  test('a TSV file that quotes nothing keeps its quotation marks', async () => {
+    expect(await itemsOf('Item\tLocation\n"Love" sign\tVan w/ trailer\nVase\t')).toMatchObject([
+      { title: '"Love" sign', path: ['Van w/ trailer'] },
+      { title: 'Vase' },
+    ]);
+  });
+
   test('rows are numbered as the spreadsheet shows them', async () => {
     const file = 'Stock\n\nItem,Qty,Notes\n60" table,2,"Two\nlines"\nChair,many,\nTotal,2,';
     expect(await planOf(file)).toMatchObject({

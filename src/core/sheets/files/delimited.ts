@@ -11,15 +11,15 @@ const SEPARATORS = [',', ';', '\t', '|'];
 /** PDF, RTF, JSON, HTML, XML, or anything binary. */
 const OTHER_FORMAT = /^\s*(?:%PDF|\[?\s*\{|<[?!a-z])|\0/i;
 
-function parse(text: string, delimiter: string, preview: number): Papa.ParseResult<string[]> {
-  return Papa.parse<string[]>(text, { delimiter, preview, newline: '\n', transform: unescapeText });
+function parse(text: string, config: Papa.ParseConfig<string[]>): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, { ...config, newline: '\n', transform: unescapeText });
 }
 
 /** Titles above the header and decimal commas mislead a count of separators. Headings do not. */
 function separatorOf(text: string): string {
   const start = text.slice(0, 100_000);
   const scores = SEPARATORS.map(
-    (separator) => findHeader(parse(start, separator, HEADER_SEARCH_ROWS).data).score,
+    (delimiter) => findHeader(parse(start, { delimiter, preview: HEADER_SEARCH_ROWS }).data).score,
   );
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
@@ -27,12 +27,16 @@ function separatorOf(text: string): string {
 export function readDelimited(bytes: Uint8Array, mostRows: number): Result<Grid[], FileFailure> {
   const text = ensureString(bytes).replace(/\r*\n|\r/g, '\n');
   if (OTHER_FORMAT.test(text.slice(0, 1000))) return fail({ kind: 'notASpreadsheet' });
-  const { data, errors } = parse(text, separatorOf(text), mostRows);
-  // A stray quote swallows the rows after it, so none of them can be trusted.
+  const config = { delimiter: separatorOf(text), preview: mostRows };
+  const { data, errors } = parse(text, config);
   const stray = errors.find(({ type }) => type === 'Quotes');
-  return stray
-    ? fail({ kind: 'strayQuote', row: (stray.row ?? 0) + 1 })
-    : ok([{ name: '', rows: data }]);
+  if (!stray) return ok([{ name: '', rows: data }]);
+  // Plain TSV has no quoting, so there a quotation mark is part of the text.
+  if (config.delimiter === '\t') {
+    return ok([{ name: '', rows: parse(text, { ...config, fastMode: true }).data }]);
+  }
+  // Elsewhere it swallows the rows after it, so none of them can be trusted.
+  return fail({ kind: 'strayQuote', row: (stray.row ?? 0) + 1 });
 }
 
 export function writeCsv({ columns, rows }: Report): string {

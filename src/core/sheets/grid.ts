@@ -9,6 +9,12 @@ export interface Grid {
   rows: Cell[][];
 }
 
+export interface TableRow {
+  /** As the spreadsheet numbers it. */
+  row: number;
+  cells: readonly Cell[];
+}
+
 export type FileFailure =
   | { kind: 'emptyFile' | 'notASpreadsheet' | 'oldOrLocked' | 'damagedWorkbook' | 'hugeWorkbook' }
   | { kind: 'fileTooLarge' | 'tooManyRows' | 'tooManyColumns'; most: number }

@@ -3,11 +3,10 @@ import { fail, ok, type Result } from '../result';
 import * as cells from './cells';
 import { readDate } from './dateCells';
 import { isFingerprint } from './fingerprint';
-import { hasValue, isFilled, proseOf, textOf, type Cell } from './grid';
+import { hasValue, isFilled, proseOf, textOf, type Cell, type TableRow } from './grid';
 import { BARCODE_LIST, headingKey, meaningOf, type Target } from './headings';
 import type { Cause, CellFailure } from './problems';
 import type { ColumnChoice } from './questions';
-import type { TableRow } from './table';
 import { orNull, type Field, type ItemValues } from './values';
 
 export interface SheetRow {

@@ -1,14 +1,9 @@
 import { isFingerprint } from './fingerprint';
-import { isFilled, textOf, type Cell, type Grid } from './grid';
+import { isFilled, textOf, type Cell, type Grid, type TableRow } from './grid';
 import { headingKey, meaningOf } from './headings';
+import { withoutSections } from './sections';
 
 export const HEADER_SEARCH_ROWS = 50;
-
-export interface TableRow {
-  /** As the spreadsheet numbers it. */
-  row: number;
-  cells: readonly Cell[];
-}
 
 export interface Table {
   grid: Grid;
@@ -73,5 +68,10 @@ export function tableOf(grid: Grid, { hasHeader = true } = {}): Table {
     if (isNoItem(cells)) table.passedOver.push(index + 1);
     else table.rows.push({ row: index + 1, cells });
   });
-  return table;
+  // Every row of an export is an item, whatever it is called.
+  const isExport = headings.some((heading) => meaningOf(heading)?.target === 'fingerprint');
+  if (isExport || !hasHeader) return table;
+  const flat = withoutSections(table);
+  const passedOver = [...table.passedOver, ...flat.passedOver].sort((a, b) => a - b);
+  return { ...table, ...flat, passedOver };
 }

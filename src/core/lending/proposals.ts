@@ -31,18 +31,21 @@ interface Source {
   rate: number | null;
 }
 
+/** An extension's fee is for what was still out, so it does not excuse what had come back late. */
 function lateRent(db: Catalogue, session: BorrowSession, now: number): number {
-  const due = dueOf(db, session);
-  const rentUntil = (lineId: string, qty: number, until: number): number => {
+  const rentUntil = (lineId: string, qty: number, until: number, due: number): number => {
     const line = until > due && getRecord(db, 'borrowLine', lineId);
     return line ? extraRent(line, qty, rentalDays(due, until, session.timeZone)) : 0;
   };
-  const returns = standing(movementsOf(db, session.id)).filter(
-    ({ kind }) => kind === 'return' || kind === 'damaged' || kind === 'broken',
+  const resolved = standing(movementsOf(db, session.id)).filter(
+    ({ kind, resolves }) => kind !== 'lend' && resolves === null,
   );
+  const due = dueOf(db, session);
   return (
-    sumOf(returns, ({ lineId, qty, at }) => rentUntil(lineId, qty, at)) +
-    sumOf(linesOf(db, session.id), (line) => rentUntil(line.id, countsOf(db, line).stillOut, now))
+    sumOf(resolved, ({ lineId, qty, at }) => rentUntil(lineId, qty, at, dueOf(db, session, at))) +
+    sumOf(linesOf(db, session.id), (line) =>
+      rentUntil(line.id, countsOf(db, line).stillOut, now, due),
+    )
   );
 }
 

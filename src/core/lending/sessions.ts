@@ -73,9 +73,9 @@ export function openSessionsOf(db: Catalogue, itemId: string): BorrowSession[] {
 }
 
 /** The due date in force: the one first agreed, or the furthest extension. */
-export function dueOf(db: Catalogue, session: BorrowSession): number {
-  const extended = standing(extensionsOf(db, session.id)).map(({ newDue }) => newDue);
-  return Math.max(session.dueAt, ...extended);
+export function dueOf(db: Catalogue, session: BorrowSession, asOf = Infinity): number {
+  const made = standing(extensionsOf(db, session.id)).filter(({ at }) => at <= asOf);
+  return Math.max(session.dueAt, ...made.map(({ newDue }) => newDue));
 }
 
 export function statusOf(db: Catalogue, session: BorrowSession, now: number): SessionStatus {

@@ -97,6 +97,26 @@ describe('proposed charges', () => {
     ]);
   });
 
+  test('an extension does not excuse what had already come back late', () => {
+    const { crew, ana, session, sessionId, chairs } = rentChairs(124);
+    crew.now = wallTime('2026-11-04 09:00');
+    ana.must(takeBack, { ...chairs, units: { ok: 100 } });
+    ana.must(extend, { sessionId, newDue: wallTime('2026-11-06'), fee: 432_00 });
+    crew.now = wallTime('2026-11-06 09:00');
+    ana.must(takeBack, { ...chairs, units: { ok: 24 } });
+    expect(proposalsFor(ana.db, session, crew.now)).toMatchObject([
+      { kind: 'late', amount: 900_00 },
+    ]);
+  });
+
+  test('late rent stops, and is not credited, when overdue units are marked missing', () => {
+    const { crew, ana, session, sessionId, chairs } = rentChairs(10);
+    crew.now = wallTime('2026-11-12 09:00');
+    ana.must(acceptProposals, { sessionId, proposals: proposalsFor(ana.db, session, crew.now) });
+    ana.must(takeBack, { ...chairs, units: { missing: 10 } });
+    expect(proposalsFor(ana.db, session, wallTime('2026-11-20'))).toMatchObject([{ kind: 'loss' }]);
+  });
+
   test('damage needs an amount, and a waived charge is not proposed again', () => {
     const { crew, ana, session, sessionId, chairs } = rentChairs(10);
     ana.must(takeBack, { ...chairs, units: { damaged: 1 } });

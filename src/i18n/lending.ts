@@ -173,7 +173,10 @@ export const lendingFailures = {
   notOut: (out: number): string =>
     out > 0 ? `Only ${countText.stillOut(out)}` : 'None of it is out on this session',
   notLost: (lost: number): string => `Only ${formatCount(lost)} to bring back`,
-  amountTooLarge: (most: string): string => `Enter ${most} or less`,
+  amountTooLarge: {
+    discount: (most: string): string => `That is more than the bill, which comes to ${most}`,
+    refund: (most: string): string => `That is more than the ${most} paid`,
+  },
   plain: {
     noUnits: 'Enter 1 or more',
     noAmount: 'Enter an amount above 0',

@@ -50,7 +50,7 @@ export const billText = {
   chargePlaceholder: 'Delivery, set-up, cleaning',
   paymentPlaceholder: 'Cash, transfer, a reference',
   percent: (percent: number): string => `${percent}%`,
-  discountHint: (total: string): string => `An amount, or a share of the rental total of ${total}.`,
+  discountHint: (rent: string): string => `An amount, or a share of the rent of ${rent}.`,
   wholeBalance: (amount: string): string => `Whole balance, ${amount}`,
   depositHint: 'A deposit is held apart until you apply or refund it.',
   bookkeeping: 'This only keeps the books. No money is moved.',

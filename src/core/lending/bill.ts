@@ -82,8 +82,9 @@ export function billOf(db: Catalogue, session: BorrowSession): Bill {
   const charges = standing(chargesOf(db, session.id))
     .filter(({ amount }) => amount > 0)
     .sort(byAge);
-  const subtotal = rentalTotal + sumOf(charges, effectOf);
-  const tax = Math.round((Math.max(0, subtotal) * session.taxRate) / TAX_SCALE);
+  // A discount on rent that is not on the bill, such as a booking's, is no debt to the borrower.
+  const subtotal = Math.max(0, rentalTotal + sumOf(charges, effectOf));
+  const tax = Math.round((subtotal * session.taxRate) / TAX_SCALE);
   const total = subtotal + tax;
 
   const payments = standing(paymentsOf(db, session.id))

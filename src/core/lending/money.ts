@@ -2,14 +2,16 @@ import type { Tx } from '../data/transaction';
 import { derivedId } from '../ids';
 import type { BorrowLine, Charge, Payment } from '../records/registry';
 import { fail, ok, type Result } from '../result';
-import { billOf, depositOf } from './bill';
+import { billOf, depositOf, effectOf } from './bill';
 import { chargesOf, paymentsOf, seenOf } from './entries';
 import type { OnLine } from './lend';
 import { whileOpen, type OnSession } from './lifecycle';
 import { lineId } from './lines';
+import { sumOf } from './lists';
 
 export type NoAmount = { kind: 'noAmount' };
-export type AmountFailure = NoAmount | { kind: 'amountTooLarge'; most: number };
+export type AmountFailure =
+  NoAmount | { kind: 'amountTooLarge'; of: 'discount' | 'refund'; most: number };
 
 interface Sum<Kind> extends OnSession {
   kind: Kind;
@@ -17,9 +19,14 @@ interface Sum<Kind> extends OnSession {
   note?: string;
 }
 
-function checkAmount(amount: number, most = Infinity): Result<void, AmountFailure> {
+/** Only what goes back to the borrower is held to `most`. */
+function checkAmount(
+  { kind, amount }: Sum<(Charge | Payment)['kind']>,
+  most: number,
+): Result<void, AmountFailure> {
   if (amount <= 0) return fail({ kind: 'noAmount' });
-  return amount > most ? fail({ kind: 'amountTooLarge', most: Math.max(0, most) }) : ok();
+  if ((kind !== 'discount' && kind !== 'refund') || amount <= most) return ok();
+  return fail({ kind: 'amountTooLarge', of: kind, most: Math.max(0, most) });
 }
 
 export const setPrice = whileOpen(
@@ -31,8 +38,12 @@ export const setPrice = whileOpen(
 
 export const addCharge = whileOpen(
   (tx, sum: Sum<Exclude<Charge['kind'], 'credit'>>): Result<Charge, AmountFailure> => {
-    const { subtotal } = billOf(tx.db, tx.need('borrowSession', sum.sessionId));
-    const checked = checkAmount(sum.amount, sum.kind === 'discount' ? subtotal : undefined);
+    const { rentalTotal, plannedRent, charges } = billOf(
+      tx.db,
+      tx.need('borrowSession', sum.sessionId),
+    );
+    // A discount is often agreed with the booking, before anything is lent.
+    const checked = checkAmount(sum, rentalTotal + plannedRent + sumOf(charges, effectOf));
     if (!checked.ok) return checked;
     const seen = seenOf(chargesOf(tx.db, sum.sessionId));
     return ok(tx.create('charge', { ...sum, at: tx.now, seen }));
@@ -45,7 +56,7 @@ export function addPayment(
   sum: Sum<'payment' | 'refund' | 'deposit'>,
 ): Result<Payment, AmountFailure> {
   const { total, balance } = billOf(tx.db, tx.need('borrowSession', sum.sessionId));
-  const checked = checkAmount(sum.amount, sum.kind === 'refund' ? total - balance : undefined);
+  const checked = checkAmount(sum, total - balance);
   if (!checked.ok) return checked;
   const seen = seenOf(paymentsOf(tx.db, sum.sessionId));
   return ok(tx.create('payment', { ...sum, at: tx.now, seen }));

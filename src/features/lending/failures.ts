@@ -28,7 +28,7 @@ export function explain(failure: LendingFailure): string {
     case 'notLost':
       return text.notLost(failure.lost);
     case 'amountTooLarge':
-      return text.amountTooLarge(formatMoney(failure.most));
+      return text.amountTooLarge[failure.of](formatMoney(failure.most));
     case 'forbidden':
     case 'invalid':
     case 'notFound':

@@ -4,7 +4,7 @@ import { editOn } from '@/testing/items';
 import { wallTime } from '@/testing/lending';
 import { allFlags } from '../attention';
 import { extend, proposedDue, proposedFee } from '../extend';
-import { lend } from '../lend';
+import { lend, lendPlanned } from '../lend';
 import { addCharge, addPayment, applyDeposit, refundDeposit, setPrice } from '../money';
 import { acceptProposals, proposalsFor } from '../proposals';
 import { dueOf } from '../sessions';
@@ -54,11 +54,23 @@ describe('prices', () => {
     const { ana, sessionId } = rentChairs(10);
     ana.must(addPayment, { sessionId, kind: 'payment', amount: 20_00 });
     expect(ana.run(addCharge, { sessionId, kind: 'discount', amount: 135_01 })).toEqual(
-      refusal('amountTooLarge', { most: 135_00 }),
+      refusal('amountTooLarge', { of: 'discount', most: 135_00 }),
     );
     expect(ana.run(addPayment, { sessionId, kind: 'refund', amount: 20_01 })).toEqual(
-      refusal('amountTooLarge', { most: 20_00 }),
+      refusal('amountTooLarge', { of: 'refund', most: 20_00 }),
     );
+  });
+
+  test('a discount agreed on a booking owes the borrower nothing, and comes off once it is lent', () => {
+    const { ana, chair, start } = openDepot();
+    const { session, sessionId } = start({ isRental: true, planned: [[chair, 10]] });
+    ana.must(addCharge, { sessionId, kind: 'discount', amount: 35_00 });
+    expect(billOn(ana, session).balance).toBe(0);
+    expect(ana.run(addCharge, { sessionId, kind: 'discount', amount: 100_01 })).toMatchObject(
+      refusal('amountTooLarge', { most: 100_00 }),
+    );
+    ana.must(lendPlanned, { sessionId });
+    expect(billOn(ana, session).balance).toBe(100_00);
   });
 });
 

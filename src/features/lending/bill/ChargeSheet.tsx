@@ -19,12 +19,13 @@ export function ChargeSheet(): ReactElement {
   const { form, save } = useSumForm(null, (run, sum) =>
     run(addCharge, { sessionId, kind, ...sum }),
   );
-  const { rentalTotal } = billOf(db, session);
+  const { rentalTotal, plannedRent } = billOf(db, session);
+  const rent = rentalTotal || plannedRent;
   const discount = kind === 'discount' && {
-    hint: text.discountHint(formatMoney(rentalTotal)),
+    hint: text.discountHint(formatMoney(rent)),
     offers: DISCOUNT_PERCENTS.map((percent) => ({
       label: text.percent(percent),
-      amount: Math.round((rentalTotal * percent) / 100),
+      amount: Math.round((rent * percent) / 100),
     })),
   };
   return (

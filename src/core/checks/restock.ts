@@ -4,8 +4,9 @@ import { diffTable } from '../data/table';
 import type { Tx } from '../data/transaction';
 import { byTitle } from '../items/byTitle';
 import type { Item } from '../records/registry';
-import { ok, type Result } from '../result';
+import { fail, ok, type Result } from '../result';
 import { countStock, stockOf } from '../stock/stock';
+import { itemTally } from '../stock/tally';
 import { shortfall } from '../stock/warnings';
 
 export interface Shortage {
@@ -52,9 +53,12 @@ export function shortages(db: Catalogue): Shortage[] {
   ];
 }
 
+/** A count below what is out has left those units out, and would lose them on their return. */
 export function recordCount(
   tx: Tx,
   { itemId, quantity }: { itemId: string; quantity: number },
-): Result<Item, never> {
+): Result<Item, { kind: 'fewerThanOut'; out: number }> {
+  const { out } = itemTally(tx.db, itemId);
+  if (quantity < out) return fail({ kind: 'fewerThanOut', out });
   return ok(countStock(tx, itemId, quantity));
 }

@@ -7,6 +7,7 @@ import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { useRun } from '@/hooks/useWorkspace';
 import { restockText as text } from '@/i18n/check';
 import { common, describeFailure } from '@/i18n/common';
+import { quantityText } from '@/i18n/itemEditor';
 import { Button, CountField, Inline, rules, Sheet, useForm, useToast } from '@/ui';
 
 export function CountSheet({ item, onClose }: { item: Item; onClose(): void }): ReactElement {
@@ -20,7 +21,15 @@ export function CountSheet({ item, onClose }: { item: Item; onClose(): void }): 
     const count = form.validate();
     if (!count) return;
     const saved = run(recordCount, { itemId: item.id, ...count });
-    if (!saved.ok) return form.setError('quantity', describeFailure(saved.failure));
+    if (!saved.ok) {
+      const { failure } = saved;
+      return form.setError(
+        'quantity',
+        failure.kind === 'fewerThanOut'
+          ? quantityText.fewerThanOut(failure.out)
+          : describeFailure(failure),
+      );
+    }
     onClose();
     toast(text.counted(item.title, count.quantity));
   }

@@ -1,9 +1,9 @@
 import { derivedId } from '@/core/ids';
 import { ok } from '@/core/result';
-import { countStock } from '@/core/stock/stock';
 import { createCrew } from '@/testing/crew';
+import { lendOn } from '@/testing/items';
 import { expiringItems } from '../expiry';
-import { shortages } from '../restock';
+import { recordCount, shortages } from '../restock';
 import { warningCounts } from '../warningCounts';
 
 const NOON_4_JANUARY = Date.UTC(2027, 0, 4, 12);
@@ -14,8 +14,17 @@ describe('restock', () => {
     const tape = phone.create('item', { title: 'Tape', quantity: 3, parLevel: 5 });
     phone.create('item', { title: 'Vase', quantity: 0 });
     expect(shortages(phone.db)).toMatchObject([{ item: tape, shortfall: 2, toBuy: 2 }]);
-    phone.must((tx) => ok(countStock(tx, tape.id, 5)), undefined);
+    phone.must(recordCount, { itemId: tape.id, quantity: 5 });
     expect(shortages(phone.db)).toEqual([]);
+  });
+
+  it('refuses a count of the shelf alone while more than that is out', () => {
+    const phone = createCrew().phone();
+    const chair = phone.create('item', { title: 'Chair', quantity: 200, parLevel: 50 });
+    lendOn(phone, chair, { lend: 180 });
+    expect(phone.run(recordCount, { itemId: chair.id, quantity: 20 })).toMatchObject({
+      failure: { kind: 'fewerThanOut', out: 180 },
+    });
   });
 
   it('tells stock that is out from stock that has to be bought', () => {

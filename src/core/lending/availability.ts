@@ -34,6 +34,8 @@ interface Query {
   now: number;
   /** Asks about the days that an extension to this date would add. */
   newDue?: number;
+  /** Asks about units that leave now, even if the session starts later. */
+  outNow?: boolean;
   /** Leaves out the plans made after this. */
   asOf?: Stamp;
 }
@@ -59,9 +61,9 @@ function claimsOf(db: Catalogue, line: BorrowLine, now: number): Claim[] {
 }
 
 export function availabilityOf(db: Catalogue, item: Item, query: Query): Availability {
-  const { session, now, newDue, asOf } = query;
+  const { session, now, newDue, outNow, asOf } = query;
   const due = dueOf(db, session);
-  const from = Math.max(now, newDue === undefined ? session.startAt : due);
+  const from = outNow ? now : Math.max(now, newDue === undefined ? session.startAt : due);
   const claims = openLinesOf(db, item.id)
     .flatMap((line) => (line.sessionId === session.id ? [] : claimsOf(db, line, now)))
     .filter((claim) => claim.from < (newDue ?? due) && claim.to > from)
@@ -97,7 +99,10 @@ export function clashOn(db: Catalogue, line: BorrowLine, query: Query): Clash | 
   const isOver = isClosed(db, session.id) || (newDue ?? dueOf(db, session)) < now;
   if (!item || isOver || stillOut + toLend === 0) return undefined;
   const asOf = stillOut === 0 && newDue === undefined ? planStamp(db, session, line) : undefined;
-  return clashOver(availabilityOf(db, item, { ...query, asOf }), stillOut + toLend);
+  const clash = clashOver(availabilityOf(db, item, { ...query, asOf }), stillOut + toLend);
+  const leftEarly = stillOut > 0 && session.startAt > now && newDue === undefined;
+  if (clash || !leftEarly) return clash;
+  return clashOver(availabilityOf(db, item, { ...query, outNow: true }), stillOut);
 }
 
 export function clashesOf(db: Catalogue, query: Query): Clash[] {

@@ -46,6 +46,16 @@ test('extending 24 past a booking of 190 warns of 14 short and names it', () => 
   expect(clashes(depot.session, wallTime('2026-11-04'))).toEqual([[14, 'Tuesday']]);
 });
 
+test('loading a booking early warns of the one that comes before it', () => {
+  const depot = openDepot();
+  const { book, clashes } = diary(depot);
+  book('Sunday', 180, '2026-11-01', '2026-11-02');
+  const thursday = book('Thursday', 180, '2026-11-05', '2026-11-06');
+  expect(clashes(thursday)).toEqual([]);
+  depot.ana.must(lendPlanned, { sessionId: thursday.id });
+  expect(clashes(thursday)).toEqual([[160, 'Sunday']]);
+});
+
 test('overdue stock counts as still out on any later date', () => {
   const depot = rentChairs(50);
   const { book, clashes } = diary(depot);

@@ -34,7 +34,8 @@ export function LendSheet({ item, replaces = [], onMoved }: MoveSheetProps): Rea
     { qty: rules.count },
   );
   const qty = countSoFar(form.values.qty);
-  const clash = clashOver(availabilityOf(db, item, { session, now }), stillOut - scanned + qty);
+  const availability = availabilityOf(db, item, { session, now, outNow: true });
+  const clash = clashOver(availability, stillOut - scanned + qty);
   const cautions = describeCautions(db, item, now).join(' ');
 
   function save(): void {

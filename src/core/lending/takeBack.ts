@@ -4,6 +4,7 @@ import type { Tx } from '../data/transaction';
 import { derivedId } from '../ids';
 import type { BorrowLine, Movement } from '../records/registry';
 import { fail, ok, type Result } from '../result';
+import { stockOf } from '../stock/stock';
 import { itemTally, stillLost } from '../stock/tally';
 import { liftCondition } from './conditions';
 import type { GroupOutcome, NoUnits, OnLine } from './lend';
@@ -33,19 +34,21 @@ export const takeBack = whileOpen((tx, input: TakeBack): Result<Movement[], Retu
     .map((state) => ({ state, qty: units[state] ?? 0 }))
     .filter(({ qty }) => qty !== 0);
   if (parts.length === 0 || parts.some(({ qty }) => qty < 0)) return fail({ kind: 'noUnits' });
+  const overLent = (): number => stockOf(tx.db, tx.need('item', itemId)).overLent;
+  const overLentBefore = overLent();
   const undone = undoEntries(tx, { entries: replaces, retyped: true });
   if (!undone.ok) return undone;
   const line = findLine(tx.db, sessionId, itemId);
   const out = line ? countsOf(tx.db, line).stillOut : 0;
   if (!line || sumOf(parts, ({ qty }) => qty) > out) return fail({ kind: 'notOut', out });
 
-  return ok(
-    parts.map(({ state, qty }, index) => {
-      if (state !== 'ok') setCondition(tx, { itemId, condition: state });
-      const evidence = index === parts.length - 1 && { note, photoId };
-      return move(tx, line, { kind: state === 'ok' ? 'return' : state, qty, ...evidence });
-    }),
-  );
+  const movements = parts.map(({ state, qty }, index) => {
+    if (state !== 'ok') setCondition(tx, { itemId, condition: state });
+    const evidence = index === parts.length - 1 && { note, photoId };
+    return move(tx, line, { kind: state === 'ok' ? 'return' : state, qty, ...evidence });
+  });
+  // A retyped return may take off the shelf units that have since left it.
+  return overLent() > overLentBefore ? fail({ kind: 'lentAgain' }) : ok(movements);
 });
 
 export function splitOf(movements: readonly Movement[]): Required<ReturnSplit> {

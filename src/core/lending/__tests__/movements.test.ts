@@ -144,6 +144,15 @@ describe('undo', () => {
     expect(ana.run(undoEntries, { entries: movements })).toEqual(refusal('lentAgain'));
   });
 
+  test('a return cannot be retyped as fewer than have been lent again', () => {
+    const { ana, chair, chairs, start } = rentChairs(200);
+    const replaces = ana.must(takeBack, { ...chairs, units: { ok: 200 } });
+    start({ lent: [[chair, 150]] });
+    const retype = (units) => ana.run(takeBack, { ...chairs, units, replaces });
+    expect(retype({ ok: 149 })).toEqual(refusal('lentAgain'));
+    expect(retype({ ok: 150 }).ok).toBe(true);
+  });
+
   test('a lend whose units are back cannot be undone', () => {
     const { ana, session, sessionId } = rentChairs(10);
     const [lent] = timelineOf(ana.db, session);

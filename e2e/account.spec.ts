@@ -1,9 +1,9 @@
 import { settingsOf } from '@/core/catalogue/organisation';
 import { listLive } from '@/core/data/catalogue';
 import { signInByCode } from './support/account';
+import { button } from './support/items';
 import { expect, expectAccessible, test } from './support/test';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const titles = async (team) => listLive(await team.read(), 'item').map(({ title }) => title);
 
 async function addItem(page, title, code = '') {

@@ -1,3 +1,4 @@
+import { choosePhotos } from './support/files';
 import { getLive, listLive } from '@/core/data/catalogue';
 import { lend } from '@/core/lending/lend';
 import { startSession } from '@/core/lending/lifecycle';
@@ -20,11 +21,7 @@ test('a kit is made, photographed, filled and labelled offline', async ({ team, 
   await button(page, /^Location/).click();
   await button(page, /^Warehouse, unit/).click();
   await button(page, /^Bay 1, bay/).click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photo').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'arch.png', mimeType: 'image/png', buffer: await page.screenshot() });
+  await choosePhotos(page, await page.screenshot({ type: 'jpeg' }));
   await expect(button(page, /^Photo 1/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save').click();

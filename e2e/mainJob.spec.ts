@@ -3,7 +3,8 @@ import { signInByCode } from './support/account';
 import type { Device } from './support/device';
 import { button, itemRow } from './support/items';
 import { expectShown, fill, openTab, press } from './support/lending';
-import { choosePhotos, sizeOf } from './support/photos';
+import { sizeOf } from './support/photos';
+import { choosePhotos } from './support/files';
 import { expect, test } from './support/test';
 
 const EMAIL = 'owner@example.com';

@@ -1,6 +1,7 @@
 import { listLive } from '@/core/data/catalogue';
 import { pdfOf, uploadManual } from '@/testing/manuals';
-import { expectPdfPage, giveFile } from './support/attachments';
+import { expectPdfPage } from './support/attachments';
+import { giveFile } from './support/files';
 import { button, textbox } from './support/items';
 import { expect, expectAccessible, test } from './support/test';
 

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { listLive } from '@/core/data/catalogue';
-import { choosePhotos, sizeOf } from './support/photos';
+import { sizeOf } from './support/photos';
+import { choosePhotos } from './support/files';
 import { expect, expectAccessible, test } from './support/test';
 
 const plain = (width: number, height: number, background: string) =>

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { listLive } from '@/core/data/catalogue';
 import { sortByText } from '@/core/text/fold';
 import { photographed, tillRoll } from '@/testing/printedPhotos';
-import { giveFile } from './support/attachments';
+import { giveFile } from './support/files';
 import { button, itemRow } from './support/items';
 import { expect, expectAccessible, test } from './support/test';
 

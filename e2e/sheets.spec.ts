@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { listLive } from '@/core/data/catalogue';
 import { button } from './support/items';
-import { chooseSpreadsheet } from './support/sheets';
+import { chooseSpreadsheet } from './support/files';
 import { expect, expectAccessible, test } from './support/test';
 
 const STOCK = [

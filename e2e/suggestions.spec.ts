@@ -1,6 +1,6 @@
 import { listLive } from '@/core/data/catalogue';
 import { photographed, printed } from '@/testing/printedPhotos';
-import { giveFile } from './support/attachments';
+import { giveFile } from './support/files';
 import { button, textbox } from './support/items';
 import { expect, expectAccessible, test } from './support/test';
 

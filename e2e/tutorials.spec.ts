@@ -1,7 +1,8 @@
 import { listLive } from '@/core/data/catalogue';
 import { pdfOf, uploadManual } from '@/testing/manuals';
 import { photographed, printed } from '@/testing/printedPhotos';
-import { expectPdfPage, giveFile } from './support/attachments';
+import { expectPdfPage } from './support/attachments';
+import { giveFile } from './support/files';
 import { button, itemRow, textbox } from './support/items';
 import { expect, expectAccessible, test } from './support/test';
 

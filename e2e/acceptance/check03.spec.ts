@@ -1,3 +1,4 @@
+import { choosePhotos } from '../support/files';
 import { expect, test } from '../support/test';
 
 test('check 3: an item with a photo appears at once offline, and reaches a second device later', async ({
@@ -11,9 +12,7 @@ test('check 3: an item with a photo appears at once offline, and reaches a secon
 
   await page.getByRole('button', { name: 'Add item' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Brass lantern');
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose photo' }).click();
-  await (await chooser).setFiles('assets/icon.png');
+  await choosePhotos(page, await page.screenshot({ type: 'jpeg' }));
   await expect(page.getByRole('button', { name: 'Photo 1' })).toBeVisible();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByRole('button', { name: /^Brass lantern/ }).locator('img')).toBeAttached();

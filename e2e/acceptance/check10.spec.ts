@@ -1,5 +1,5 @@
 import { photographed, printed } from '@/testing/printedPhotos';
-import { giveFile } from '../support/attachments';
+import { giveFile } from '../support/files';
 import { button, textbox } from '../support/items';
 import { expect, test } from '../support/test';
 

@@ -33,7 +33,7 @@ const photoOf = (picture: string): string => fileId(`${picture}.jpg`);
 
 /** Makes the organisation through the server's own routes, on a clock that starts weeks ago. */
 export async function seedDemo(dataDir: string): Promise<void> {
-  const timeZone = moment.tz.guess();
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const today = calendarDate(Date.now(), timeZone);
   const at = (day: number, hour: number): number =>
     moment.tz(today, timeZone).add(day, 'days').hour(hour).valueOf();

@@ -81,7 +81,7 @@ export function describeFailure(failure: SharedFailure): string {
 }
 
 /** `borrowerName` gives `borrower name`. */
-export function spellOut(name: string): string {
+function spellOut(name: string): string {
   return name.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
 }
 

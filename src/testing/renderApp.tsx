@@ -70,3 +70,7 @@ export async function renderApp({
       fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { data, type: 'qr' }),
   };
 }
+
+export async function press(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}

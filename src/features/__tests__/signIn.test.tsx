@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '@/testing/renderApp';
+import { press, renderApp } from '@/testing/renderApp';
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a phone asks for its server, and names what is wrong beside each field', async () => {
   await renderApp({ role: null });

@@ -1,8 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ensurePlace } from '@/core/storage/paths';
-import { renderApp } from '@/testing/renderApp';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+import { press, renderApp } from '@/testing/renderApp';
 
 async function openUnitMenu(path: string[], role?) {
   await renderApp({

@@ -1,8 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLive, listLive } from '@/core/data/catalogue';
-import { renderApp } from '@/testing/renderApp';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+import { press, renderApp } from '@/testing/renderApp';
 
 test('check 3: an item with a photo appears at once offline, and reaches a second device later', async () => {
   const { host, team } = await renderApp();

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pdfOf, uploadManual } from '@/testing/manuals';
-import { renderApp } from '@/testing/renderApp';
+import { press, renderApp } from '@/testing/renderApp';
 
 // No WebView runs here. This follows the PDF as far as the viewer's page, which browser tests draw.
 const mockSent = [];
@@ -24,7 +24,6 @@ jest.mock('react-native-webview', () => {
 });
 
 const pdf = pdfOf(3);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const viewerSays = async (message) =>
   fireEvent(await screen.findByTestId('viewer'), 'message', {
     nativeEvent: { data: JSON.stringify(message) },

@@ -1,15 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { findByCode } from '@/core/catalogue/codes';
-import { renderApp } from '@/testing/renderApp';
+import { press, renderApp } from '@/testing/renderApp';
 
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/labels.pdf' })),
   printAsync: jest.fn(async () => undefined),
 }));
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 const chair = { title: 'Chair', quantity: 10, qrCode: 'S-100' };
 

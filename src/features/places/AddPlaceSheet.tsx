@@ -61,7 +61,12 @@ export function AddPlaceSheet({
       footer={
         <Inline wrap>
           {several && (
-            <Button label={text.addAnother} variant="secondary" grow onPress={() => add(startNext)} />
+            <Button
+              label={text.addAnother}
+              variant="secondary"
+              grow
+              onPress={() => add(startNext)}
+            />
           )}
           <Button label={common.add} grow onPress={() => add(onClose)} />
         </Inline>

@@ -22,7 +22,12 @@ export function PlaceNameFields({ form, kinds, hint, onKind, onSubmit }: Props):
   return (
     <>
       {kinds.length > 1 && (
-        <ChoiceField label={text.kind} options={kindOptions(kinds)} value={kind} onChange={onKind} />
+        <ChoiceField
+          label={text.kind}
+          options={kindOptions(kinds)}
+          value={kind}
+          onChange={onKind}
+        />
       )}
       <TextField
         {...form.field('name')}

@@ -128,7 +128,7 @@ export function rowReader(
       }
     }
     read.extras.push(...each(extras, (cell, source) => noteOf(source, cell)));
-    read.id = each(ids, textOf)[0]?.toLowerCase();
+    read.id = each(ids, textOf)[0];
     read.fingerprint = each(fingerprints, textOf).find(isFingerprint);
 
     if (read.values.title === null) read.causes.unshift({ kind: 'noTitle' });

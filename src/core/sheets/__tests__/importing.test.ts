@@ -1,4 +1,5 @@
 import { listLive } from '@/core/data/catalogue';
+import { ok } from '@/core/result';
 import { createCrew, type Phone } from '@/testing/crew';
 import { editOn, lendOn } from '@/testing/items';
 import { catalogueValues, importOn, planOf, runnerOn } from '@/testing/sheets';
@@ -60,6 +61,14 @@ describe('importing', () => {
       await importOn(phone, `Item,Colour,Qty ${rows}`.replaceAll(' ', '\nCloth,'));
     }
     expect(catalogueValues(phone.db).map(({ quantity }) => quantity)).toEqual(counts);
+  });
+
+  test('a row finds an item whose id another program wrote in capitals', async () => {
+    const phone = createCrew().phone();
+    const id = '0B0F3C1E-6F0A-4D53-9C58-3F1F6A2F7D11';
+    phone.run((tx) => ok(tx.create('item', { title: 'Chair', quantity: 9 }, id)), undefined);
+    await importOn(phone, `Item,ID\nGold chair,${id}`);
+    expect(catalogueValues(phone.db)).toMatchObject([{ title: 'Gold chair', quantity: 9 }]);
   });
 
   test('a row finds its item by code, and its empty cells clear nothing', async () => {

@@ -67,8 +67,10 @@ function findTotals({ headings, rows }: List, sections: Map<TableRow, Section>):
   for (const row of rows) {
     const label = labelOf(row);
     const figures = headings.map((_, at) => figureOf(row.cells[at]));
+    // Neighbours often share a figure, so the total of a single row has to repeat them all.
     const addsUp = ({ rows: count, sums }: typeof whole): boolean =>
-      count + totals.size > 1 && sums.some((sum, at) => sum > 0 && sum === figures[at]);
+      sums.some((sum, at) => sum > 0 && sum === figures[at]) &&
+      (count > 1 || (totals.size > 0 && figures.every((one, at) => !one || one === sums[at])));
     const isTotal =
       SUBTOTAL.test(label) ||
       (TOTAL.test(label) &&

@@ -36,6 +36,11 @@ test.each([
   expect(unwrap(await openFile(file))[0].passedOver).toEqual(passedOver);
 });
 
+test('an item is no total for having its neighbour’s price', async () => {
+  const file = 'Item,Qty,Cost\nPole,4,9\nSubtotal poles,4\nTripod,2,50\nTotal station,1,50';
+  expect(await itemsOf(file)).toHaveLength(3);
+});
+
 test.each([
   'Tripod,1\nTotal station,1',
   'Tripod,2\nLevel,3\nTotal station,1',

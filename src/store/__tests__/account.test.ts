@@ -144,6 +144,32 @@ test('a sync that crosses a change of organisation does not sign the user out', 
   expect(ben.list('organisation')).toMatchObject([{ name: 'Side line' }]);
 });
 
+test('a change of organisation whose reply is lost is followed, with no new sign-in', async () => {
+  const { ben } = await openRig();
+  ben.network = (path, send) =>
+    path === '/orgs' ? send().then(() => Promise.reject(new Error('No signal'))) : send();
+  await ben.manager.createOrganisation({ name: 'Side line' });
+  await ben.workspace.syncNow();
+  await pass();
+  expect(ben.state.phase).toBe('active');
+  expect(ben.list('organisation')).toMatchObject([{ name: 'Side line' }]);
+});
+
+test('a slow reply about the account does not undo a change of organisation', async () => {
+  const { ben } = await openRig();
+  ben.network = async (_path, send) => {
+    ben.mendNetwork();
+    const response = await send();
+    await ben.manager.createOrganisation({ name: 'Side line' });
+    return response;
+  };
+  const { orgId } = ben.state.account;
+  await ben.manager.refresh();
+  expect(ben.state.account.orgId).not.toBe(orgId);
+  await pass();
+  expect(ben.list('organisation')).toMatchObject([{ name: 'Side line' }]);
+});
+
 test('storage that cannot be read is reported and left alone, and a second try opens it', async () => {
   const { ana } = await openRig();
   await ana.setOnline(false);

@@ -108,12 +108,13 @@ export function createAccountManager(host: Host): AccountManager {
     return enter(() => vault.write(signIn).then(() => signIn), expired);
   }
 
-  /** A workspace also gets a 401 while its token is being moved to another organisation. */
+  /** A workspace also gets a 401 once its token has moved to another organisation. */
   async function expire(workspace: Workspace): Promise<void> {
+    const isOpen = (): boolean => state.phase === 'active' && state.workspace === workspace;
     await Promise.all([turn, ...updates]);
-    if (current && state.phase === 'active' && state.workspace === workspace) {
-      await change({ ...current, token: null }, true);
-    }
+    // The reply that told of the move may have been lost.
+    if (isOpen()) await update('/auth/me');
+    if (current && isOpen()) await change({ ...current, token: null }, true);
   }
 
   function update(path: string, body?: object): Outcome {
@@ -132,7 +133,10 @@ export function createAccountManager(host: Host): AccountManager {
       body,
       reply: accountReply,
     });
+    await turn;
     if (current?.token !== signIn.token) return fail({ kind: 'signedOut' });
+    // A reading from before a change of organisation would undo it.
+    if (!body && current.account.orgId !== signIn.account.orgId) return result;
     if (result.ok) {
       // A removed member stays with the locked copy, where their unsent work is.
       const orgId = result.value.orgId ?? signIn.account.orgId;

@@ -9,6 +9,7 @@ export const tabText = {
 export const shellText = {
   light: { green: 'Synced', amber: 'Waiting to sync', red: 'Sync needs attention' },
   firstSync: 'Downloading your catalogue…',
+  firstSyncPaused: 'Your catalogue is not all here yet. The rest comes with a connection.',
   saveFailed: {
     title: 'Not saved on this device',
     message: 'Your latest changes could not be stored. Free some space, and keep the app open.',

@@ -43,8 +43,6 @@ export const syncText = {
   needsAttention: 'Needs attention',
   waiting: 'Waiting to be sent',
   fileWaits: 'Waiting to upload',
-  uploadKept: 'The file is kept on this device until it uploads.',
-  retryUpload: 'Upload failed — retry',
   change({
     type,
     create,
@@ -55,6 +53,25 @@ export const syncText = {
     fields: Record<string, unknown>;
   }): string {
     return `${recordNames[type]} ${fields.deleted ? 'deleted' : create ? 'added' : 'changed'}`;
+  },
+};
+
+const uploadFaults: Record<string, string> = {
+  file_gone: 'The file is no longer on this device. Attach it again.',
+  too_large: 'It is too large for the server.',
+  unsupported_file: 'The server does not take this kind of file.',
+  offline: 'The transfer kept breaking off. Try a better connection, or a smaller file.',
+};
+
+export const uploadText = {
+  reason: (lastError: string | null): string =>
+    uploadFaults[lastError ?? ''] ?? 'The server could not store it. It is kept on this device.',
+  retry: 'Upload failed — retry',
+  abandon: {
+    title: 'Stop trying to upload?',
+    message: 'Your team will not get this file unless you attach it again.',
+    confirmLabel: 'Stop trying',
+    danger: true,
   },
 };
 

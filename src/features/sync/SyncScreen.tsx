@@ -8,14 +8,16 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useStoreSelector, useWorkspace } from '@/hooks/useWorkspace';
 import { syncText as text } from '@/i18n/sync';
 import { selectRefusals, selectUploads } from '@/store/selectors';
-import type { Refusal, RootState } from '@/store/state';
-import { Button, List, Notice, Row, SectionHeading } from '@/ui';
+import type { PendingJob, Refusal, RootState } from '@/store/state';
+import { Button, List, Row, SectionHeading } from '@/ui';
+import { FailedUpload } from './FailedUpload';
 import { RefusedChange } from './RefusalNotice';
 import { subjectOf } from './subjectOf';
 import { SyncSummary } from './SyncSummary';
 
 type Line = { id: string } & (
-  | { kind: 'heading' | 'upload' | 'failedUpload' }
+  | { kind: 'heading' | 'upload' }
+  | { kind: 'failedUpload'; job: PendingJob }
   | { kind: 'refusal'; refusal: Refusal }
   | { kind: 'change'; change: Change }
 );
@@ -28,7 +30,7 @@ const selectLines = createSelector(
   (refusals, { pending, failed }, queue) => [
     ...section(text.needsAttention, [
       ...refusals.map((refusal): Line => ({ kind: 'refusal', id: refusal.id, refusal })),
-      ...failed.map(({ id }): Line => ({ kind: 'failedUpload', id })),
+      ...failed.map((job): Line => ({ kind: 'failedUpload', id: job.id, job })),
     ]),
     ...section(text.waiting, [
       ...pending.map(({ id }): Line => ({ kind: 'upload', id })),
@@ -40,7 +42,7 @@ const selectLines = createSelector(
 export function SyncScreen(): ReactElement {
   const router = useRouter();
   const db = useCatalogue();
-  const { jobs, syncNow } = useWorkspace();
+  const { syncNow } = useWorkspace();
   const lines = useStoreSelector(selectLines);
   const [syncing, setSyncing] = useState(false);
 
@@ -58,16 +60,7 @@ export function SyncScreen(): ReactElement {
       case 'refusal':
         return <RefusedChange refusal={line.refusal} />;
       case 'failedUpload':
-        return (
-          <Notice
-            tone="red"
-            title={fileName()}
-            message={text.uploadKept}
-            actions={[
-              { label: text.retryUpload, icon: 'refresh', onPress: () => jobs.retry(line.id) },
-            ]}
-          />
-        );
+        return <FailedUpload job={line.job} name={fileName()} />;
       case 'upload':
         return <Row icon="cloud-upload-outline" title={fileName()} meta={text.fileWaits} />;
       case 'change': {

@@ -31,6 +31,8 @@ export interface Jobs extends Omit<Worker, 'idle'> {
   }): Promise<Result<string, { kind: 'cannotStore' }>>;
   /** Gives a failed job its attempts back. */
   retry(id: string): Promise<void>;
+  /** Gives up on an upload. The file stays on this device alone. */
+  abandonUpload(id: string): void;
   /** Forgets a receipt and its photo. */
   dismissReceipt(id: string): void;
 }
@@ -133,6 +135,7 @@ export function createJobs(device: Device, api: Api, files: FileStore): Jobs {
       pauses.forget(id);
       return poke();
     },
+    abandonUpload: (id) => void dispatch(jobChanged([id, undefined])),
     dismissReceipt(id) {
       const job = find(id);
       if (job?.type !== 'receipt') return;

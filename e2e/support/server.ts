@@ -1,8 +1,4 @@
-import { expect } from '@playwright/test';
-import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
-import { projectRoot } from '../../scripts/expo';
+import { spawnServer } from '@/testing/serverProcess';
 import { webDir } from '../../scripts/web/build';
 
 export const LOOPBACK = '127.0.0.1';
@@ -19,57 +15,22 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, LOOPBACK);
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
 export async function startServer(
   dataDir: string,
   settings: Record<string, string> = {},
 ): Promise<Server> {
-  const port = await freePort();
-  const url = `http://${LOOPBACK}:${port}`;
-  // Nothing is inherited, so a developer's own database or mail settings are never used.
-  const env = { HOST: LOOPBACK, PORT: String(port), DATA_DIR: dataDir, WEB_DIR: webDir };
-  let child: ChildProcess;
-  let exited: Promise<unknown>;
-  let output = '';
-
-  const server: Server = {
+  const env = { HOST: LOOPBACK, DATA_DIR: dataDir, WEB_DIR: webDir, ...settings };
+  let running = await spawnServer(env);
+  const { url } = running;
+  return {
     url,
     dataDir,
-    async codeFor(email) {
-      const lead = `Sign-in code for ${email}: `;
-      await expect.poll(() => output).toContain(lead);
-      const code = output.slice(output.lastIndexOf(lead) + lead.length).slice(0, 6);
-      output = output.replaceAll(lead, '');
-      return code;
-    },
+    codeFor: (email) => running.codeFor(email),
     async start() {
-      child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
-        cwd: projectRoot,
-        env: { ...env, ...settings, NODE_ENV: 'production' },
-      });
-      exited = once(child, 'exit');
-      for (const stream of [child.stdout, child.stderr]) {
-        stream?.on('data', (chunk) => (output += chunk));
-      }
-      const health = (): Promise<number | string> =>
-        fetch(`${url}/health`).then(
-          ({ status }) => status,
-          () => output,
-        );
-      await expect.poll(health, { intervals: [100], timeout: 60_000 }).toBe(200);
+      running = await spawnServer({ ...env, PORT: new URL(url).port });
     },
     async stop() {
-      child.kill('SIGKILL');
-      await exited;
+      await running.stop('SIGKILL');
     },
   };
-  await server.start();
-  return server;
 }

@@ -16,7 +16,7 @@ interface CommandProcess {
 export interface ServerProcess extends CommandProcess {
   url: string;
   request(path: string, init?: RequestInit): Promise<Response>;
-  /** Waits for the next sign-in code that the console shows for this address. */
+  /** Waits until the console shows an unread code for this address, and gives the newest. */
   codeFor(email: string): Promise<string>;
 }
 
@@ -63,12 +63,15 @@ export async function spawnServer(settings: Settings): Promise<ServerProcess> {
     ...command,
     url,
     request: (path, init) => fetch(url + path, init),
-    codeFor(email) {
-      const nth = (codesRead.get(email) ?? 0) + 1;
-      codesRead.set(email, nth);
-      return command.printed(
-        (output) => output.split(`Sign-in code for ${email}: `)[nth]?.match(/^\d{6}/)?.[0],
-      );
-    },
+    codeFor: (email) =>
+      command.printed((output) => {
+        const sent = output.split(`Sign-in code for ${email}: `).slice(1);
+        const code = sent
+          .slice(codesRead.get(email))
+          .at(-1)
+          ?.match(/^\d{6}/)?.[0];
+        if (code) codesRead.set(email, sent.length);
+        return code;
+      }),
   };
 }

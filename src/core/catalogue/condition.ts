@@ -1,5 +1,8 @@
+import { compareStamps } from '../clock';
+import type { Catalogue } from '../data/catalogue';
+import { groupBy } from '../data/indexes';
 import type { Tx } from '../data/transaction';
-import type { Condition } from '../records/registry';
+import type { Condition, RecordOf } from '../records/registry';
 import { ok, type Result } from '../result';
 
 /** Every change of condition goes through here, so that each one is in the item's history. */
@@ -11,4 +14,11 @@ export function setCondition(
   tx.edit('item', itemId, { condition }, { force: true });
   if (from !== condition) tx.create('conditionEvent', { itemId, from, to: condition, at: tx.now });
   return ok();
+}
+
+const eventsOf = groupBy('conditionEvent', ({ itemId }) => itemId);
+
+/** The latest change first. */
+export function conditionHistory(db: Catalogue, itemId: string): RecordOf<'conditionEvent'>[] {
+  return [...eventsOf(db, itemId)].sort((a, b) => compareStamps(b.born, a.born));
 }

@@ -2,6 +2,7 @@ import { itemsIn } from '../catalogue/places';
 import type { Tx } from '../data/transaction';
 import type { BorrowLine, Item, Movement } from '../records/registry';
 import { fail, ok, type Result } from '../result';
+import { lostSinceOk } from '../stock/losses';
 import { stockOf } from '../stock/stock';
 import { sortByText } from '../text/fold';
 import { whileOpen, type OnSession } from './lifecycle';
@@ -65,15 +66,20 @@ function contentsOf(tx: Tx, containerId: string): Item[] {
   return sortByText(itemsIn(tx.db, containerId), ({ title }) => title);
 }
 
+/** Lost units belong in the kit until a count or a write-off, so the crew is told of them. */
+function fullSetOf({ db }: Tx, item: Item): number {
+  const { quantity } = stockOf(db, item);
+  const { missing, broken } = lostSinceOk(db, item.id);
+  return Math.max(quantity, Math.min(item.quantity, quantity + missing + broken));
+}
+
 /** Lends all that a box or kit holds, or as much of it as the session has planned. */
 export const lendContainer = whileOpen(
   (tx, { sessionId, containerId }: OnSession & { containerId: string }) => {
     const wanted = contentsOf(tx, containerId).map((item) => {
       const line = findLine(tx.db, sessionId, item.id);
       if (line?.qtyPlanned) return { item, qty: countsOf(tx.db, line).toLend };
-      // Units lost since the last count still belong in the kit, so the crew is told of them.
-      const complete = Math.max(item.quantity, stockOf(tx.db, item).quantity);
-      return { item, qty: complete - (line ? countsOf(tx.db, line).stillOut : 0) };
+      return { item, qty: fullSetOf(tx, item) - (line ? countsOf(tx.db, line).stillOut : 0) };
     });
     return lendWhatIsThere(tx, sessionId, wanted, containerId);
   },

@@ -3,7 +3,7 @@ import { getRecord, type Catalogue } from '../data/catalogue';
 import type { Tx } from '../data/transaction';
 import type { BorrowSession, Container, Item, Movement } from '../records/registry';
 import { ok, type Result } from '../result';
-import { stockOf } from '../stock/stock';
+import { lostSinceOk } from '../stock/losses';
 import { expiryWarning, expiryWindow } from '../stock/warnings';
 import { movementsOf, standing } from './entries';
 import { lend, lendContainer, type GroupOutcome, type LendFailure } from './lend';
@@ -101,7 +101,10 @@ export function likelyMode(db: Catalogue, session: BorrowSession, now: number): 
 export function cautionsFor(db: Catalogue, item: Item, now: number): Caution[] {
   const { condition } = item;
   const cautions: Caution[] = [];
-  if (condition === 'damaged' || (condition !== 'ok' && stockOf(db, item)[condition] === 0)) {
+  if (
+    condition === 'damaged' ||
+    (condition !== 'ok' && lostSinceOk(db, item.id)[condition] === 0)
+  ) {
     cautions.push(condition);
   }
   if (expiryWarning(item, expiryWindow(db, now)) === 'expired') cautions.push('expired');

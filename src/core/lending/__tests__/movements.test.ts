@@ -1,5 +1,6 @@
 import { setCondition } from '@/core/catalogue/condition';
 import { listLive } from '@/core/data/catalogue';
+import { faultsOf } from '@/core/items/faults';
 import { ok } from '@/core/result';
 import { countStock } from '@/core/stock/stock';
 import { editOn } from '@/testing/items';
@@ -108,6 +109,31 @@ describe('losses', () => {
     expect(itemOn(ana, chair).condition).toBe('ok');
     expect(stockOn(ana, chair).available).toBe(200);
     expect(historyOf(ana.db, chair.id)).toMatchObject({ current: [], past: [{}], losses: [] });
+  });
+
+  test('what was written off by setting OK is no part of the next fault', () => {
+    const { ana, chair, chairs } = rentChairs(180);
+    const faults = () => faultsOf(ana.db, itemOn(ana, chair));
+    ana.must(takeBack, { ...chairs, units: { missing: 30 } });
+    ana.must(setCondition, { itemId: chair.id, condition: 'ok' });
+    const [loss] = ana.must(takeBack, { ...chairs, units: { missing: 1 } });
+    expect(faults()).toEqual([{ condition: 'missing', units: 1 }]);
+    const found = ana.must(recover, { lossId: loss.id, qty: 1 });
+    expect(faults()).toEqual([]);
+    ana.must(undoEntries, { entries: [found] });
+    expect(faults()).toEqual([{ condition: 'missing', units: 1 }]);
+    expect(stockOn(ana, chair).quantity).toBe(169);
+  });
+
+  test('a kit is short of a lost part until that is written off', () => {
+    const { ana, kit, clamp, start } = openDepot();
+    const { sessionId } = start({ lent: [[clamp, 1]] });
+    ana.must(takeBack, { sessionId, itemId: clamp.id, units: { missing: 1 } });
+    const arch = { sessionId, containerId: kit.id };
+    expect(ana.must(lendContainer, arch).short).toMatchObject([{ qty: 1 }]);
+    ana.must(returnAll, { sessionId });
+    ana.must(setCondition, { itemId: clamp.id, condition: 'ok' });
+    expect(ana.must(lendContainer, arch).short).toEqual([]);
   });
 
   test('a loss that the counting phone had not heard of still comes off', () => {

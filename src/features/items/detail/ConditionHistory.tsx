@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { conditionHistory } from '@/core/catalogue/condition';
 import { memberOf, settingsOf } from '@/core/catalogue/organisation';
 import type { Catalogue } from '@/core/data/catalogue';
 import { formatInstant } from '@/core/dates';
-import { conditionHistory } from '@/core/items/faults';
 import { detailText as text } from '@/i18n/itemDetail';
 import { conditionNames } from '@/i18n/items';
 import { Group, Row } from '@/ui';

@@ -162,6 +162,7 @@ export const itemLendingText = {
 export const lossText = {
   title: 'Missing and broken',
   note: 'These units are out of stock until they are found or repaired.',
+  showAll: (count: number): string => `Show all ${formatCount(count)}`,
   recover: { missing: 'Mark found', broken: 'Mark repaired' },
   howMany: { missing: 'Units found', broken: 'Units repaired' },
   confirm: 'Put back in stock',

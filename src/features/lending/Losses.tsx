@@ -10,6 +10,8 @@ import { explain } from './failures';
 import { useLedger } from './useLedger';
 import { dayOf, titleOf } from './wording';
 
+const SHOWN_AT_FIRST = 5;
+
 interface Props {
   db: Catalogue;
   losses: readonly Movement[];
@@ -20,10 +22,12 @@ interface Props {
 const stateOf = ({ kind }: Movement): 'missing' | 'broken' =>
   kind === 'missing' ? 'missing' : 'broken';
 
-/** Units that left the stock, each with its way back. */
+/** Units that left the stock, each with its way back. Most never return, so older ones fold away. */
 export function Losses({ db, losses, naming }: Props): ReactElement | null {
   const [chosen, setChosen] = useState<Movement>();
+  const [most, setMost] = useState(SHOWN_AT_FIRST);
   if (losses.length === 0) return null;
+  const showAll = { label: lossText.showAll(losses.length), onPress: () => setMost(Infinity) };
 
   function renderLoss(loss: Movement): ReactElement {
     const session = getRecord(db, 'borrowSession', loss.sessionId);
@@ -50,8 +54,12 @@ export function Losses({ db, losses, naming }: Props): ReactElement | null {
 
   return (
     <>
-      <Group title={lossText.title} note={lossText.note}>
-        {losses.map(renderLoss)}
+      <Group
+        title={lossText.title}
+        note={lossText.note}
+        action={losses.length > most ? showAll : undefined}
+      >
+        {losses.slice(-most).map(renderLoss)}
       </Group>
       {chosen && <RecoverSheet db={db} loss={chosen} onClose={() => setChosen(undefined)} />}
     </>

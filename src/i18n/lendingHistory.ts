@@ -58,8 +58,9 @@ export const attentionText = {
   overReturned: {
     title: 'More came back than went out',
     message: 'Either a return was recorded twice, or some units went out unrecorded.',
-    line: (title: string, lent: number, excess: number): string =>
-      `${title}: ${formatCount(lent)} lent, ${formatCount(lent + excess)} checked in`,
+    line: (title: string, counts: string): string => `${title}: ${counts}`,
+    missingGoFirst:
+      'Removing the extra returns clears the missing units first. If they really are missing, undo the wrong return in the session’s history.',
     mistake: 'Remove the extra returns',
     happened: 'More went out',
   },

@@ -1,11 +1,12 @@
 import type { Catalogue } from '@/core/data/catalogue';
 import { newestOf, type Flag, type Verdict } from '@/core/lending/attention';
 import type { Entry } from '@/core/lending/entries';
-import { countsOf } from '@/core/lending/lines';
+import type { BorrowLine } from '@/core/records/registry';
+import { lineTally } from '@/core/stock/tally';
 import { countText, firstFew, joinParts } from '@/i18n/lending';
 import { attentionText as text } from '@/i18n/lendingHistory';
 import { describeEntries, whoAndWhen } from '../history/describe';
-import { dayOf, titleOf } from '../wording';
+import { dayOf, describeCounts, describeHarm, titleOf } from '../wording';
 
 interface FlagWording extends Record<Verdict, string> {
   title: string;
@@ -35,15 +36,23 @@ function describeDuplicate(
   return { ...text.extension, mistake, evidence };
 }
 
+function describeOverReturned(db: Catalogue, lines: readonly BorrowLine[]): FlagWording {
+  const wording = text.overReturned;
+  const facts = lines.map((line) => {
+    const counts = joinParts(describeCounts(db, line), ...describeHarm(lineTally(db, line.id)));
+    return wording.line(titleOf(db, line), counts);
+  });
+  const anyMissing = lines.some(({ id }) => lineTally(db, id).missing > 0);
+  return {
+    ...wording,
+    message: anyMissing ? `${wording.message} ${wording.missingGoFirst}` : wording.message,
+    evidence: firstFew(facts).map((fact) => ({ fact })),
+  };
+}
+
 export function describeFlag(db: Catalogue, flag: Flag): FlagWording {
   if (flag.kind === 'duplicate') return describeDuplicate(db, flag);
-  if (flag.kind === 'overReturned') {
-    const lines = flag.lines.map((line) => {
-      const { qtyOut, excess } = countsOf(db, line);
-      return text.overReturned.line(titleOf(db, line), qtyOut, excess);
-    });
-    return { ...text.overReturned, evidence: firstFew(lines).map((fact) => ({ fact })) };
-  }
+  if (flag.kind === 'overReturned') return describeOverReturned(db, flag.lines);
   const { item, qty, by, holdings } = flag;
   return {
     title: text.overLent.title(item.title, by),

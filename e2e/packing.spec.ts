@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { addPackingRows } from '@/core/packing/rows';
 import type { Team } from '@/testing/team';
 import { button, textbox } from './support/items';
+import { typeCode } from './support/lending';
 import { expect, expectAccessible, test } from './support/test';
 
 const line = (page: Page, title: string): Locator =>
@@ -107,7 +108,7 @@ test('scanning ticks an item once, adds what a box holds, and can be undone', as
   await expect(progress(page)).toHaveAccessibleName('1/3 packed');
   await phone.showCode(null);
   await expectTyped('Lamp', 'Lamp is already packed');
-  await expectTyped('nonsense', 'No item or container has this code');
+  await expectTyped('nonsense', 'Nothing has the code nonsense');
   await expectTyped('BOX-1', '1 item was not on the list and has been added');
   await expect(progress(page)).toHaveAccessibleName('2/4 packed');
   await expectAccessible(page);
@@ -116,6 +117,15 @@ test('scanning ticks an item once, adds what a box holds, and can be undone', as
   await button(page, 'Back').click();
   await expect(line(page, 'Lamp')).toBeChecked();
   await expect(progress(page)).toHaveAccessibleName('1/3 packed');
+});
+
+test('a near code is packed only once it is chosen', async ({ team, openDevice }) => {
+  await team.create('item', { title: 'Vase', quantity: 1, qrCode: '4417' });
+  const { page } = await openDevice({ user: team.admin, path: `${await ceremonyList(team)}/scan` });
+  await typeCode(page, '00004417');
+  await button(page, 'Vase, Item · 4417').click();
+  await expect(page.getByText(/^Packed Vase/)).toBeVisible();
+  await expect(progress(page)).toHaveAccessibleName('1/4 packed');
 });
 
 test('a deleted list comes back with its ticks', async ({ team, openDevice }) => {

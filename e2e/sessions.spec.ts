@@ -90,7 +90,7 @@ test('the scanner counts a resting label once, warns, offers a near code and und
   await expect(button(page, /^2 × Chair/)).toBeVisible();
 
   await typeCode(page, '00004417');
-  await press(page, '4417: Fog fluid');
+  await press(page, 'Fog fluid, Item · 4417');
   await expectShown(page, 'Fog fluid has expired.');
   await press(page, 'Undo last');
   await expectShown(page, 'Lent just now: 2');

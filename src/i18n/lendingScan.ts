@@ -32,9 +32,6 @@ export const scanText = {
   beyondPlan: (qty: number): string => `That is ${formatCount(qty)} more than planned.`,
   noKits: 'There is no box or kit with anything in it.',
   refused: (name: string, reason: string): string => `${name}: ${reason}`,
-  unknownCode: (code: string): string => `No item or box has the code ${code}`,
-  nearMatch: 'Did you mean this code?',
-  pick: (name: string, code: string): string => `${code}: ${name}`,
   isPlace: (name: string): string => `${name} is a place. Scan an item, a box or a kit.`,
   cautions: {
     damaged: (title: string): string => `${title} is marked damaged.`,

@@ -60,9 +60,6 @@ export const packingScanText = {
     `Packed ${name}. ${plural(added, 'item was', 'items were')} not on the list and ${added === 1 ? 'has' : 'have'} been added.`,
   alreadyPacked: (name: string): string => `${name} is already packed`,
   undo: (name: string): string => `Undo ${name}`,
-  unknownCode: 'No item or container has this code',
-  nearCode: (name: string, code: string): string =>
-    `Nothing has this code. If you mean ${name}, type ${code}.`,
   isLocation: (name: string): string => `${name} is a location. Scan an item, a box or a kit.`,
   nothingInside: (name: string): string => `${name} has nothing in it to pack`,
   toPack: 'Still to pack',

@@ -21,6 +21,8 @@ export const scanText = {
   submit: 'Enter',
   unknownTitle: 'Unknown code',
   unknown: 'Nothing on this device has this code.',
+  nothingHas: (code: string): string => `Nothing has the code ${shortCode(code)}`,
+  assign: 'Assign',
   nearMatches: 'Did you mean',
   assignToItem: 'Assign to an item',
   assignToPlace: 'Assign to a container or location',

@@ -1,4 +1,4 @@
-import { findByCode, nameOf, nearMatches, type Coded } from '../catalogue/codes';
+import { nameOf, type Coded } from '../catalogue/codes';
 import { itemsIn } from '../catalogue/places';
 import type { Tx } from '../data/transaction';
 import { fail, ok, type Result } from '../result';
@@ -14,19 +14,16 @@ export interface PackedScan {
 }
 
 export type PackScanFailure =
-  | { kind: 'unknownCode'; near: Coded | undefined }
   | { kind: 'isLocation'; name: string }
   | { kind: 'nothingInside'; name: string }
   | { kind: 'notFound' };
 
 /** Ticks an item, or all that is in a container now. What the list lacks is added to it. */
-export function packByCode(
+export function packScanned(
   tx: Tx,
-  { listId, code }: { listId: string; code: string },
+  { listId, found }: { listId: string; found: Coded },
 ): Result<PackedScan, PackScanFailure> {
   const { db } = tx;
-  const found = findByCode(db, code);
-  if (!found) return fail({ kind: 'unknownCode', near: nearMatches(db, code)[0] });
   const name = nameOf(found);
   if (found.type === 'location') return fail({ kind: 'isLocation', name });
 

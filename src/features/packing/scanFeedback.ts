@@ -1,4 +1,3 @@
-import { nameOf } from '@/core/catalogue/codes';
 import type { CommonFailure } from '@/core/data/transaction';
 import type { PackedScan, PackScanFailure } from '@/core/packing/scan';
 import type { Result } from '@/core/result';
@@ -10,10 +9,6 @@ type Failure = PackScanFailure | CommonFailure;
 
 function describe(failure: Failure): string {
   switch (failure.kind) {
-    case 'unknownCode':
-      return failure.near?.qrCode
-        ? text.nearCode(nameOf(failure.near), failure.near.qrCode)
-        : text.unknownCode;
     case 'isLocation':
     case 'nothingInside':
       return text[failure.kind](failure.name);

@@ -4,30 +4,30 @@ import { placementIn } from '@/core/catalogue/places';
 import type { Stowed } from '@/core/scan/putAway';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { putAwayText as text } from '@/i18n/scan';
-import { Button, IconButton, List, Notice, SectionHeading, Text, useToast } from '@/ui';
+import { Button, IconButton, List, Notice, SectionHeading, Text } from '@/ui';
 import { PlacePicker } from '../places/PlacePicker';
 import { PlaceRow } from '../places/PlaceRow';
 import { Screen } from '../shell/Screen';
 import { CodedRow } from './CodedRow';
 import { ScanSurface, type ScanFeedback } from './ScanSurface';
 import { UnknownCodeSheet } from './UnknownCodeSheet';
+import { useFeedbackToast } from './useFeedbackToast';
 import { usePutAway } from './usePutAway';
 
 /** Scan a shelf or a box, then scan things into it. */
 export function PutAwayScreen({ placeId }: { placeId?: string }): ReactElement {
-  const toast = useToast();
+  const tell = useFeedbackToast();
   const { device } = useWorkspace();
   const { target, moves, fill, take, undo } = usePutAway(placeId);
   const [picking, setPicking] = useState(false);
   const [unknown, setUnknown] = useState('');
-  const tell = ({ tone, message }: ScanFeedback): void => toast(message, { error: tone === 'red' });
   const takeChosen = (record: Coded): void => tell(take(record));
 
-  function scan(code: string): ScanFeedback | null {
+  function scan(code: string): ScanFeedback | 'red' {
     const record = findByCode(device.data().db, code);
     if (record) return take(record);
     setUnknown(code);
-    return null;
+    return 'red';
   }
 
   function renderMove(move: Stowed): ReactElement {

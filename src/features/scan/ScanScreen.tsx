@@ -7,7 +7,7 @@ import { putAwayText, scanText as text } from '@/i18n/scan';
 import { Button, useToast } from '@/ui';
 import { Screen } from '../shell/Screen';
 import { codedHref } from './codedHref';
-import { ScanSurface } from './ScanSurface';
+import { ScanSurface, type ScanFeedback } from './ScanSurface';
 import { UnknownCodeSheet } from './UnknownCodeSheet';
 
 /** Opens whatever a code names. `linked` is a code that came in an app link. */
@@ -23,11 +23,11 @@ export function ScanScreen({ linked = '' }: { linked?: string }): ReactElement {
   // Every screen has a scan button, so scanners would otherwise pile up behind each other.
   const open = (record: Coded): void => router.replace(codedHref(record));
 
-  function lookUp(code: string): null {
+  function lookUp(code: string): ScanFeedback['tone'] {
     const record = find(code);
     if (record) open(record);
     else setUnknown(code);
-    return null;
+    return record ? 'green' : 'red';
   }
 
   function announce(record: Coded): void {

@@ -26,8 +26,8 @@ const TOO_LONG: ScanFeedback = { tone: 'red', message: codeText.tooLong };
 
 interface Props {
   hint: string;
-  /** Called once for each code, however it came. What it returns is shown, spoken and felt. */
-  onCode(code: string): ScanFeedback | null;
+  /** Called once for each code, however it came. A tone alone is felt, and not shown. */
+  onCode(code: string): ScanFeedback | ScanFeedback['tone'];
   /** Set while a sheet or a question lies over the scanner. */
   paused?: boolean;
   /** Fills the room under the camera: a `List` or a `Scroll`. */
@@ -46,6 +46,8 @@ export function ScanSurface({ hint, onCode, paused = false, children }: Props): 
   });
   const live = camera.state === 'allowed' || camera.state === 'checking';
   const shared = children !== undefined;
+  // Once a sheet has taken the matter up, the offer is out of date.
+  if (paused && last.feedback?.action) setLast({ ...last, feedback: null });
 
   useEffect(() => {
     if (!last.feedback) return;
@@ -57,8 +59,9 @@ export function ScanSurface({ hint, onCode, paused = false, children }: Props): 
   function receive(text: string): void {
     const code = cleanCode(text);
     if (!code) return;
-    const feedback = code.length > limits.codeLength ? TOO_LONG : onCode(code);
-    buzz(signals[feedback?.tone ?? 'green'].buzz);
+    const answer = code.length > limits.codeLength ? TOO_LONG : onCode(code);
+    const [tone, feedback] = typeof answer === 'string' ? [answer, null] : [answer.tone, answer];
+    buzz(signals[tone].buzz);
     setLast(({ serial }) => ({ serial: serial + 1, feedback }));
   }
 

@@ -17,12 +17,12 @@ interface Props {
 export function StickerSheet({ ownerId, onCode, onClose }: Props): ReactElement {
   const { device } = useWorkspace();
 
-  function check(code: string): ScanFeedback | null {
+  function check(code: string): ScanFeedback | 'green' {
     const checked = checkCode(device.data().db, code, ownerId);
     if (!checked.ok) return { tone: 'red', message: describeCodeFailure(checked.failure) };
     onClose();
     onCode(code);
-    return null;
+    return 'green';
   }
 
   return (

@@ -20,7 +20,7 @@ import {
   setPackingRowsDeleted,
   setQtyNeeded,
 } from '@/core/packing/rows';
-import { packByCode, undoPackedScan } from '@/core/packing/scan';
+import { packScanned, undoPackedScan } from '@/core/packing/scan';
 import { condition } from '@/core/records/fields';
 import { ok } from '@/core/result';
 import { putAway, undoPutAway } from '@/core/scan/putAway';
@@ -155,9 +155,9 @@ const listActions: Record<string, Action> = {
       filter: { categoryIds: [live('category').id], tagIds: [] },
       amount: 'all',
     }),
-  packByCode(tx, choose) {
-    const scan = { listId: choose.live('packingList').id, code: choose.code() };
-    return undoable(choose, packByCode(tx, scan), undoPackedScan);
+  packScanned(tx, choose) {
+    const scan = { listId: choose.live('packingList').id, found: choose.live('item', 'container') };
+    return undoable(choose, packScanned(tx, scan), undoPackedScan);
   },
   setPacked: (tx, { live, chance }) =>
     setPacked(tx, { rowId: live('packingRow').id, packed: chance(0.5) }),

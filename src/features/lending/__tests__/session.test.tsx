@@ -32,6 +32,19 @@ test('a label that stays before the camera is one scan, whose quantity can then 
   expect(screen.getByText('10 to lend')).toBeOnTheScreen();
 });
 
+test('an unknown sticker does not stop the scanner, and can be assigned and lent', async () => {
+  await openSession(
+    (tx) => addSession(tx, { planned: [[addWeddingStock(tx).chair, 190]] }),
+    '/scan',
+  );
+  const field = await screen.findByLabelText('Type a code');
+  for (const text of ['S-1', 'CHAIR', 'S-2'])
+    fireEvent(field, 'submitEditing', { nativeEvent: { text } });
+  await press('Assign', 'Assign to an item', /^Pole, quantity/);
+  expect(await screen.findByText('Lent just now: 2')).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing has the code S-2')).toBeNull();
+});
+
 test('closing asks about proposed charges, and a reopened session is corrected from its history', async () => {
   await renderApp({
     async seed(team) {

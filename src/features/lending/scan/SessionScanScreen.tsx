@@ -1,14 +1,17 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { findByCode, nameOf, nearMatches } from '@/core/catalogue/codes';
+import { findByCode, type Coded } from '@/core/catalogue/codes';
 import type { ScanMode, Step } from '@/core/lending/scan';
+import { offerToAssign } from '@/features/scan/offerToAssign';
 import { ScanSurface, type ScanFeedback } from '@/features/scan/ScanSurface';
+import { UnknownCodeSheet } from '@/features/scan/UnknownCodeSheet';
+import { useFeedbackToast } from '@/features/scan/useFeedbackToast';
 import { Screen } from '@/features/shell/Screen';
 import { useGoBack } from '@/features/shell/useGoBack';
 import { common } from '@/i18n/common';
 import { sessionText } from '@/i18n/lending';
 import { scanText as text } from '@/i18n/lendingScan';
-import { ActionSheet, Button, Column, Inline, Segments, space, useToast } from '@/ui';
+import { Button, Column, Inline, Segments, space } from '@/ui';
 import { sessionHref } from '../links';
 import { SessionScope, useSession } from '../SessionScope';
 import { TallyList } from './TallyList';
@@ -27,7 +30,7 @@ export function SessionScanScreen({ id, mode }: { id: string; mode: ScanMode }):
 function Scanner({ mode }: { mode: ScanMode }): ReactElement {
   const { db, session, hasSheet, openSheet, closeSheet } = useSession();
   const router = useRouter();
-  const toast = useToast();
+  const tell = useFeedbackToast();
   const back = sessionHref(session.id);
   const goBack = useGoBack(back);
   const [steps, setSteps] = useState<Record<ScanMode, Step[]>>({ lend: [], return: [] });
@@ -35,26 +38,18 @@ function Scanner({ mode }: { mode: ScanMode }): ReactElement {
     setSteps((all) => ({ ...all, [mode]: [...all[mode], step] })),
   );
 
-  function offerNearMatches(code: string): void {
-    const actions = nearMatches(db, code)
-      .filter((near) => near.type !== 'location')
-      .map((near) => ({
-        label: text.pick(nameOf(near), near.qrCode ?? ''),
-        onPress() {
-          const { tone, message } = moves.scan(near);
-          toast(message, { error: tone === 'red' });
-        },
-      }));
-    if (actions.length === 0) return;
-    openSheet(<ActionSheet title={text.nearMatch} actions={actions} onClose={closeSheet} />);
+  function take(scanned: Coded): ScanFeedback {
+    if (scanned.type === 'location') return { tone: 'red', message: text.isPlace(scanned.name) };
+    return moves.scan(scanned);
   }
+
+  const takeChosen = (chosen: Coded): void => tell(take(chosen));
 
   function onCode(code: string): ScanFeedback {
     const scanned = findByCode(db, code);
-    if (scanned?.type === 'location') return { tone: 'red', message: text.isPlace(scanned.name) };
-    if (scanned) return moves.scan(scanned);
-    offerNearMatches(code);
-    return { tone: 'red', message: text.unknownCode(code) };
+    if (scanned) return take(scanned);
+    const answers = { onMatch: takeChosen, onAssigned: takeChosen, onClose: closeSheet };
+    return offerToAssign(db, code, () => openSheet(<UnknownCodeSheet code={code} {...answers} />));
   }
 
   return (

@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { findByCode } from '@/core/catalogue/codes';
+import { buzz } from '@/services/device/haptics';
 import { press, renderApp } from '@/testing/renderApp';
 
+jest.mock('@/services/device/haptics');
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/labels.pdf' })),
   printAsync: jest.fn(async () => undefined),
@@ -23,7 +25,7 @@ test('the camera starts once it is allowed, opens a label and is released', asyn
   expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
 });
 
-test('a hardware scanner puts an item into a box', async () => {
+test('a hardware scanner puts an item into a box, and an unknown code is felt as an error', async () => {
   await renderApp({
     path: '/put-away',
     async seed(team) {
@@ -39,6 +41,10 @@ test('a hardware scanner puts an item into a box', async () => {
   await screen.findByText('Now filling Crate');
   scan('S-100\r');
   expect(await screen.findByText('Chair is now in Crate')).toBeVisible();
+  expect(buzz).toHaveBeenLastCalledWith('success');
+  scan('S-101');
+  expect(await screen.findByText('Assign to an item')).toBeOnTheScreen();
+  expect(buzz).toHaveBeenLastCalledWith('error');
 });
 
 test('a label goes to the printer as a PDF of the chosen paper', async () => {

@@ -78,7 +78,8 @@ export const lendContainer = whileOpen(
   (tx, { sessionId, containerId }: OnSession & { containerId: string }) => {
     const wanted = contentsOf(tx, containerId).map((item) => {
       const line = findLine(tx.db, sessionId, item.id);
-      if (line?.qtyPlanned) return { item, qty: countsOf(tx.db, line).toLend };
+      // A plan that was set back to 0 still has its stamp.
+      if (line?.stamps.qtyPlanned) return { item, qty: countsOf(tx.db, line).toLend };
       return { item, qty: fullSetOf(tx, item) - (line ? countsOf(tx.db, line).stillOut : 0) };
     });
     return lendWhatIsThere(tx, sessionId, wanted, containerId);

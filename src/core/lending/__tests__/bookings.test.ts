@@ -84,3 +84,12 @@ test('a planned kit goes out as it was planned', () => {
   ana.must(lendContainer, { sessionId, containerId: kit.id });
   expect(totalsOf(ana.db, sessionId)).toMatchObject({ stillOut: 14, toLend: 0 });
 });
+
+test('a part taken off the plan stays behind when its kit is scanned', () => {
+  const { ana, kit, drape, start } = openDepot();
+  const { session, sessionId } = start({ isRental: true });
+  ana.must(planContainer, { sessionId, containerId: kit.id });
+  ana.must(plan, { sessionId, itemId: drape.id, qty: 0 });
+  ana.must(lendContainer, { sessionId, containerId: kit.id });
+  expect(billOn(ana, session).rentalTotal).toBe(80_00);
+});

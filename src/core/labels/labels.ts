@@ -1,7 +1,15 @@
-import { codedTypes, mintCode, nameOf, type Coded, type CodedType } from '../catalogue/codes';
+import {
+  codedTypes,
+  findByCode,
+  mintCode,
+  nameOf,
+  type Coded,
+  type CodedType,
+} from '../catalogue/codes';
 import { itemsIn, placeTrail, type Place } from '../catalogue/places';
 import { getLive, listLive, type Catalogue } from '../data/catalogue';
 import type { Tx } from '../data/transaction';
+import { derivedId } from '../ids';
 import { ok, type Result } from '../result';
 import { placesIn } from '../storage/tree';
 import { sortByText } from '../text/fold';
@@ -49,6 +57,16 @@ export function labelFor(db: Catalogue, record: Coded, code: string, owner: stri
   return { code, name: nameOf(record), caption };
 }
 
+/** A first code comes from the record, so the labels that two offline phones print both scan. */
+export function freshCodeFor(
+  db: Catalogue,
+  { type, id, qrCode }: Coded,
+  newId: () => string,
+): string {
+  const code = mintCode(type, derivedId('code', id));
+  return qrCode || findByCode(db, code) ? mintCode(type, newId()) : code;
+}
+
 /** Gives a code to each record that lacks one. */
 export function prepareLabels(
   tx: Tx,
@@ -57,7 +75,7 @@ export function prepareLabels(
   const { db } = tx;
   return ok(
     findCoded(db, ids).map((record) => {
-      const qrCode = record.qrCode ?? mintCode(record.type, tx.newId());
+      const qrCode = record.qrCode ?? freshCodeFor(db, record, tx.newId);
       if (!record.qrCode) tx.edit(record.type, record.id, { qrCode });
       return labelFor(db, record, qrCode, owner);
     }),

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { mintCode, nameOf, type Coded } from '@/core/catalogue/codes';
+import { nameOf, type Coded } from '@/core/catalogue/codes';
 import { settingsOf } from '@/core/catalogue/organisation';
-import { findCoded, labelFor } from '@/core/labels/labels';
+import { findCoded, freshCodeFor, labelFor } from '@/core/labels/labels';
 import { limits } from '@/core/limits';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -36,7 +36,8 @@ function LabelOf({ record }: { record: Coded }): ReactElement {
   const label = useCatalogueValue((db) =>
     qrCode ? labelFor(db, record, qrCode, settingsOf(db).name) : null,
   );
-  const mint = (): void => void assign(record, mintCode(type, device.newId()));
+  const mint = (): void =>
+    void assign(record, freshCodeFor(device.data().db, record, device.newId));
   const scan = (): void => setScanning(true);
 
   return (

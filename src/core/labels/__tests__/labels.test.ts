@@ -1,5 +1,5 @@
 import { createCrew } from '@/testing/crew';
-import { nameOf } from '../../catalogue/codes';
+import { assignCode, findByCode, nameOf } from '../../catalogue/codes';
 import { labelGroup, prepareLabels, withContents } from '../labels';
 import { sheetLayouts } from '../layouts';
 import { sheetsHtml } from '../sheet';
@@ -38,6 +38,27 @@ test('printing makes the missing codes once, and keeps those that exist', () => 
     { name: 'Bay 2', code: expect.stringMatching(/^P-/), caption: 'Barn' },
   ]);
   expect(phone.must(prepareLabels, order)).toEqual(labels);
+});
+
+test('labels that two offline phones print for one item both scan', () => {
+  const crew = createCrew();
+  const [ana, ben] = [crew.phone(), crew.phone()];
+  const { id } = ana.create('item', { title: 'Vase', quantity: 1 });
+  crew.syncAll();
+  const printed = [ana, ben].flatMap((phone) =>
+    phone.must(prepareLabels, { ids: [id], owner: '' }),
+  );
+  crew.syncAll();
+  expect(printed.map(({ code }) => findByCode(ana.db, code)?.id)).toEqual([id, id]);
+});
+
+test('an item whose label went to another is given a new code', () => {
+  const { phone, vase, arch } = warehouse();
+  const print = () => phone.must(prepareLabels, { ids: [vase.id], owner: '' })[0].code;
+  const code = print();
+  phone.must(assignCode, { type: 'item', id: vase.id, code: null });
+  phone.must(assignCode, { type: 'item', id: arch.id, code });
+  expect(print()).not.toBe(code);
 });
 
 test('a code too long to scan from a small sticker is refused, and fits a large one', () => {

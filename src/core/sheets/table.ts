@@ -51,10 +51,21 @@ function nonItemTest(headings: readonly string[]): (cells: readonly Cell[]) => b
       RULE.test(title || first) ||
       (titleAt >= 0 && !title && cells.every((cell) => MEASURE.test(textOf(cell)))) ||
       (FOOTNOTE.test(first) && cells.filter(isFilled).length === 1) ||
-      /^folder$/i.test(textOf(cells[entryTypeAt])) ||
-      headings.every((heading, at) => heading === textOf(cells[at]))
+      /^folder$/i.test(textOf(cells[entryTypeAt]))
     );
   };
+}
+
+/** Where each heading stands in a row that repeats the header, perhaps in another order. */
+function repeatedAt(headings: readonly string[], cells: readonly Cell[]): number[] | undefined {
+  if (!headings.includes(textOf(cells.find(isFilled)))) return undefined;
+  const texts: (string | null)[] = headings.map((_, at) => textOf(cells[at]));
+  const order = headings.map((heading) => {
+    const at = texts.indexOf(heading);
+    if (at >= 0) texts[at] = null;
+    return at;
+  });
+  return order.includes(-1) ? undefined : order;
 }
 
 export function tableOf(grid: Grid, { hasHeader = true } = {}): Table {
@@ -63,9 +74,14 @@ export function tableOf(grid: Grid, { hasHeader = true } = {}): Table {
   const headings = grid.rows[at]?.map(textOf) ?? widest().map(() => '');
   const table: Table = { grid, headings, recognised: Math.floor(score), rows: [], passedOver: [] };
   const isNoItem = nonItemTest(headings);
-  grid.rows.forEach((cells, index) => {
-    if (index <= at || !cells.some(isFilled)) return;
-    if (isNoItem(cells)) table.passedOver.push(index + 1);
+  let order: number[] | undefined;
+  grid.rows.forEach((given, index) => {
+    if (index <= at || !given.some(isFilled)) return;
+    const repeated = repeatedAt(headings, given);
+    order = repeated ?? order;
+    const cells =
+      order?.map((from) => given[from] ?? '').concat(given.slice(order.length)) ?? given;
+    if (repeated || isNoItem(cells)) table.passedOver.push(index + 1);
     else table.rows.push({ row: index + 1, cells });
   });
   // Every row of an export is an item, whatever it is called.

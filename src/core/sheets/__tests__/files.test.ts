@@ -24,6 +24,10 @@ describe('text files as people save them', () => {
     ['empty rows and columns', CLEAN.replaceAll('\n', ',,\n,,,,\n\n')],
     ['a totals row and a footnote', `${CLEAN}TOTAL:,41,904.50\n\nPrinted on 4 January`],
     ['the header again on a new page', CLEAN.replace('Total', 'Item,Qty,Cost\nTotal')],
+    [
+      'the header again in another order',
+      CLEAN.replace(/Total.*/, 'Item,Cost,Qty\nTotal station,900,1'),
+    ],
   ])('%s', async (_, file) => {
     expect(await itemsOf(file)).toMatchObject([
       { title: 'Café chair', quantity: 40, unitCost: 450, notes: null },

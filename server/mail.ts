@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { Role } from '@/core/records/registry';
 import { CODE_MINUTES } from './auth/codes';
+import { failure, type Log } from './log';
 
 const PRODUCT = 'Offline Inventory Catalogue';
 const TIMEOUT_MS = 15_000;
@@ -15,6 +16,17 @@ export interface Invitation {
 export interface Mailer {
   sendCode(email: string, code: string): Promise<void>;
   sendInvite(invitation: Invitation): Promise<void>;
+}
+
+/** Whether a mailbox exists is not a caller's to learn, so a refused recipient counts as sent. */
+export function wasSent(sending: Promise<void>, log: Log): Promise<boolean> {
+  return sending.then(
+    () => true,
+    (error) => {
+      log(failure('mail', error));
+      return error?.command === 'RCPT TO';
+    },
+  );
 }
 
 export const consoleMailer: Mailer = {

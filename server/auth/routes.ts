@@ -8,7 +8,7 @@ import {
 } from '@/core/account/wire';
 import { Refusal } from '../http/refusal';
 import { DONE, route } from '../http/route';
-import { failure } from '../log';
+import { wasSent } from '../mail';
 import { accountOf } from '../team/seats';
 import { renew, spend } from './allowances';
 import { issueCode, redeemCode } from './codes';
@@ -26,11 +26,8 @@ export const authRoutes = [
       await spend(backend, 'codesPerNetwork', backend.addressOf(http));
       await spend(backend, 'codesPerEmail', email);
       await spend(backend, 'codesPerEmailDaily', email);
-      await backend.mailer.sendCode(email, await issueCode(backend, email)).catch((error) => {
-        backend.log(failure('mail', error));
-        // Whether a mailbox exists is not the caller's to learn.
-        if (error?.command !== 'RCPT TO') throw new Refusal('mail_failed');
-      });
+      const sending = backend.mailer.sendCode(email, await issueCode(backend, email));
+      if (!(await wasSent(sending, backend.log))) throw new Refusal('mail_failed');
       return DONE;
     },
   }),

@@ -4,6 +4,7 @@ import {
   accountReply,
   createOrgRequest,
   doneReply,
+  inviteReply,
   inviteRequest,
   roleRequest,
 } from '@/core/account/wire';
@@ -11,7 +12,7 @@ import * as field from '@/core/records/fields';
 import { spend } from '../auth/allowances';
 import { Refusal } from '../http/refusal';
 import { DONE, route } from '../http/route';
-import { failure } from '../log';
+import { wasSent } from '../mail';
 import { acceptInvite, changeMember, createOrganisation, invite, noInvite } from './members';
 import { accountOf, listSeats } from './seats';
 
@@ -55,17 +56,15 @@ export const teamRoutes = [
     summary: 'Invite someone by e-mail',
     access: 'admin',
     body: inviteRequest,
-    reply: doneReply.extend({ id: field.id }),
+    reply: inviteReply,
     async handle(backend, { caller, body: { email, role } }) {
       await spend(backend, 'invitesPerUser', caller.email);
       const id = await invite(backend, caller, email, role);
       const seat = (await listSeats(backend.db, email)).find((each) => each.id === id);
       if (!seat) throw noInvite();
       // The invite shows at sign-in, so it holds even if its mail does not go out.
-      await backend.mailer
-        .sendInvite({ ...seat, invitedBy: caller.email })
-        .catch((error) => backend.log(failure('mail', error)));
-      return { ...DONE, id };
+      const sending = backend.mailer.sendInvite({ ...seat, invitedBy: caller.email });
+      return { ...DONE, id, mailFailed: !(await wasSent(sending, backend.log)) };
     },
   }),
   route({

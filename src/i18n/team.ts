@@ -16,6 +16,8 @@ export const teamText = {
   },
   sendInvite: 'Send invite',
   inviteSent: (email: string): string => `${email} is invited`,
+  inviteNotMailed: (email: string): string =>
+    `${email} is invited, but the e-mail could not be sent. Ask them to sign in.`,
   make: { admin: 'Make admin', member: 'Make member' },
   roleChanged: (email: string, role: keyof typeof roleNames): string =>
     `${email} is now ${role === 'admin' ? 'an admin' : 'a member'}`,

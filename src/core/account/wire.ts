@@ -17,6 +17,11 @@ export const accountReply = z.object({
 export const verifyReply = accountReply.extend({ token: z.string() });
 /** The reply of `/health`, `/auth/code`, `/auth/sign-out` and the `/members` routes. */
 export const doneReply = z.object({ ok: z.literal(true) });
+export const inviteReply = doneReply.extend({
+  id: field.id,
+  /** The invite holds, but its e-mail did not go out. */
+  mailFailed: z.boolean().default(false),
+});
 export const mediaReply = z.object({ id: field.id, url: z.string() });
 
 export const codeRequest = z.object({ email: field.email });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { inviteReply } from '@/core/account/wire';
 import * as field from '@/core/records/fields';
 import type { Role } from '@/core/records/registry';
 import { signInText } from '@/i18n/account';
@@ -18,13 +19,11 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactElement {
   async function invite(): Promise<void> {
     const body = form.validate();
     if (!body) return;
-    if (
-      await call.send(
-        { method: 'POST', path: '/members/invite', body },
-        text.inviteSent(body.email),
-      )
-    )
-      onClose();
+    const invited = await call.send(
+      { method: 'POST', path: '/members/invite', body, reply: inviteReply },
+      ({ mailFailed }) => (mailFailed ? text.inviteNotMailed : text.inviteSent)(body.email),
+    );
+    if (invited) onClose();
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { doneReply } from '@/core/account/wire';
 import { listLive } from '@/core/data/catalogue';
 import type { Membership } from '@/core/records/registry';
 import { sortByText } from '@/core/text/fold';
@@ -43,8 +44,7 @@ export function TeamScreen(): ReactElement {
         icon: next === 'admin' ? 'shield-account-outline' : 'account-outline',
         async onPress() {
           if (userId === me && !(await confirm(text.stepDown))) return;
-          await call.send(
-            { method: 'PATCH', path, body: { role: next } },
+          await call.send({ method: 'PATCH', path, body: { role: next }, reply: doneReply }, () =>
             text.roleChanged(email, next),
           );
         },
@@ -55,7 +55,9 @@ export function TeamScreen(): ReactElement {
         danger: true,
         async onPress() {
           if (await confirm({ ...removal, danger: true }))
-            await call.send({ method: 'DELETE', path }, text.removed(email));
+            await call.send({ method: 'DELETE', path, reply: doneReply }, () =>
+              text.removed(email),
+            );
         },
       },
     ];

@@ -1,4 +1,3 @@
-import { doneReply } from '@/core/account/wire';
 import { useServerCall } from '@/features/account/useServerCall';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { ApiCall } from '@/services/api/client';
@@ -7,7 +6,7 @@ import { useToast } from '@/ui';
 interface TeamCall {
   busy: boolean;
   error: string | undefined;
-  send(request: Omit<ApiCall<unknown>, 'reply'>, doneMessage: string): Promise<boolean>;
+  send<Reply>(request: ApiCall<Reply>, describe: (reply: Reply) => string): Promise<boolean>;
 }
 
 /** The server alone changes the team. The new list then arrives as any other change does. */
@@ -17,9 +16,12 @@ export function useTeamCall(): TeamCall {
   const call = useServerCall();
   return {
     ...call,
-    async send(request, doneMessage) {
-      const done = await call.send(() => api.call({ ...request, reply: doneReply }));
-      if (done) toast(doneMessage);
+    async send(request, describe) {
+      const done = await call.send(async () => {
+        const result = await api.call(request);
+        if (result.ok) toast(describe(result.value));
+        return result;
+      });
       void syncNow();
       return done;
     },

@@ -139,7 +139,8 @@ describe.each(databaseKinds)('a team on %s', (kind) => {
   it('names the caller as the author, whatever a change says', async () => {
     const bo = await recruit(server, ada, BO);
     await bo.push({ ...newItem({ updatedBy: ada.userId }), by: ada.userId });
+    await bo.push({ ...newItem(), stamp: '0000000000000-0001-desk', by: ada.userId });
     const byBo = { createdBy: bo.userId, updatedBy: bo.userId };
-    expect(await ada.records('item')).toMatchObject([byBo]);
+    expect(await ada.records('item')).toMatchObject([byBo, byBo]);
   });
 });

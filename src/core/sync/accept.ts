@@ -61,7 +61,8 @@ export async function acceptChanges(source: PushSource, push: Push): Promise<Acc
     const change = capped ? { ...sent, ...capped } : sent;
     clock = laterStamp(clock, change.stamp);
     // Only history that a restore may have lost can be sent in another's name.
-    const author = (stampTime(sent.stamp) <= push.restoredAt && sent.by) || push.actor.userId;
+    const isHistory = push.restoredAt > 0 && stampTime(sent.stamp) <= push.restoredAt;
+    const author = (isHistory && sent.by) || push.actor.userId;
     const refusal = await write(set, change, author, overrule);
     const result = { changeId: sent.changeId, ok: !refusal, ...refusal, ...capped };
     if (refusal || capped) {

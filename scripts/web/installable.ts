@@ -7,7 +7,7 @@ import { projectRoot } from '../expo';
 const ICON_SIZES = [192, 512];
 
 /** `/sync` alone is a screen. */
-const API_PATHS = /^\/(health\b|(auth|sync|media|ai|members|invites|orgs)\/)/;
+const API_PATHS = /^\/(health\b|openapi\.json|(auth|sync|media|ai|members|invites|orgs)\/)/;
 
 export async function writeManifest(folder: string): Promise<void> {
   const icons = ICON_SIZES.map(async (size) => {

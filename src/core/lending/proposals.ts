@@ -72,12 +72,16 @@ export function proposalsFor(db: Catalogue, session: BorrowSession, now: number)
   const charges = chargesOf(db, session.id);
   const stands = new Set(standing(charges));
   const late: Source = { id: session.id, kind: 'late', owed: lateRent(db, session, now), rate: 1 };
+  const lateByHand = sumOf([...stands], ({ kind, sourceId, amount }) =>
+    kind === 'late' && sourceId === null ? amount : 0,
+  );
 
   return [late, ...harmIn(db, session.id)].flatMap(({ id, kind, owed, rate }): Proposal[] => {
     const made = charges.filter(({ sourceId }) => sourceId === id);
     const inForce = made.filter((charge) => stands.has(charge));
     const covered = sumOf(inForce, (charge) => charge.covers);
-    const covers = owed - covered;
+    const open = owed - covered;
+    const covers = kind === 'late' && open > 0 ? Math.max(0, open - lateByHand) : open;
     if (covers === 0) return [];
     const target = { id: derivedId('charge', id, made.length), sourceId: id, covers };
     if (covers > 0) return [{ ...target, kind, amount: rate === null ? null : covers * rate }];

@@ -206,3 +206,13 @@ describe('the deposit', () => {
     expect(billOn(ana, session)).toMatchObject({ balance: 135_00, deposit: { held: 0 } });
   });
 });
+
+test('a late charge added by hand is not proposed again', () => {
+  const { ana, session, sessionId } = rentChairs(10);
+  const proposed = () => proposalsFor(ana.db, session, session.dueAt + 60_000);
+  ana.must(addCharge, { sessionId, kind: 'late', amount: 30_00 });
+  expect(proposed()).toMatchObject([{ kind: 'late', amount: 15_00 }]);
+  ana.must(acceptProposals, { sessionId, proposals: proposed() });
+  ana.must(addCharge, { sessionId, kind: 'late', amount: 20_00 });
+  expect(proposed()).toEqual([]);
+});

@@ -66,7 +66,7 @@ export const resultText = {
   undoQuestion: {
     title: 'Undo this import?',
     message:
-      'Its new items are deleted and its changes are put back. Whatever has been edited or lent since stays as it is.',
+      'Its new items are deleted and its changes are put back. Whatever has been edited or used since stays as it is.',
     confirmLabel: 'Undo',
     danger: true,
   },

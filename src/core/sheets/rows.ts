@@ -62,14 +62,19 @@ function noteOf({ heading }: Pick<Source, 'heading'>, cell: Cell = ''): string {
   return heading ? `${heading.replace(/:$/, '')}: ${proseOf(cell)}` : proseOf(cell);
 }
 
+/** An empty quantity is 1, which a dash, "none" or a failed look-up must not pass for. */
+function saysSomething(field: SingleField, cell: Cell | undefined): cell is Cell {
+  if (field === 'title') return isFilled(cell);
+  return hasValue(cell) || (field === 'quantity' && /[-–—#]|none/i.test(`${cell}`));
+}
+
 /** The likeliest column with something in it gives the value. The others go into the notes. */
 function readSingle(into: SheetRow, row: TableRow, field: SingleField, sources: Source[]): void {
   const values: Partial<Record<Field, unknown>> = into.values;
-  const counts = field === 'title' ? isFilled : hasValue;
   values[field] = null;
   for (const source of sources) {
     const cell = row.cells[source.at];
-    if (!counts(cell)) continue;
+    if (!saysSomething(field, cell)) continue;
     if (values[field] !== null || codesIn(cell, source).length > 1) {
       into.extras.push(noteOf(source, cell));
     }

@@ -1,3 +1,4 @@
+import { groupBy } from '../data/indexes';
 import equal from 'fast-deep-equal';
 import { checkCode } from '../catalogue/codes';
 import { setCondition } from '../catalogue/condition';
@@ -30,6 +31,12 @@ const WORK = [...GROUPS.flat(), ...(['tagIds', 'photoIds', 'manualIds'] as const
   (field) => field !== 'qrCode',
 );
 
+const packingRowsOf = groupBy('packingRow', ({ itemId }) => itemId);
+
+function isInUse(db: Catalogue, itemId: string): boolean {
+  return linesOfItem(db, itemId).length > 0 || packingRowsOf(db, itemId).length > 0;
+}
+
 function agree(a: Item, b: Item, fields: readonly (keyof Item)[]): boolean {
   return a === b || fields.every((field) => equal(a[field], b[field]));
 }
@@ -50,7 +57,7 @@ function revert(tx: Tx, db: Catalogue, { before, after }: Required<Written>): vo
 
 /**
  * Takes back one batch of an import, without losing work done since. Gives the number of new items
- * that stay, because they have been edited or put on a session.
+ * that stay, because they have been edited or put on a session or a packing list.
  */
 export function undoWrites(tx: Tx, written: readonly Written[]): Result<number, never> {
   const { db } = tx;
@@ -59,7 +66,7 @@ export function undoWrites(tx: Tx, written: readonly Written[]): Result<number, 
     const item = tx.need('item', after.id);
     if (item.deleted) continue;
     if (before) revert(tx, db, { before, after });
-    else if (linesOfItem(db, item.id).length > 0 || !agree(item, after, WORK)) kept++;
+    else if (isInUse(db, item.id) || !agree(item, after, WORK)) kept++;
     else tx.remove('item', item.id);
   }
   return ok(kept);

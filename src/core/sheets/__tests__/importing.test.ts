@@ -165,6 +165,15 @@ describe('undoing', () => {
     ]);
   });
 
+  test('an item that has been put on a packing list stays', async () => {
+    const phone = createCrew().phone();
+    const imported = await importOn(phone, 'Item,Qty\nVase,6\nChair,9');
+    const list = phone.create('packingList', { name: 'Van' });
+    phone.create('packingRow', { listId: list.id, itemId: itemOn(phone, 'Vase').id, qtyNeeded: 2 });
+    await undoImport(runnerOn(phone), imported);
+    expect(catalogueValues(phone.db)).toMatchObject([{ title: 'Vase' }]);
+  });
+
   test('a member’s undo leaves the places, which only an admin may delete', async () => {
     const phone = createCrew().phone('member');
     const undone = await undoImport(runnerOn(phone), await importOn(phone, STOCK));

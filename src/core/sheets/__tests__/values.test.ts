@@ -109,6 +109,9 @@ test('a code keeps its zeros, and one that the spreadsheet damaged is reported',
 
 test.each([
   ['Qty', 'a few', 'notANumber'],
+  ['Qty', '-', 'notANumber'],
+  ['Qty', 'none', 'notANumber'],
+  ['Qty', '#N/A', 'notANumber'],
   ['Qty', '2.5', 'tooManyDecimals'],
   ['Qty', '-3', 'negativeNumber'],
   ['Qty', '1000001', 'numberTooLarge'],

@@ -80,6 +80,8 @@ export function createLedger({ db: database, now, random }: Services, watcher: W
 
   async function drain(orgId: string, queue: Write[]): Promise<void> {
     queues.set(orgId, queue);
+    // SQLite never yields, so pushes that arrived together would each pay for a commit.
+    await new Promise((resolve) => setImmediate(resolve));
     while (queue.length > 0) await settle(orgId, queue.splice(0, WRITES_PER_COMMIT));
     queues.delete(orgId);
   }

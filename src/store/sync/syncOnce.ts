@@ -1,7 +1,7 @@
 import { rowsOf, type Table } from '@/core/data/table';
 import { ok } from '@/core/result';
 import type { Change } from '@/core/sync/change';
-import { pullReply, pushReply } from '@/core/sync/wire';
+import { pullReply, pushReply, type PullReply } from '@/core/sync/wire';
 import type { Api, ApiCall, ApiResult } from '@/services/api/client';
 import { pulled, pushed, serverRestored, statusChanged, type Timed } from '../actions';
 import type { Device } from '../device';
@@ -32,6 +32,35 @@ export async function syncOnce(device: Device, api: Api): Promise<ApiResult<void
     return ok(null);
   }
 
+  const pull = (since: number): Promise<ApiResult<Timed<PullReply> | null>> =>
+    exchange({ method: 'GET', path: `/sync/pull?since=${since}`, reply: pullReply });
+
+  /**
+   * Tells whether it reached the end. The next page travels while this one is applied, unless
+   * something waits to be pushed: a page read before that push would undo it.
+   */
+  async function pullPages(): Promise<ApiResult<boolean>> {
+    let since = device.data().meta.cursor;
+    for (let page = pull(since); ;) {
+      const result = await page;
+      if (!result.ok) return result;
+      if (!result.value) return ok(false);
+      const { more, cursor, latest, epoch } = result.value.reply;
+      const goesOn = more && device.data().queue.size === 0;
+      if (goesOn) {
+        page = pull(cursor);
+        await new Promise((resolve) => setTimeout(resolve));
+      }
+      const { meta } = device.data();
+      const followsOn = meta.cursor === since && (meta.epoch ?? epoch) === epoch;
+      if (!followsOn) return page.then(() => ok(false));
+      dispatch(pulled(result.value));
+      dispatch(statusChanged({ progress: more ? cursor / latest : null }));
+      if (!goesOn) return ok(!more);
+      since = cursor;
+    }
+  }
+
   for (;;) {
     const { queue, meta } = device.data();
     if (queue.size > 0) {
@@ -49,18 +78,9 @@ export async function syncOnce(device: Device, api: Api): Promise<ApiResult<void
       if (!result.value || queue.size > body.changes.length) continue;
     }
 
-    const since = device.data().meta.cursor;
-    const result = await exchange({
-      method: 'GET',
-      path: `/sync/pull?since=${since}`,
-      reply: pullReply,
-    });
-    if (!result.ok) return result;
-    if (!result.value || device.data().meta.cursor !== since) continue;
-    const { more, cursor, latest } = result.value.reply;
-    dispatch(pulled(result.value));
-    dispatch(statusChanged({ progress: more ? cursor / latest : null }));
-    if (!more && device.data().queue.size === 0) return ok();
+    const ended = await pullPages();
+    if (!ended.ok) return ended;
+    if (ended.value && device.data().queue.size === 0) return ok();
   }
 }
 

@@ -36,6 +36,8 @@ export function List<Item>({
     <FlashList
       {...list}
       keyExtractor={keyOf}
+      // As on phones. The web's default draws twice as far past the view.
+      drawDistance={250}
       renderItem={({ item, index }) => (
         <View style={!flush && styles.row}>{renderRow(item, index)}</View>
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { typeScale, usePaint, type Paint } from './theme';
 
@@ -27,7 +27,7 @@ export function Text({
     <PaperText
       {...rest}
       style={[
-        typeScale[variant],
+        variants[variant],
         { color: usePaint(color) },
         align && { textAlign: align },
         tabular && { fontVariant: ['tabular-nums'] },
@@ -37,3 +37,5 @@ export function Text({
     />
   );
 }
+
+const variants = StyleSheet.create(typeScale);

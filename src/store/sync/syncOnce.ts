@@ -16,6 +16,7 @@ const batchLengths = new WeakMap<Device, number>();
 /** Pushes the whole queue and pulls to the end. Run one at a time. */
 export async function syncOnce(device: Device, api: Api): Promise<ApiResult<void>> {
   const { dispatch } = device.store;
+  const isOurEpoch = (epoch: string): boolean => (device.data().meta.epoch ?? epoch) === epoch;
 
   /** Gives null, having queued everything again, if the server has been restored from a backup. */
   async function exchange<Reply extends { epoch: string }>(
@@ -25,7 +26,7 @@ export async function syncOnce(device: Device, api: Api): Promise<ApiResult<void
     const result = await api.call(call);
     if (!result.ok) return result;
     const { epoch } = result.value;
-    if ((device.data().meta.epoch ?? epoch) === epoch) {
+    if (isOurEpoch(epoch)) {
       return ok({ reply: result.value, sentAt, receivedAt: device.now() });
     }
     dispatch(serverRestored({ epoch, batchId: device.newId(), now: device.now() }));
@@ -51,8 +52,7 @@ export async function syncOnce(device: Device, api: Api): Promise<ApiResult<void
         page = pull(cursor);
         await new Promise((resolve) => setTimeout(resolve));
       }
-      const { meta } = device.data();
-      const followsOn = meta.cursor === since && (meta.epoch ?? epoch) === epoch;
+      const followsOn = device.data().meta.cursor === since && isOurEpoch(epoch);
       if (!followsOn) return page.then(() => ok(false));
       dispatch(pulled(result.value));
       dispatch(statusChanged({ progress: more ? cursor / latest : null }));

@@ -10,7 +10,7 @@ export { Field, type FieldProps } from './fields/Field';
 export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
 export { Stepper } from './fields/Stepper';
-export { CountField, MoneyField, TextField } from './fields/TextField';
+export { CountField, MoneyField, PercentField, TextField } from './fields/TextField';
 export { CheckRow, SwitchRow } from './fields/toggles';
 export { rules, type Rule } from './forms/rules';
 export { useForm, type Binding, type Form } from './forms/useForm';

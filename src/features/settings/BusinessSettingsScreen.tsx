@@ -4,7 +4,7 @@ import { parseTaxRate, plainTaxRate } from '@/core/numbers';
 import * as field from '@/core/records/fields';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { businessText as text } from '@/i18n/settings';
-import { Notice, rules, TextField, useForm } from '@/ui';
+import { Notice, PercentField, rules, TextField, useForm } from '@/ui';
 import { RegionFields, regionRules } from './RegionFields';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -29,14 +29,7 @@ export function BusinessSettingsScreen(): ReactElement {
         {...form.field('businessDetails')}
       />
       <RegionFields currency={form.field('currency')} timeZone={form.field('timeZone')} />
-      <TextField
-        label={text.taxRate}
-        hint={text.taxRateHint}
-        inputMode="decimal"
-        suffix="%"
-        selectTextOnFocus
-        {...form.field('taxRate')}
-      />
+      <PercentField label={text.taxRate} hint={text.taxRateHint} {...form.field('taxRate')} />
       <Notice tone="neutral" message={text.oldBills} />
     </SettingsScreen>
   );

@@ -120,6 +120,10 @@ export function MoneyField({
   );
 }
 
+export function PercentField(props: TextFieldProps): ReactElement {
+  return <TextField inputMode="decimal" suffix="%" selectTextOnFocus {...props} />;
+}
+
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.control },
   line: { height: sizes.target },

@@ -5,7 +5,7 @@ import type { BorrowSession } from '@/core/records/registry';
 import { useNow } from '@/hooks/useNow';
 import { joinParts, termsText as text } from '@/i18n/lending';
 import { deviceLocale } from '@/services/device/locale';
-import { Chip, Chips, Column, DateTimeField, SwitchRow, TextField } from '@/ui';
+import { Chip, Chips, Column, DateTimeField, PercentField, SwitchRow, TextField } from '@/ui';
 import type { TermsForm } from './useTermsForm';
 
 const SUGGESTIONS = 6;
@@ -83,14 +83,7 @@ export function TermsFields({ form, timeZone, recent = [], extended }: Props): R
         onChange={(on) => form.set({ isRental: on })}
       />
       {isRental && (
-        <TextField
-          label={text.taxRate}
-          hint={text.taxHint}
-          inputMode="decimal"
-          suffix="%"
-          selectTextOnFocus
-          {...form.field('taxRate')}
-        />
+        <PercentField label={text.taxRate} hint={text.taxHint} {...form.field('taxRate')} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import type { RecordOf, RecordType } from '../records/registry';
 import type { Catalogue } from './catalogue';
-import { diffTable, type Table } from './table';
+import { derived } from './derived';
+import { diffTable, tableTowards, type Table } from './table';
 
 interface IndexSpec<Row, State> {
   start(): State;
@@ -8,27 +9,18 @@ interface IndexSpec<Row, State> {
   remove(state: State, row: Row): void;
 }
 
-/**
- * Derived data over a table. It is built on first use, and after that only changed rows pass
- * through `remove` and `add`.
- *
- * The state is updated in place to match whichever version was last asked about. Read it at
- * once, and hand out only values that will not be changed later.
- */
+/** Derived data over a table. Only changed rows pass through `remove` and `add`. */
 export function indexTable<Row, State>(spec: IndexSpec<Row, State>): (table: Table<Row>) => State {
-  const cache = new WeakMap<object, { table?: Table<Row>; state: State }>();
-  return (table) => {
-    let entry = cache.get(table.slots);
-    if (!entry) cache.set(table.slots, (entry = { state: spec.start() }));
-    const { state } = entry;
-    if (entry.table === table) return state;
-    diffTable(entry.table, table, (old, row) => {
-      if (old) spec.remove(state, old);
-      if (row) spec.add(state, row);
-    });
-    entry.table = table;
-    return state;
-  };
+  return derived<Table<Row>, State>({
+    identityOf: (table) => table.slots,
+    towards: tableTowards,
+    start: spec.start,
+    update: (state, before, after) =>
+      diffTable(before, after, (old, row) => {
+        if (old) spec.remove(state, old);
+        if (row) spec.add(state, row);
+      }),
+  });
 }
 
 /** An `indexTable` over the live records of one type. */

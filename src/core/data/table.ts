@@ -14,6 +14,7 @@ export interface Table<Row> {
 export type Page<Row> = readonly (Row | undefined)[];
 
 const PAGE_SIZE = 128;
+const PAGES_PER_STEP = 4;
 
 export function emptyTable<Row>(): Table<Row> {
   return { pages: [], size: 0, slots: { byKey: new Map(), next: 0 } };
@@ -100,4 +101,14 @@ export function diffTable<Row>(
       if (oldPage[at] !== page[at]) visit(oldPage[at], page[at]);
     }
   }
+}
+
+/** A step from one version to another: `before`, with a few more of the pages of `after`. */
+export function tableTowards<Row>(before: Table<Row> | undefined, after: Table<Row>): Table<Row> {
+  let differing = 0;
+  const pages = after.pages.map((page, index) => {
+    const old = before?.pages[index];
+    return old !== page && ++differing > PAGES_PER_STEP ? old : page;
+  });
+  return differing > PAGES_PER_STEP ? { ...after, pages } : after;
 }

@@ -36,7 +36,7 @@ export function defineIndex<Type extends RecordType, State>(
   return (db) => index(db[type]);
 }
 
-const NONE: readonly never[] = [];
+const NONE: never[] = [];
 
 /**
  * Live records by a key, such as items by container, in no particular order. A group's array
@@ -47,8 +47,8 @@ export function groupBy<Type extends RecordType>(
   keysOf: (row: RecordOf<Type>) => string | readonly string[] | null,
 ): (db: Catalogue, key: string) => readonly RecordOf<Type>[] {
   type Row = RecordOf<Type>;
-  // Most groups are tiny or at rest, and are arrays. One that is being changed becomes a set.
-  type Groups = Map<string, readonly Row[] | Set<Row>>;
+  // A group starts as its one row, is a set while it is being changed, and an array once read.
+  type Groups = Map<string, Row | Set<Row> | Row[]>;
 
   const eachKey = (row: Row, visit: (key: string) => void): void => {
     const keys = keysOf(row);
@@ -58,24 +58,22 @@ export function groupBy<Type extends RecordType>(
   const open = (groups: Groups, key: string): Set<Row> => {
     const group = groups.get(key);
     if (group instanceof Set) return group;
-    const members = new Set(group);
+    const members = new Set(Array.isArray(group) ? group : group && [group]);
     groups.set(key, members);
     return members;
   };
   const index = defineIndex<Type, Groups>(type, {
     start: () => new Map(),
     add: (groups, row) =>
-      eachKey(row, (key) =>
-        groups.has(key) ? open(groups, key).add(row) : groups.set(key, [row]),
-      ),
+      eachKey(row, (key) => (groups.has(key) ? open(groups, key).add(row) : groups.set(key, row))),
     remove: (groups, row) => eachKey(row, (key) => open(groups, key).delete(row)),
   });
 
   return (db, key) => {
     const groups = index(db);
     const group = groups.get(key) ?? NONE;
-    if (!(group instanceof Set)) return group;
-    const rows = group.size > 0 ? [...group] : NONE;
+    if (Array.isArray(group)) return group;
+    const rows = group instanceof Set ? (group.size > 0 ? [...group] : NONE) : [group];
     groups.set(key, rows);
     return rows;
   };

@@ -32,8 +32,13 @@ export function tableFromPages<Row>(
   return { pages, size: slots.byKey.size, slots };
 }
 
+/** A row's number. It never changes, so it can index flat arrays. */
+export function slotOf<Row>(table: Table<Row>, key: string): number | undefined {
+  return table.slots.byKey.get(key);
+}
+
 export function getRow<Row>(table: Table<Row>, key: string): Row | undefined {
-  const slot = table.slots.byKey.get(key);
+  const slot = slotOf(table, key);
   if (slot === undefined) return undefined;
   return table.pages[Math.floor(slot / PAGE_SIZE)]?.[slot % PAGE_SIZE];
 }
@@ -87,7 +92,7 @@ export function rowsOf<Row>(table: Table<Row>, most = Infinity): Row[] {
 export function diffTable<Row>(
   before: Table<Row> | undefined,
   after: Table<Row>,
-  visit: (old: Row | undefined, row: Row | undefined) => void,
+  visit: (old: Row | undefined, row: Row | undefined, slot: number) => void,
 ): void {
   if (before === after) return;
   const oldPages = before?.pages ?? [];
@@ -98,7 +103,7 @@ export function diffTable<Row>(
     const page = after.pages[index] ?? [];
     const rowCount = Math.max(oldPage.length, page.length);
     for (let at = 0; at < rowCount; at++) {
-      if (oldPage[at] !== page[at]) visit(oldPage[at], page[at]);
+      if (oldPage[at] !== page[at]) visit(oldPage[at], page[at], index * PAGE_SIZE + at);
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { Catalogue } from '../data/catalogue';
 import type { Item } from '../records/registry';
-import { entriesWith } from './lexicon';
+import { entriesWith, markHolders } from './lexicon';
 import type { Order } from './order';
 import { textIndexOf, type TextIndex } from './textIndex';
 
@@ -11,16 +11,12 @@ const STARTS_TITLE_WORD = 0b111;
 
 interface TermMatch {
   term: string;
-  entries: Record<keyof TextIndex, number[]>;
+  entries: Record<keyof TextIndex, Int32Array>;
   /** How well each item matches, by slot. */
   grades: Uint8Array;
 }
 
 const lastMatches = new WeakMap<TextIndex, TermMatch[]>();
-
-function grade(grades: Uint8Array, slots: readonly number[], value: number): void {
-  for (let at = 0, count = slots.length; at < count; at++) grades[slots[at]!] = value;
-}
 
 /** A longer term can only be in the words that held its `shorter` form. */
 function matchTerm(index: TextIndex, term: string, size: number, shorter?: TermMatch): TermMatch {
@@ -30,14 +26,11 @@ function matchTerm(index: TextIndex, term: string, size: number, shorter?: TermM
     links: entriesWith(index.links, term, shorter?.entries.links),
   };
   const grades = new Uint8Array(size);
-  const gradeAll = ({ holders }: TextIndex['titles'], found: number[], value: number): void => {
-    for (let at = 0; at < found.length; at++) grade(grades, holders[found[at]!]!, value);
-  };
   const starts = entries.titles.filter((entry) => index.titles.texts[entry]!.startsWith(term));
-  gradeAll(index.links, entries.links, ELSEWHERE);
-  gradeAll(index.details, entries.details, ELSEWHERE);
-  gradeAll(index.titles, entries.titles, IN_TITLE);
-  gradeAll(index.titles, starts, STARTS_TITLE_WORD);
+  markHolders(index.links, entries.links, grades, ELSEWHERE);
+  markHolders(index.details, entries.details, grades, ELSEWHERE);
+  markHolders(index.titles, entries.titles, grades, IN_TITLE);
+  markHolders(index.titles, starts, grades, STARTS_TITLE_WORD);
   return { term, entries, grades };
 }
 
@@ -61,10 +54,9 @@ function matchTerms(db: Catalogue, terms: readonly string[]): TermMatch[] {
 export function rankMatches(db: Catalogue, terms: readonly string[], order: Order): Item[] {
   const [first, ...others] = matchTerms(db, terms).map(({ grades }) => grades);
   const { slots, items } = order;
-  const starts: Item[] = [];
-  const all: Item[] = [];
-  const some: Item[] = [];
-  const none: Item[] = [];
+  // Counted first, so that the result is made once and at its size.
+  const ranks = new Uint8Array(slots.length);
+  const ends = [0, 0, 0, 0, 0];
   for (let at = 0, count = slots.length; at < count; at++) {
     const slot = slots[at]!;
     let worst = first![slot]!;
@@ -75,8 +67,14 @@ export function rankMatches(db: Catalogue, terms: readonly string[], order: Orde
       best |= others[term]![slot]!;
     }
     if (worst === 0) continue;
-    if (worst === ELSEWHERE) (best === ELSEWHERE ? none : some).push(items[at]!);
-    else (worst === IN_TITLE ? all : starts).push(items[at]!);
+    const rank = worst === ELSEWHERE ? (best === ELSEWHERE ? 4 : 3) : worst === IN_TITLE ? 2 : 1;
+    ranks[at] = rank;
+    ends[rank]!++;
   }
-  return starts.concat(all, some, none);
+  for (let rank = 2; rank < ends.length; rank++) ends[rank]! += ends[rank - 1]!;
+  const found = new Array<Item>(ends.at(-1)!);
+  for (let at = ranks.length - 1; at >= 0; at--) {
+    if (ranks[at] !== 0) found[--ends[ranks[at]!]!] = items[at]!;
+  }
+  return found;
 }

@@ -1,10 +1,9 @@
-import { getRecord, type Catalogue } from '../data/catalogue';
+import { getLive, type Catalogue } from '../data/catalogue';
 import { joinedIndex } from '../data/joinedIndex';
-import { diffTable } from '../data/table';
+import { diffTable, slotOf } from '../data/table';
 import { newestStamp, type Item } from '../records/registry';
 import { stockOf } from '../stock/stock';
 import { sortKey } from '../text/fold';
-import { slotOf } from './slots';
 
 export const itemSorts = ['title', 'newest', 'changed', 'most', 'fewest', 'expiry'] as const;
 export type ItemSort = (typeof itemSorts)[number];
@@ -57,14 +56,13 @@ function keepInOrder(sorting: Sorting): (db: Catalogue) => Order {
     () => ({ items: [], slots: [], keyBySlot: [], itemBySlot: [] }),
     (order, before, db) => {
       const changed = new Map<number, Item | undefined>();
-      const note = (id: string, item: Item | undefined): void =>
-        void changed.set(slotOf(db, id), item?.deleted ? undefined : item);
-
-      diffTable(before?.item, db.item, (old, item) => note((item ?? old)!.id, item));
+      diffTable(before?.item, db.item, (_old, item, slot) =>
+        changed.set(slot, item?.deleted ? undefined : item),
+      );
       if (sorting.followsStock && before) {
         diffTable(before.movement, db.movement, (old, movement) => {
-          const item = getRecord(db, 'item', (movement ?? old)?.itemId);
-          if (item) note(item.id, item);
+          const item = getLive(db, 'item', (movement ?? old)?.itemId);
+          if (item) changed.set(slotOf(db.item, item.id)!, item);
         });
       }
       if (changed.size > 0) rearrange(order, changed, sorting, db);

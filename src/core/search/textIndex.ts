@@ -9,8 +9,7 @@ import { joinedIndex } from '../data/joinedIndex';
 import { diffTable } from '../data/table';
 import type { Item } from '../records/registry';
 import { fold } from '../text/fold';
-import { addText, emptyLexicon, type Lexicon } from './lexicon';
-import { slotOf } from './slots';
+import { addEntry, addHolder, emptyLexicon, removeHolders, setText, type Lexicon } from './lexicon';
 
 /** A new object whenever anything searchable has changed. */
 export interface TextIndex {
@@ -21,28 +20,19 @@ export interface TextIndex {
   links: Lexicon;
 }
 
-type Postings = Map<string, number[]>;
-
-interface Kept {
-  index: TextIndex;
-  postings: Record<keyof TextIndex, Postings>;
-}
-
 const LINKED = ['category', 'tag', 'location', 'container'] as const;
 
-const keptOf = joinedIndex<Kept>(
-  () => ({
-    index: { titles: emptyLexicon(), details: emptyLexicon(), links: emptyLexicon() },
-    postings: { titles: new Map(), details: new Map(), links: new Map() },
-  }),
+const keptOf = joinedIndex<{ index: TextIndex }>(
+  () => ({ index: { titles: emptyLexicon(), details: emptyLexicon(), links: emptyLexicon() } }),
   (kept, before, db) => {
     const renamed = LINKED.some((type) => before?.[type] !== db[type]);
     if (!renamed && before?.item === db.item) return;
-    const linkCount = kept.postings.links.size;
-    followItems(kept, before, db);
-    const relinked = renamed || kept.postings.links.size > linkCount;
-    const links = relinked ? nameLinks(db, kept.postings.links) : kept.index.links;
-    kept.index = { ...kept.index, links };
+    const { titles, details, links } = kept.index;
+    if (renamed) links.entries.forEach((entry, id) => setText(links, entry, linkText(db, id)));
+    followItems(titles, before, db, (item) => wordsOf(item.title));
+    followItems(details, before, db, (item) => wordsOf(`${item.notes} ${item.qrCode ?? ''}`));
+    followItems(links, before, db, linksOf, (id) => linkText(db, id));
+    kept.index = { titles, details, links };
   },
 );
 
@@ -68,59 +58,37 @@ export function textIndexOf(db: Catalogue): TextIndex {
 }
 
 function followItems(
-  { index, postings }: Kept,
+  lexicon: Lexicon,
   before: Catalogue | undefined,
   db: Catalogue,
+  keysOf: (item: Item) => readonly string[],
+  textOf = (key: string): string => key,
 ): void {
   // Removals wait until the end: an edit puts most words straight back, and a bulk edit then
   // passes over each list once.
-  const leaving = new Map<number[], Set<number>>();
+  const leaving = new Map<number, Set<number>>();
 
-  const remove: Visit = (part, key, slot) => {
-    const holders = postings[part].get(key)!;
-    leaving.set(holders, (leaving.get(holders) ?? new Set<number>()).add(slot));
-  };
-  const add: Visit = (part, key, slot) => {
-    let holders = postings[part].get(key);
-    if (!holders) {
-      postings[part].set(key, (holders = [slot]));
-      if (part !== 'links') addText(index[part], key, holders);
-    } else if (!leaving.get(holders)?.delete(slot)) {
-      holders.push(slot);
+  diffTable(before?.item, db.item, (old, item, slot) => {
+    for (const key of old && !old.deleted ? keysOf(old) : []) {
+      const entry = lexicon.entries.get(key)!;
+      leaving.set(entry, (leaving.get(entry) ?? new Set<number>()).add(slot));
     }
-  };
-
-  diffTable(before?.item, db.item, (old, item) => {
-    if (old && !old.deleted) eachKey(old, slotOf(db, old.id), remove);
-    if (item && !item.deleted) eachKey(item, slotOf(db, item.id), add);
+    for (const key of new Set(item && !item.deleted ? keysOf(item) : [])) {
+      const entry = lexicon.entries.get(key);
+      if (entry === undefined) addEntry(lexicon, key, textOf(key), slot);
+      else if (!leaving.get(entry)?.delete(slot)) addHolder(lexicon, entry, slot);
+    }
   });
-  leaving.forEach((gone, holders) => {
-    if (gone.size === 0) return;
-    let length = 0;
-    for (const slot of holders) if (!gone.has(slot)) holders[length++] = slot;
-    holders.length = length;
-  });
+  leaving.forEach((gone, entry) => gone.size > 0 && removeHolders(lexicon, entry, gone));
 }
 
-type Visit = (part: keyof TextIndex, key: string, slot: number) => void;
-
-function eachKey(item: Item, slot: number, visit: Visit): void {
-  const details = item.qrCode ? `${item.notes} ${item.qrCode}` : item.notes;
-  const placeId = item.containerId ?? item.locationId;
-  new Set(wordsOf(item.title)).forEach((word) => visit('titles', word, slot));
-  if (details) new Set(wordsOf(details)).forEach((word) => visit('details', word, slot));
-  if (placeId) visit('links', placeId, slot);
-  if (item.categoryId) visit('links', item.categoryId, slot);
-  item.tagIds.forEach((id) => visit('links', id, slot));
+function linksOf({ containerId, locationId, categoryId, tagIds }: Item): string[] {
+  return [containerId ?? locationId, categoryId, ...tagIds].filter((id) => id !== null);
 }
 
-function nameLinks(db: Catalogue, postings: Postings): Lexicon {
-  const links = emptyLexicon();
-  postings.forEach((holders, id) => {
-    const place = getLive(db, 'container', id) ?? getLive(db, 'location', id);
-    const named = getLive(db, 'tag', id) ?? getLive(db, 'category', id);
-    if (place) addText(links, foldedPath(db, place), holders);
-    else if (named) addText(links, foldedName(named), holders);
-  });
-  return links;
+function linkText(db: Catalogue, id: string): string {
+  const place = getLive(db, 'container', id) ?? getLive(db, 'location', id);
+  if (place) return foldedPath(db, place);
+  const named = getLive(db, 'tag', id) ?? getLive(db, 'category', id);
+  return named ? foldedName(named) : '';
 }

@@ -6,7 +6,7 @@ import {
   type RecordType,
 } from '../records/registry';
 
-/** A record as it is sent and stored: unedited fields at their default are left out. */
+/** A record as the server stores and sends it: unedited fields at their default are left out. */
 export type CompactRecord = { type: RecordType; id: string } & Fields;
 
 const NO_STAMPS = Object.freeze({});
@@ -29,37 +29,16 @@ const blanks = Object.fromEntries(
   ]),
 ) as Record<RecordType, Fields>;
 
+export function blankOf(type: RecordType): Readonly<Fields> {
+  return blanks[type];
+}
+
+export function isAtDefault(value: unknown, blank: unknown): boolean {
+  return value === blank || (Array.isArray(value) && value.length === 0 && Array.isArray(blank));
+}
+
 export function expandRecord(compact: CompactRecord): AnyRecord {
   return { ...blanks[compact.type], ...compact } as AnyRecord;
-}
-
-const POOLED_IDS = 20_000;
-const idPool = new Map<string, string>();
-
-const linkFields = new Map(
-  recordTypes.map((type) => [
-    type,
-    Object.keys(blanks[type]).filter((key) => /(Ids?|By)$/.test(key)),
-  ]),
-);
-
-function pooled(id: string): string {
-  const known = idPool.get(id);
-  if (known) return known;
-  if (idPool.size >= POOLED_IDS) idPool.clear();
-  idPool.set(id, id);
-  return id;
-}
-
-/** For a record that stays in memory. Parsing copies an id for each mention: a quarter of a store. */
-export function expandToKeep(compact: CompactRecord): AnyRecord {
-  const record: Fields = expandRecord(compact);
-  for (const key of linkFields.get(compact.type) ?? []) {
-    const value = record[key];
-    if (typeof value === 'string') record[key] = pooled(value);
-    else if (Array.isArray(value) && value.length > 0) record[key] = value.map(pooled);
-  }
-  return record as AnyRecord;
 }
 
 export function compactRecord(record: AnyRecord): CompactRecord {
@@ -68,8 +47,7 @@ export function compactRecord(record: AnyRecord): CompactRecord {
   const compact: Fields = { type: record.type };
   for (const key in record) {
     const value = (record as Fields)[key];
-    const atDefault = value === blank[key] || (Array.isArray(value) && value.length === 0);
-    if (!atDefault || (edited && key in record.stamps)) compact[key] = value;
+    if (!isAtDefault(value, blank[key]) || (edited && key in record.stamps)) compact[key] = value;
   }
   return compact as CompactRecord;
 }

@@ -5,9 +5,8 @@ import type { Catalogue } from '@/core/data/catalogue';
 import { tableFromPages, type Page, type Table } from '@/core/data/table';
 import { isRecordType, recordTypes, type AnyRecord } from '@/core/records/registry';
 import type { Change } from '@/core/sync/change';
-import { compactRecord, expandToKeep } from '@/core/sync/compact';
-import { compactRecords } from '@/core/sync/wire';
 import type { DeviceData } from '../state';
+import { fromColumns, toColumns } from './columns';
 
 /** Raise this, and convert the older entries in `decode`, when their layout changes. */
 const FORMAT = 1;
@@ -84,14 +83,11 @@ export function* encode(
 
 function encodePage(table: string, page: Page<unknown>): string[] {
   const rows = page.filter((row) => row !== undefined);
-  return split(isRecordType(table) ? (rows as AnyRecord[]).map(compactRecord) : rows);
-}
-
-function split(rows: unknown[]): string[] {
-  const text = JSON.stringify(rows);
+  if (rows.length === 0) return [EMPTY_ENTRY];
+  const text = JSON.stringify(isRecordType(table) ? toColumns(table, rows as AnyRecord[]) : rows);
   if (text.length <= ENTRY_LENGTH || rows.length === 1) return [text];
   const half = Math.ceil(rows.length / 2);
-  return [...split(rows.slice(0, half)), ...split(rows.slice(half))];
+  return [...encodePage(table, rows.slice(0, half)), ...encodePage(table, rows.slice(half))];
 }
 
 /** Throws on anything it cannot read in full. */
@@ -110,7 +106,7 @@ export function decode(entries: Record<string, string | null>): DeviceData {
     const rows: unknown = JSON.parse(text ?? '');
     const pages = parts.get(name) ?? [];
     (pages[Number(page)] ??= [])[Number(part)] = isRecordType(name)
-      ? compactRecords.parse(rows).map(expandToKeep)
+      ? fromColumns(name, rows)
       : storedRows.parse(rows);
     parts.set(name, pages);
   }
@@ -119,7 +115,7 @@ export function decode(entries: Record<string, string | null>): DeviceData {
     name: string,
     keyOf = (row: Row) => row.id,
   ): Table<Row> {
-    const pages = (parts.get(name) ?? []).map((page) => page.flat() as Row[]);
+    const pages = (parts.get(name) ?? []).map((page) => ([] as Row[]).concat(...(page as Row[][])));
     return tableFromPages(pages, keyOf);
   }
 

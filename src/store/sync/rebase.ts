@@ -14,12 +14,13 @@ import {
 import { emptyTable, getRow, putRows, removeRows, rowsOf, type Table } from '@/core/data/table';
 import { isRecordType, specOf, type AnyRecord } from '@/core/records/registry';
 import type { Change } from '@/core/sync/change';
-import { expandToKeep, type CompactRecord } from '@/core/sync/compact';
+import type { CompactRecord } from '@/core/sync/compact';
 import { applyChange } from '@/core/sync/merge';
 import { offerRecords } from '@/core/sync/offer';
 import type { PullReply, PushReply } from '@/core/sync/wire';
 import type { Restore, Timed } from '../actions';
 import { withAllUploads } from '../media/job';
+import { expandToKeep } from '../pool';
 import type { DeviceData, Meta, Refusal } from '../state';
 
 export function enqueue(queue: Table<Change>, changes: readonly Change[]): Table<Change> {

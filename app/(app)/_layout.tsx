@@ -1,7 +1,6 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountGate } from '@/features/account/AccountGate';
-import { WithRail } from '@/features/tabs/WithRail';
+import { AppStack } from '@/features/tabs/AppStack';
 
 // A crash below here leaves the account open, so saving and syncing go on.
 export { CrashScreen as ErrorBoundary } from '@/features/shell/CrashScreen';
@@ -9,11 +8,7 @@ export { CrashScreen as ErrorBoundary } from '@/features/shell/CrashScreen';
 export default function SignedInLayout(): ReactElement {
   return (
     <AccountGate>
-      <WithRail>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" />
-        </Stack>
-      </WithRail>
+      <AppStack />
     </AccountGate>
   );
 }

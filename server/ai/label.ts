@@ -4,7 +4,7 @@ import { open, toGrey, type Grey } from './ocr/image';
 import { confidenceOf, isSureWord, sureLetters } from './ocr/lines';
 import { findPage, printPage, upsideDown, type Print } from './ocr/page';
 
-export interface Label {
+interface Label {
   title: string;
   details: string;
 }

@@ -6,7 +6,7 @@ import { decodePhoto } from './photo';
 import { receiptOf } from './receipt/reply';
 import { AssistantUnavailable, type Assistant, type AssistContext } from './types';
 
-export interface VisionSettings {
+interface VisionSettings {
   url: string;
   model: string;
   apiKey?: string;

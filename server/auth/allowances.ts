@@ -6,7 +6,7 @@ import type { Services } from '../services';
 const MINUTE_MS = 60_000;
 
 /** Counted in the database, so that every server process shares them. */
-export const allowances = {
+const allowances = {
   codesPerEmail: { most: 5, minutes: 15 },
   codesPerEmailDaily: { most: 20, minutes: 24 * 60 },
   codesPerNetwork: { most: 300, minutes: 15 },

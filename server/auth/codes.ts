@@ -2,7 +2,7 @@ import { digest } from '../digest';
 import type { Services } from '../services';
 
 export const CODE_MINUTES = 10;
-export const GUESSES_PER_CODE = 5;
+const GUESSES_PER_CODE = 5;
 
 /** Makes a code, in place of any earlier one for this address. */
 export async function issueCode({ db, now, random }: Services, email: string): Promise<string> {

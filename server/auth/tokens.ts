@@ -6,7 +6,7 @@ import type { User } from './callers';
 
 const DAY_MS = 24 * 60 * 60_000;
 /** Long enough for a phone to sit out the off season. */
-export const IDLE_TOKEN_MS = 365 * DAY_MS;
+const IDLE_TOKEN_MS = 365 * DAY_MS;
 
 export async function issueToken({ db, now, random }: Services, email: string): Promise<string> {
   const token = (random.uuid() + random.uuid()).replaceAll('-', '');

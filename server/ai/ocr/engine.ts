@@ -15,7 +15,7 @@ export type TextLine = Word[];
 export type Arrangement = 'rows' | 'scattered';
 export type Recognise = (png: Buffer, arrangement: Arrangement) => Promise<TextLine[]>;
 
-export interface Engine {
+interface Engine {
   /** Runs one task at a time, and refuses at once when too many are waiting. */
   run<Value>(signal: AbortSignal, task: (recognise: Recognise) => Promise<Value>): Promise<Value>;
   close(): Promise<void>;

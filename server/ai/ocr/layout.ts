@@ -2,7 +2,7 @@ import { greatest, median } from '../rank';
 import type { Mark } from './marks';
 
 /** Where an image's print is, in its pixels. */
-export interface Layout {
+interface Layout {
   /** Degrees clockwise that the lines run, from -90 to 90. They may still be upside down. */
   slope: number;
   letterSize: number;

@@ -7,7 +7,7 @@ export interface Purchase {
   amount: number | null;
 }
 
-export interface Reading {
+interface Reading {
   purchases: Purchase[];
   /** The lines add up to a printed sum, so they were most likely read right. */
   balanced: boolean;

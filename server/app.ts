@@ -2,16 +2,17 @@ import { Hono, type Context, type MiddlewareHandler } from 'hono';
 import { ORGANISATION_HEADER } from '@/core/account/wire';
 import { asMember, type User } from './auth/callers';
 import { identify } from './auth/tokens';
-import { checked, readJson } from './http/input';
+import { checked, parseJson, readBody } from './http/input';
 import { Refusal, refusals } from './http/refusal';
 import type { Access, Backend, Route } from './http/route';
 import { failure } from './log';
+import { createRoom } from './room';
 import { routes } from './routes';
 import type { Services } from './services';
 import { createLedger } from './sync/ledger';
 import { createWatcher } from './sync/watcher';
 
-export interface App {
+interface App {
   hono: Hono;
   /** Answers the long polls, so that nothing holds up a shutdown. */
   release(): void;
@@ -29,7 +30,8 @@ export function createApp(
   { addressOf = () => 'local', pages }: AppOptions = {},
 ): App {
   const watcher = createWatcher(services);
-  const backend = { ...services, watcher, ledger: createLedger(services, watcher), addressOf };
+  const ledger = createLedger(services, watcher);
+  const backend = { ...services, watcher, ledger, room: createRoom(services), addressOf };
   const hono = new Hono();
 
   for (const route of routes) {
@@ -69,7 +71,11 @@ async function serve(backend: Backend, route: Route, http: Context): Promise<Res
   const caller = await admit(backend, route.access, http);
   const params =
     route.params && checked(route.params, { ...http.req.query(), ...http.req.param() });
-  const body = route.body && checked(route.body, await readJson(http.req.raw, route.bodyBytes));
+  const sent = route.body && (await readBody(http.req.raw, route.bodyBytes));
+  // Whatever is sent to an organisation may end up among its records.
+  const orgId = route.access !== 'user' && caller?.orgId;
+  if (sent && orgId) await backend.room.forRecords(orgId, sent.length);
+  const body = sent && route.body && checked(route.body, parseJson(sent));
   const reply = await route.handle(backend, { caller, params, body, http });
   return reply instanceof Response ? reply : http.json(reply);
 }

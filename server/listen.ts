@@ -28,7 +28,7 @@ const timeouts = {
   keepAliveTimeout: 125_000,
 };
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Lets the requests under way finish, then closes the database. */
   stop(): Promise<void>;
@@ -84,6 +84,7 @@ async function openServices(settings: Settings): Promise<Services> {
   return {
     ...system,
     thumbnail,
+    policy: settings,
     assistant: createAssistant(settings),
     log: consoleLog(settings.LOG_REQUESTS),
     mailer: url ? smtpMailer({ url, from, appUrl }) : consoleMailer,

@@ -1,6 +1,7 @@
 /** Everything that the log can hold. No field takes text that a user wrote. */
 export type LogEntry =
   | { event: 'request'; route: string; status: number; ms: number }
+  | { event: 'full'; what: 'disk' | 'files' | 'records'; orgId?: string }
   | { event: 'failure'; during: string; error: string; code?: string; frames?: string[] };
 
 export type Log = (entry: LogEntry) => void;

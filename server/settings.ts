@@ -1,7 +1,17 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import * as field from '@/core/records/fields';
 
 const path = z.string().transform((given) => resolve(given));
+
+const addressesOrDomains = z
+  .string()
+  .toLowerCase()
+  .transform((list) => (list.match(/[^\s,;]+/g) ?? []).map((one) => one.replace(/^\*?@/, '')))
+  .refine(
+    (list) => list.every((one) => field.email.safeParse(one).success || z.regexes.domain.test(one)),
+    'Must be e-mail addresses or domains, with commas between',
+  );
 
 /** The descriptions are what `--help` prints. */
 export const settingsSchema = z
@@ -24,6 +34,14 @@ export const settingsSchema = z
       .url({ protocol: /^https?$/ })
       .optional()
       .describe('The address given in invites'),
+    FOUNDERS: addressesOrDomains
+      .optional()
+      .describe('The addresses and domains that may create organisations; default anyone'),
+    FILES_GB: z.coerce
+      .number()
+      .positive()
+      .default(100)
+      .describe('Room for the photos and manuals of each organisation; default 100'),
     TLS_CERT: path.optional().describe('A PEM certificate chain, to serve HTTPS'),
     TLS_KEY: path.optional().describe('Its PEM private key'),
     TRUSTED_PROXIES: z.coerce

@@ -30,8 +30,8 @@ export async function emptyFolder() {
 }
 
 /** The routes on a real database and folder, without a socket, and with a clock to move. */
-export async function routesOn(kind) {
-  const settings = readSettings(await emptyData(kind));
+export async function routesOn(kind, more = {}) {
+  const settings = readSettings({ ...(await emptyData(kind)), ...more });
   const { media } = layoutOf(settings.DATA_DIR);
   const logged = [];
   let skipped = 0;
@@ -39,6 +39,7 @@ export async function routesOn(kind) {
     db: await openDatabase(settings),
     media: folderStore(media),
     thumbnail,
+    policy: settings,
     now: () => Date.now() + skipped,
     log: (entry) => logged.push(entry),
   });

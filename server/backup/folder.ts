@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { openSqlite } from '../db/sqlite';
 import type { Database } from '../db/tables';
 import { explained } from '../explain';
-import { ORIGINALS } from '../media/library';
+import { ORIGINALS } from '../media/store';
 import type { Settings } from '../settings';
 import { layoutOf, openDatabase, PRIVATE_FOLDER, system } from '../system';
 import { listSeats, type Seat } from '../team/seats';

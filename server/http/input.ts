@@ -33,8 +33,11 @@ export async function collect(chunks: AsyncIterable<Uint8Array>): Promise<Buffer
   return Buffer.concat(all);
 }
 
-export async function readJson(request: Request, limit: number = BODY_BYTES): Promise<unknown> {
-  const bytes = await collect(bodyWithin(request, limit, () => tooLarge('This request', limit)));
+export function readBody(request: Request, limit: number = BODY_BYTES): Promise<Buffer> {
+  return collect(bodyWithin(request, limit, () => tooLarge('This request', limit)));
+}
+
+export function parseJson(bytes: Buffer): unknown {
   try {
     return bytes.length === 0 ? {} : JSON.parse(bytes.toString());
   } catch {

@@ -15,6 +15,7 @@ export const refusals = {
     'The last admin cannot be demoted or removed. Make someone else an admin first.',
   ],
   too_large: [413, 'The request is too large.'],
+  no_room: [413, 'The server’s disk is nearly full. Tell whoever runs it.'],
   unsupported_file: [415, 'Only photos, PDFs and plain-text notes can be stored.'],
   no_suggestions: [422, 'Nothing could be read from this photo.'],
   rate_limited: [429, 'Too many requests. Try again later.'],

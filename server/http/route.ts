@@ -1,6 +1,7 @@
 import type { Context } from 'hono';
 import type { z } from 'zod';
 import type { Member, User } from '../auth/callers';
+import type { Room } from '../room';
 import type { Services } from '../services';
 import type { Ledger } from '../sync/ledger';
 import type { Watcher } from '../sync/watcher';
@@ -9,6 +10,7 @@ import type { Watcher } from '../sync/watcher';
 export interface Backend extends Services {
   ledger: Ledger;
   watcher: Watcher;
+  room: Room;
   /** The network address that a request came from. */
   addressOf(http: Context): string;
 }

@@ -5,15 +5,13 @@ import { derivedId } from '@/core/ids';
 import * as field from '@/core/records/fields';
 import { checked, collect } from '../http/input';
 import type { FilePart } from '../http/multipart';
+import type { Backend } from '../http/route';
 import { failure } from '../log';
 import type { Services } from '../services';
 import { fileTypeOf, SIGNATURE_BYTES, supportedFile, type FileType } from './fileTypes';
-import type { StoredFile } from './store';
+import { ORIGINALS, type StoredFile } from './store';
 
 export const uploadFields = z.object({ id: field.id.optional() });
-
-/** The folder of uploads within the store. All else there can be made again. */
-export const ORIGINALS = 'full';
 
 type Size = typeof ORIGINALS | 'thumb';
 
@@ -22,20 +20,26 @@ const keyOf = (size: Size, orgId: string, id: string): string =>
 
 /** Gives the file's id: the sender's, or else one that follows from the content. */
 export async function keepUpload(
-  { media }: Services,
+  { media, room }: Backend,
   orgId: string,
   part: FilePart,
 ): Promise<string> {
   const content = createHash('sha256');
-  async function* hashed(): AsyncGenerator<Buffer> {
+  // An id that comes before the file shows a repeat, which needs no room. A restore brings many.
+  let id = uploadFields.safeParse(part.fields).data?.id ?? '';
+  async function* admitted(): AsyncGenerator<Buffer> {
+    const isRepeat = id && (await media.find(keyOf(ORIGINALS, orgId, id)));
     for await (const chunk of supportedFile(part)) {
+      if (isRepeat) continue;
+      await room.onDisk();
+      await room.forFile(orgId, chunk.length);
       content.update(chunk);
       yield chunk;
     }
   }
-  let id = '';
-  await media.put(hashed(), () => {
-    id = checked(uploadFields, part.fields).id ?? derivedId('media', orgId, content.digest('hex'));
+  await media.put(admitted(), () => {
+    id ||=
+      checked(uploadFields, part.fields).id ?? derivedId('media', orgId, content.digest('hex'));
     return keyOf(ORIGINALS, orgId, id);
   });
   return id;

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, existsSync, statSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
+
+/** The folder of uploads within the store. All else there can be made again. */
+export const ORIGINALS = 'full';
 
 const PARTIAL = 'partial';
 const ABANDONED_AFTER_MS = 24 * 60 * 60_000;
@@ -18,6 +21,9 @@ export interface MediaStore {
   /** The key is asked for last, since it may depend on the content or follow it in a request. */
   put(chunks: AsyncIterable<Uint8Array>, key: () => string): Promise<void>;
   find(key: string): Promise<StoredFile | undefined>;
+  /** The size of the files directly under a key. */
+  bytesIn(key: string): Promise<number>;
+  freeBytes(): Promise<number>;
 }
 
 export function folderStore(folder: string): MediaStore {
@@ -41,6 +47,17 @@ export function folderStore(folder: string): MediaStore {
       const size = statSync(path, { throwIfNoEntry: false })?.size;
       if (size === undefined) return undefined;
       return { size, read: (length = Infinity) => createReadStream(path, { end: length - 1 }) };
+    },
+    async bytesIn(key) {
+      const path = join(folder, key);
+      if (!existsSync(path)) return 0;
+      let bytes = 0;
+      for (const name of await readdir(path)) bytes += (await stat(join(path, name))).size;
+      return bytes;
+    },
+    async freeBytes() {
+      const { bavail, bsize } = await statfs(existsSync(folder) ? folder : dirname(folder));
+      return bavail * bsize;
     },
   };
 }

@@ -14,6 +14,7 @@ import { Refusal } from '../http/refusal';
 import { DONE, route } from '../http/route';
 import { wasSent } from '../mail';
 import { acceptInvite, changeMember, createOrganisation, invite, noInvite } from './members';
+import { admitFounder } from './organisations';
 import { accountOf, listSeats } from './seats';
 
 const membershipParams = z.object({ id: field.id });
@@ -27,7 +28,7 @@ export const teamRoutes = [
     body: createOrgRequest,
     reply: accountReply,
     async handle(backend, { caller, body }) {
-      await spend(backend, 'organisationsPerUser', caller.email);
+      await admitFounder(backend, caller);
       const orgId = await createOrganisation(backend, caller, body);
       return accountOf(backend.db, { ...caller, orgId });
     },

@@ -59,6 +59,7 @@ export const syncText = {
 const uploadFaults: Record<string, string> = {
   file_gone: 'The file is no longer on this device. Attach it again.',
   too_large: 'It is too large for the server.',
+  no_room: 'The server has no room for it. Tell whoever runs the server, then retry.',
   unsupported_file: 'The server does not take this kind of file.',
   offline: 'The transfer kept breaking off. Try a better connection, or a smaller file.',
 };

@@ -8,6 +8,7 @@ import { collect } from '@server/http/input';
 import type { Invitation } from '@server/mail';
 import type { MediaStore } from '@server/media/store';
 import type { Services } from '@server/services';
+import { readSettings } from '@server/settings';
 import { seededRandom } from './random';
 
 /** The real routes and rules, with nothing outside this process. */
@@ -38,6 +39,7 @@ export async function createMemoryServer(
     random: seededRandom(-7_654_321),
     media: memoryMedia(files),
     assistant: createAssistant({}),
+    policy: readSettings({}),
     thumbnail: async (photo) => photo,
     log: (entry) => entry.event === 'failure' && console.error(entry),
     mailer: {
@@ -97,5 +99,8 @@ function memoryMedia(files: Map<string, Buffer>): MediaStore {
         }
       );
     },
+    bytesIn: async (folder) =>
+      [...files].reduce((sum, [key, { length }]) => sum + (key.startsWith(folder) ? length : 0), 0),
+    freeBytes: async () => Infinity,
   };
 }

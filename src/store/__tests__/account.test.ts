@@ -7,6 +7,9 @@ import { MINUTE, openRig, pass, SERVER_URL } from './rig';
 const seatOf = (phone, email) =>
   `/members/${phone.list('membership').find((seat) => seat.email === email).id}`;
 
+const askWith = (api) => api.call({ method: 'GET', path: '/auth/me', reply: accountReply });
+const REVOKED = { failure: { kind: 'signedOut' } };
+
 test('a new user signs in with a mailed code, names an organisation and is its admin', async () => {
   const { server, newPhone } = await openRig();
   const phone = await newPhone();
@@ -58,9 +61,33 @@ test('signing out revokes the token and ends all traffic', async () => {
   ben.requests = [];
   await pass(MINUTE);
   expect([ben.requests, await ben.host.secrets.read()]).toEqual([[], null]);
-  expect(await api.call({ method: 'GET', path: '/auth/me', reply: accountReply })).toMatchObject({
-    failure: { kind: 'signedOut' },
-  });
+  expect(await askWith(api)).toMatchObject(REVOKED);
+});
+
+test('a sign-out made offline holds through a restart, and revokes the token once online', async () => {
+  const { ben } = await openRig();
+  const { api } = ben.workspace;
+  await ben.setOnline(false);
+  await ben.manager.signOut();
+  await ben.restart();
+  expect(ben.state.phase).toBe('signedOut');
+  await ben.setOnline(true);
+  expect(await askWith(api)).toMatchObject(REVOKED);
+  expect([ben.state.phase, await ben.host.secrets.read()]).toEqual(['signedOut', null]);
+});
+
+test("a sign-out that the server failed is sent again, and spares the next user's sign-in", async () => {
+  const { server, ben: shared } = await openRig();
+  const { api } = shared.workspace;
+  server.fail('/auth/sign-out');
+  await shared.manager.signOut();
+  await shared.signIn('ana@example.com');
+  expect(await askWith(api)).toMatchObject({ ok: true });
+  server.recover();
+  await pass(MINUTE);
+  expect(await askWith(api)).toMatchObject(REVOKED);
+  await shared.restart();
+  expect([shared.state.account.user.email, shared.light()]).toEqual(['ana@example.com', 'green']);
 });
 
 test('signing out offline keeps unsent records and photos for the next sign-in', async () => {

@@ -11,6 +11,7 @@ import type { ApiResult } from '@/services/api/client';
 import type { Host } from '@/services/device/types';
 import type { LoadFailure } from '../persistence/openStore';
 import { connectWorkspace, openLocalCopy, type LocalCopy, type Workspace } from '../workspace';
+import { createRevoker, type Revoker } from './revoker';
 import { openVault, type SignIn } from './vault';
 
 export type AccountState =
@@ -37,7 +38,10 @@ export interface AccountManager {
   createOrganisation(organisation: NewOrganisation): Outcome;
   acceptInvite(inviteId: string): Outcome;
   chooseOrganisation(orgId: string): Outcome;
-  /** Unsent work stays on the device until the same user signs in again. */
+  /**
+   * Needs no network: the token is revoked when the server is next reached. Unsent work stays on
+   * the device until the same user signs in again.
+   */
   signOut(): Promise<void>;
 }
 
@@ -49,6 +53,7 @@ export function createAccountManager(host: Host): AccountManager {
   let state: AccountState = { phase: 'loading' };
   let current: SignIn | null = null;
   let turn = Promise.resolve();
+  let revoker: Revoker | undefined;
   const updates = new Set<Outcome>();
 
   function show(next: AccountState): void {
@@ -97,6 +102,7 @@ export function createAccountManager(host: Host): AccountManager {
         const next = await stateFor(signIn, expired);
         current = signIn;
         show(next);
+        void revoker?.poke();
       } catch {
         show({ phase: 'failed', failure: { kind: 'unreadable' } });
       }
@@ -153,8 +159,13 @@ export function createAccountManager(host: Host): AccountManager {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    start: () => enter(vault.read),
+    start() {
+      revoker ??= createRevoker(host, vault);
+      return enter(vault.read);
+    },
     stop() {
+      revoker?.stop();
+      revoker = undefined;
       turn = turn.then(() => show({ phase: 'loading' }));
     },
     requestCode: (serverUrl, email) =>
@@ -176,10 +187,7 @@ export function createAccountManager(host: Host): AccountManager {
     acceptInvite: (inviteId) => update('/invites/accept', { inviteId }),
     chooseOrganisation: (orgId) => update('/auth/org', { orgId }),
     async signOut() {
-      if (!current) return;
-      const api = host.connect(current);
-      await change({ ...current, token: null });
-      void api.call({ method: 'POST', path: '/auth/sign-out', body: {}, reply: doneReply });
+      if (current) await change({ ...current, token: null });
     },
   };
 }

@@ -9,6 +9,7 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-camera', () => jest.requireActual('./camera'));
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./modal'));
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => (): object => ({ x: 0, y: 0, width: 390, height });

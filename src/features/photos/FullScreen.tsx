@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/i18n/common';
 import { fixedColors, Inline, space, Text } from '@/ui';
+import { Layer } from '@/ui/overlays/Layer';
 import { VeiledButton } from '../camera/overPicture';
 
 interface Props {
@@ -23,13 +24,7 @@ export function FullScreen({ title, onClose, control, children }: Props): ReactE
     paddingLeft: insets.left,
   };
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <StatusBar style="light" />
       <View style={[styles.screen, clear]} onAccessibilityEscape={onClose}>
         <Inline style={styles.bar}>
@@ -41,7 +36,7 @@ export function FullScreen({ title, onClose, control, children }: Props): ReactE
         </Inline>
         {children}
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -68,7 +68,7 @@ function Dialog({
 }: OpenQuestion): ReactElement {
   return (
     <Overlay label={title} onClose={() => answer(false)} centred maxWidth={sizes.dialog}>
-      <ScrollView contentContainerStyle={styles.dialog}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.dialog}>
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>

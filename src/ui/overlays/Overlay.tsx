@@ -1,10 +1,10 @@
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlatRows, useCardSurface } from '../Card';
 import { space, useColors } from '../theme';
-import { useTurnToShow } from './useTurnToShow';
+import { Layer } from './Layer';
 
 /** How many overlays lie under this point of the tree. */
 export const OverlayDepth = createContext(0);
@@ -27,7 +27,6 @@ export function Overlay({
   tall,
   children,
 }: Props): ReactElement {
-  const shown = useTurnToShow();
   const { scrim } = useColors();
   const insets = useSafeAreaInsets();
   const surface = useCardSurface();
@@ -37,15 +36,7 @@ export function Overlay({
   const docked = !centred && [styles.docked, { paddingBottom: insets.bottom }];
 
   return (
-    <Modal
-      visible={shown}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} onClose={onClose} transparent>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: scrim }]}>
         <View
           style={StyleSheet.absoluteFill}
@@ -65,7 +56,7 @@ export function Overlay({
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

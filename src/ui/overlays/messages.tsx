@@ -55,7 +55,7 @@ export const ShowingContext = createContext<Showing>({});
 
 /**
  * Holds the toast and the open questions. The topmost `MessageOutlet` draws them: nothing else
- * shows above a native modal, and iOS presents a second modal only from within the first.
+ * shows above a native modal.
  */
 export function MessageProvider({ children }: { children: ReactNode }): ReactElement {
   const [outlets, setOutlets] = useState<Outlet[]>([]);

@@ -30,8 +30,7 @@ export { Text } from './Text';
 export {
   contentColumn,
   fixedColors,
-  placeTint,
-  placeWash,
+  placeTints,
   radii,
   sizes,
   space,

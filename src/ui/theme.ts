@@ -82,17 +82,6 @@ export const placeTints: Tint[] = [
   '#0F9BB0',
 ].map((fill) => ({ fill, ink: fixedColors.ink }));
 
-/** A place's colour follows from its id, so every device shows the same one. */
-export function placeTint(id: string): Tint {
-  const sum = [...id].reduce((total, character) => total + character.charCodeAt(0), 0);
-  return placeTints[sum % placeTints.length] as Tint;
-}
-
-/** The same colour at a fifth of its strength, for a pill that must not outshout a warning. */
-export function placeWash(id: string): Tint {
-  return { fill: `${placeTint(id).fill}33`, ink: 'ink' };
-}
-
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { small: 8, control: 12, card: 16, round: 999 } as const;
 export const sizes = {

@@ -4,14 +4,16 @@ import { Pressable, StyleSheet } from 'react-native';
 import { placeTrail, type Placement } from '@/core/catalogue/places';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { placeText } from '@/i18n/places';
-import { Badge, Icon, Inline, placeTint, sizes, Text } from '@/ui';
+import { Badge, Icon, Inline, sizes, Text } from '@/ui';
 import { placeIcon } from './icons';
 import { placeHref } from './links';
+import { unitTint } from './tints';
 
 /** Every step from the unit down. Each opens its place. */
 export function PlacePath({ placement }: { placement: Partial<Placement> }): ReactElement {
   const router = useRouter();
   const trail = useCatalogueValue((db) => placeTrail(db, placement));
+  const tint = useCatalogueValue((db) => trail[0] && unitTint(db, trail[0].id));
   if (trail.length === 0) {
     return (
       <Inline gap="xs">
@@ -37,7 +39,7 @@ export function PlacePath({ placement }: { placement: Partial<Placement> }): Rea
                 label={place.name}
                 icon={placeIcon(place)}
                 tone="accent"
-                tint={index === 0 ? placeTint(place.id) : undefined}
+                tint={index === 0 ? tint : undefined}
               />
             </Inline>
             {index < trail.length - 1 && <Icon name="chevron-right" size={sizes.smallIcon} />}

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { placeTrail, type Placement } from '@/core/catalogue/places';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
-import { Badge, placeWash } from '@/ui';
+import { Badge } from '@/ui';
+import { unitTint, washOf } from './tints';
 import { pathText } from './wording';
 
 /** Where something is, in its unit's colour. It takes no taps, so it can sit in a row. */
 export function PlacePill({ placement }: { placement: Partial<Placement> }): ReactElement | null {
   const trail = useCatalogueValue((db) => placeTrail(db, placement));
-  const [root] = trail;
-  if (!root) return null;
+  const tint = useCatalogueValue((db) => trail[0] && unitTint(db, trail[0].id));
+  if (!tint) return null;
   // Every bay may have a "Shelf A", while a container's name stands alone.
   const steps = trail.slice(placement.containerId ? -1 : -2);
-  return <Badge label={pathText(steps)} icon="map-marker-outline" tint={placeWash(root.id)} />;
+  return <Badge label={pathText(steps)} icon="map-marker-outline" tint={washOf(tint)} />;
 }

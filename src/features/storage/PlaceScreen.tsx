@@ -7,6 +7,7 @@ import { kitGaps } from '@/core/storage/kit';
 import { ItemRow } from '@/features/items/ItemRow';
 import { useScrollToTop } from '@/features/items/useScrollToTop';
 import { PlaceRow } from '@/features/places/PlaceRow';
+import { unitTint } from '@/features/places/tints';
 import { NotFound } from '@/features/shell/NotFound';
 import { Screen } from '@/features/shell/Screen';
 import { useGoBack } from '@/features/shell/useGoBack';
@@ -15,7 +16,7 @@ import { useNow } from '@/hooks/useNow';
 import { common } from '@/i18n/common';
 import { placeText } from '@/i18n/places';
 import { placeActionText, placeScreenText as text } from '@/i18n/storage';
-import { Button, Inline, List, Notice, placeTint, SearchField, SectionHeading } from '@/ui';
+import { Button, Inline, List, Notice, SearchField, SectionHeading } from '@/ui';
 import { contentsOf, matchesIn, type ContentsEntry } from './contents';
 import { PlaceMenuButton } from './PlaceMenuButton';
 import { PlaceSummary } from './PlaceSummary';
@@ -73,7 +74,7 @@ function PlaceDetail({ place }: { place: Place }): ReactElement {
     <Screen
       title={place.name}
       back="/storage"
-      tint={placeTint(root.id)}
+      tint={unitTint(db, root.id)}
       scroll={false}
       toolbar={
         (typed !== '' || countsIn(db, place.id).item > ITEMS_AT_A_GLANCE) && (

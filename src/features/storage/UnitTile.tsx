@@ -6,6 +6,7 @@ import { countsIn } from '@/core/storage/counts';
 import { kindsInside } from '@/core/storage/hierarchy';
 import { placeIcon, placeIcons } from '@/features/places/icons';
 import { placeHref } from '@/features/places/links';
+import { unitTint } from '@/features/places/tints';
 import { contentsText, countPhrases } from '@/features/places/wording';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { formatCount, plural } from '@/i18n/common';
@@ -16,7 +17,6 @@ import {
   fixedColors,
   Icon,
   Inline,
-  placeTint,
   radii,
   sizes,
   space,
@@ -37,7 +37,7 @@ interface Props {
 export function UnitTile({ unit, open, actions, onToggle }: Props): ReactElement {
   const router = useRouter();
   const counts = useCatalogueValue((db) => countsIn(db, unit.id));
-  const { fill, ink } = placeTint(unit.id);
+  const { fill, ink } = useCatalogueValue((db) => unitTint(db, unit.id));
   const containers = counts.box + counts.structureKit;
   const [inside] = countPhrases(counts, kindsInside(unit));
 

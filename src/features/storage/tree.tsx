@@ -6,6 +6,7 @@ import { countsIn } from '@/core/storage/counts';
 import type { TreeRow } from '@/core/storage/tree';
 import { placeIcons } from '@/features/places/icons';
 import { placeHref } from '@/features/places/links';
+import { unitTint } from '@/features/places/tints';
 import { contentsText } from '@/features/places/wording';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { placeKinds, placeText } from '@/i18n/places';
@@ -15,7 +16,6 @@ import {
   Column,
   Icon,
   IconButton,
-  placeTint,
   radii,
   sizes,
   space,
@@ -43,7 +43,7 @@ function Slice({ first, last, children }: Ends & { children: ReactNode }): React
 }
 
 export function TreeTop({ unit }: { unit: Place }): ReactElement {
-  const { fill, ink } = placeTint(unit.id);
+  const { fill, ink } = useCatalogueValue((db) => unitTint(db, unit.id));
   return (
     <View style={[styles.first, styles.top, { backgroundColor: fill, borderColor: fill }]}>
       <Text variant="label" role="heading" aria-level={2} color={ink} numberOfLines={1}>

@@ -12,17 +12,7 @@ import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { formatCount, plural } from '@/i18n/common';
 import { placeKinds, placeText } from '@/i18n/places';
 import { storageText as text } from '@/i18n/storage';
-import {
-  Badge,
-  fixedColors,
-  Icon,
-  Inline,
-  radii,
-  sizes,
-  space,
-  Text,
-  Touchable,
-} from '@/ui';
+import { Badge, fixedColors, Icon, Inline, radii, sizes, space, Text, Touchable } from '@/ui';
 import { PlaceMenuButton } from './PlaceMenuButton';
 import type { PlaceActions } from './usePlaceActions';
 

@@ -26,7 +26,7 @@ export const editorText = {
   warnings: 'Warnings',
   unitCostHint: 'The charge to propose when one is lost.',
   parHint: 'Warns when fewer than this are on hand.',
-  saveAndAdd: 'Save and add another',
+  saveThenNext: 'Save and add another',
   added: (title: string): string => `“${title}” added`,
   preparingPhoto: 'Adding the photo…',
   saved: 'Changes saved',

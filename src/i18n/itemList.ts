@@ -60,7 +60,7 @@ export const selectionText = {
   untagged: (name: string, count: number): string => `“${name}” taken off ${plural(count, 'item')}`,
   categorised: (count: number): string => `Category changed on ${plural(count, 'item')}`,
   unchanged: 'Nothing needed changing',
-  deleteTitle: (count: number): string => `Delete ${plural(count, 'item')}?`,
+  askToDelete: (count: number): string => `Delete ${plural(count, 'item')}?`,
   deleteMessage: 'They leave the catalogue for the whole team.',
 };
 

@@ -7,7 +7,7 @@ type CodedType = keyof typeof codedNames;
 const SHOWN_CHARACTERS = 48;
 
 /** A sticker can hold a whole web address. */
-export const shortCode = (code: string): string =>
+export const clippedCode = (code: string): string =>
   code.length > SHOWN_CHARACTERS ? `${code.slice(0, SHOWN_CHARACTERS)}…` : code;
 
 export const scanText = {
@@ -19,9 +19,9 @@ export const scanText = {
   },
   type: 'Type a code',
   submit: 'Enter',
-  unknownTitle: 'Unknown code',
+  unknownCode: 'Unknown code',
   unknown: 'Nothing on this device has this code.',
-  nothingHas: (code: string): string => `Nothing has the code ${shortCode(code)}`,
+  nothingHas: (code: string): string => `Nothing has the code ${clippedCode(code)}`,
   assign: 'Assign',
   nearMatches: 'Did you mean',
   assignToItem: 'Assign to an item',
@@ -35,7 +35,7 @@ export const codeText = {
   label: 'QR code',
   hint: 'Any sticker or barcode works. Or make a new code and print its label.',
   scan: 'Scan a sticker',
-  scanHint: 'Point at the sticker',
+  aimAtSticker: 'Point at the sticker',
   mint: 'New code',
   duplicate: (type: CodedType, name: string): string =>
     `This code is already on the ${type} “${name}”.`,
@@ -43,7 +43,7 @@ export const codeText = {
   replaceQuestion: (code: string) =>
     ({
       title: 'Replace the code?',
-      message: `Labels already printed with ${shortCode(code)} will stop working.`,
+      message: `Labels already printed with ${clippedCode(code)} will stop working.`,
       confirmLabel: 'Replace',
       danger: true,
     }) as const,

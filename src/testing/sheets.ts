@@ -4,7 +4,7 @@ import { readSpreadsheet } from '@/core/sheets/files';
 import { planImport, type Plan } from '@/core/sheets/plan';
 import type { ColumnChoice } from '@/core/sheets/questions';
 import { firstChoices, readRows } from '@/core/sheets/reading';
-import { runImport, type Imported, type Runner } from '@/core/sheets/run';
+import { carryOutImport, type Imported, type Runner } from '@/core/sheets/run';
 import { valuesOf, type ItemValues } from '@/core/sheets/values';
 import { unwrap, type Phone } from './crew';
 
@@ -47,7 +47,7 @@ export function runnerOn({ run }: Phone): Runner {
 }
 
 export async function importOn(phone: Phone, content: Content): Promise<Imported> {
-  return runImport(runnerOn(phone), await planOf(content, phone.db));
+  return carryOutImport(runnerOn(phone), await planOf(content, phone.db));
 }
 
 export function catalogueValues(db: Catalogue): ItemValues[] {

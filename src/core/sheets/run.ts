@@ -45,7 +45,7 @@ async function runBatches<Row, Value>(
   return { values };
 }
 
-export async function runImport(runner: Runner, plan: Plan): Promise<Imported> {
+export async function carryOutImport(runner: Runner, plan: Plan): Promise<Imported> {
   const { values, failure } = await runBatches(runner, applySteps, [
     ...plan.updated,
     ...plan.added,

@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { appLinkFor } from '@/core/catalogue/appLink';
 import type { Label } from '@/core/labels/labels';
 import { labelText } from '@/i18n/labels';
-import { shortCode } from '@/i18n/scan';
+import { clippedCode } from '@/i18n/scan';
 import { Card, fixedColors, space, Text } from '@/ui';
 
 /** Black on white in both themes, so that another phone can scan it from the screen. */
@@ -24,7 +24,7 @@ export function LabelCard({
         {name}
       </Text>
       <Text variant="strong" color={fixedColors.ink} align="center" selectable>
-        {shortCode(code)}
+        {clippedCode(code)}
       </Text>
       <Text variant="meta" color={fixedColors.ink} align="center">
         {caption}

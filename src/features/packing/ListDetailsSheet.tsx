@@ -30,7 +30,7 @@ export function ListDetailsSheet({
     }
     const { failure } = saved;
     switch (failure.kind) {
-      case 'nameRequired':
+      case 'nameMissing':
         return form.setError('name', fieldText.required);
       case 'nameTooLong':
         return form.setError('name', fieldText.tooLong(limits.nameLength));

@@ -6,7 +6,7 @@ import { photoText as text } from '@/i18n/photos';
 import { Lens } from '@/services/camera/Lens';
 import type { Shutter } from '@/services/camera/types';
 import { buzz } from '@/services/device/haptics';
-import type { PreparedPhoto } from '@/services/photos/photos';
+import type { ShrunkPhoto } from '@/services/photos/photos';
 import {
   Button,
   Column,
@@ -30,7 +30,7 @@ interface Props {
   /** It closes by itself after this many. */
   most?: number;
   /** If this returns a promise, closing waits for it. */
-  onPhoto(photo: PreparedPhoto): unknown;
+  onPhoto(photo: ShrunkPhoto): unknown;
   onClose(): void;
 }
 

@@ -5,7 +5,7 @@ import { limits } from '@/core/limits';
 import { useLatest } from '@/hooks/useLatest';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { photoText as text } from '@/i18n/photos';
-import type { PreparedPhoto } from '@/services/photos/photos';
+import type { ShrunkPhoto } from '@/services/photos/photos';
 import {
   Button,
   Field,
@@ -52,7 +52,7 @@ export function PhotoField({
   const [opened, setOpened] = useState<string | null>(null);
   const [unkept, setUnkept] = useState(false);
 
-  async function keep(photo: PreparedPhoto): Promise<void> {
+  async function keep(photo: ShrunkPhoto): Promise<void> {
     const staged = await drafts.stage(photo);
     setUnkept(!staged.ok);
     if (staged.ok) form.current.onChange([...form.current.value, staged.value]);

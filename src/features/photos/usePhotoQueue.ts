@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useLatest } from '@/hooks/useLatest';
 import type { photoText } from '@/i18n/photos';
-import { choosePhotos, preparePhoto, type PreparedPhoto } from '@/services/photos/photos';
+import { choosePhotos, shrinkPhoto, type ShrunkPhoto } from '@/services/photos/photos';
 
 type PhotoFailure = keyof typeof photoText.failures;
 
@@ -16,7 +16,7 @@ interface PhotoQueue {
 
 /** Prepares pictures one at a time, which keeps their order and only one of them in memory. */
 export function usePhotoQueue(
-  onPhoto: (photo: PreparedPhoto) => unknown,
+  onPhoto: (photo: ShrunkPhoto) => unknown,
   longEdge?: number,
 ): PhotoQueue {
   const handOver = useLatest(onPhoto);
@@ -27,7 +27,7 @@ export function usePhotoQueue(
   async function prepare(uris: readonly string[]): Promise<number> {
     let read = 0;
     for (const uri of uris) {
-      const photo = await preparePhoto(uri, longEdge);
+      const photo = await shrinkPhoto(uri, longEdge);
       if (photo.ok) {
         await handOver.current(photo.value);
         read++;

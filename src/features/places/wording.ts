@@ -38,7 +38,7 @@ export function kindOptions<Kind extends PlaceKind>(kinds: readonly Kind[]): Opt
 
 export function describePlaceFailure(failure: PlaceFailure | CommonFailure): string {
   switch (failure.kind) {
-    case 'nameRequired':
+    case 'nameMissing':
       return fieldText.required;
     case 'nameTooLong':
       return fieldText.tooLong(limits.nameLength);

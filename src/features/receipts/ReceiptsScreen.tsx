@@ -6,7 +6,7 @@ import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { useStoreSelector, useWorkspace } from '@/hooks/useWorkspace';
 import { photoText } from '@/i18n/photos';
 import { receiptText as text } from '@/i18n/receipts';
-import type { PreparedPhoto } from '@/services/photos/photos';
+import type { ShrunkPhoto } from '@/services/photos/photos';
 import { selectReceipts, type Receipt } from '@/store/media/receipts';
 import { Button, Empty, Group, Notice, Row, type IconName, type Tone } from '@/ui';
 import { PhotoCapture } from '../photos/PhotoCapture';
@@ -32,7 +32,7 @@ export function ReceiptsScreen(): ReactElement {
   const [capturing, setCapturing] = useState(false);
   const [unkept, setUnkept] = useState(false);
 
-  async function queue(photo: PreparedPhoto): Promise<void> {
+  async function queue(photo: ShrunkPhoto): Promise<void> {
     const queued = await jobs.queueReceipt(photo);
     setUnkept(!queued.ok);
     setCapturing(false);

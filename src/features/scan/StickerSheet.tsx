@@ -27,7 +27,7 @@ export function StickerSheet({ ownerId, onCode, onClose }: Props): ReactElement 
 
   return (
     <Sheet title={codeText.scan} scroll={false} onClose={onClose}>
-      <ScanSurface hint={codeText.scanHint} onCode={check} />
+      <ScanSurface hint={codeText.aimAtSticker} onCode={check} />
     </Sheet>
   );
 }

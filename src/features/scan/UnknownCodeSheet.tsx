@@ -4,7 +4,7 @@ import { findByCode, nearMatches, type Coded } from '@/core/catalogue/codes';
 import { placeTrail } from '@/core/catalogue/places';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { codedNames, scanText as text, shortCode } from '@/i18n/scan';
+import { codedNames, scanText as text, clippedCode } from '@/i18n/scan';
 import { Button, Column, Group, IconTile, Inline, Sheet, sizes, Text } from '@/ui';
 import { ItemPicker } from '../items/ItemPicker';
 import { PlacePicker } from '../places/PlacePicker';
@@ -51,12 +51,12 @@ export function UnknownCodeSheet({
   }
 
   return (
-    <Sheet title={text.unknownTitle} onClose={onClose}>
+    <Sheet title={text.unknownCode} onClose={onClose}>
       <Inline gap="md">
         <IconTile name="qrcode" tone="amber" size={sizes.thumbnail} />
         <Column gap="none" grow>
           <Text variant="strong" selectable>
-            {shortCode(code)}
+            {clippedCode(code)}
           </Text>
           <Text variant="meta">{text.unknown}</Text>
         </Column>

@@ -3,7 +3,7 @@ import { blankReport } from '@/core/sheets/itemReport';
 import { importText, resultText } from '@/i18n/sheets';
 import { Card, Column, Empty, Loading, ProgressBar, Text } from '@/ui';
 import { Screen } from '../shell/Screen';
-import { ImportResult } from './ImportResult';
+import { ImportOutcome } from './ImportOutcome';
 import { ImportReview } from './ImportReview';
 import { useImport } from './useImport';
 import { useShareReport } from './useShareReport';
@@ -22,7 +22,7 @@ export function ImportScreen(): ReactElement {
     );
   }
   if (stage.kind === 'finished') {
-    return <ImportResult {...stage} onChoose={choose} onUndo={() => undo(stage.finished)} />;
+    return <ImportOutcome {...stage} onChoose={choose} onUndo={() => undo(stage.finished)} />;
   }
 
   const actions = [

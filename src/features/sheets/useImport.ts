@@ -3,7 +3,13 @@ import { useState } from 'react';
 import { fail } from '@/core/result';
 import { mimeTypes, readSpreadsheet } from '@/core/sheets/files';
 import type { Plan } from '@/core/sheets/plan';
-import { runImport, undoImport, type Imported, type Runner, type Undone } from '@/core/sheets/run';
+import {
+  carryOutImport,
+  undoImport,
+  type Imported,
+  type Runner,
+  type Undone,
+} from '@/core/sheets/run';
 import type { Table } from '@/core/sheets/table';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { describeFailure } from '@/i18n/common';
@@ -77,7 +83,7 @@ export function useImport(): Import {
       );
     },
     async confirm(fileName, plan) {
-      const finished = { ...(await runImport(runner('importing'), plan)), fileName };
+      const finished = { ...(await carryOutImport(runner('importing'), plan)), fileName };
       lastImports.set(device, finished);
       setStage({ kind: 'finished', finished });
     },

@@ -20,7 +20,7 @@ import { containerText as text } from '@/i18n/storage';
 import { Button, ChoiceField, TextField, useForm, useToast } from '@/ui';
 
 const fieldAtFault: Partial<Record<string, 'name' | 'locationId' | 'qrCode'>> = {
-  nameRequired: 'name',
+  nameMissing: 'name',
   nameTooLong: 'name',
   placeGone: 'locationId',
   duplicateCode: 'qrCode',

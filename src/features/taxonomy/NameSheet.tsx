@@ -39,7 +39,7 @@ export function NameSheet({ type, named, onClose }: Props): ReactElement {
     if (result.ok) return onClose();
     const { failure } = result;
     switch (failure.kind) {
-      case 'nameRequired':
+      case 'nameMissing':
         return form.setError('name', fieldText.required);
       case 'nameTooLong':
         return form.setError('name', fieldText.tooLong(limits.nameLength));

@@ -60,7 +60,7 @@ export function TutorialEditor({ id }: { id?: string }): ReactElement {
       back="/tutorials"
       footer={<Button label={common.save} busy={preparingPhoto} onPress={save} />}
     >
-      <TextField label={text.name} placeholder={text.namePlaceholder} {...form.field('title')} />
+      <TextField label={text.name} placeholder={text.nameExample} {...form.field('title')} />
       <StepsField {...form.field('steps')} onBusyChange={setPreparingPhoto} />
       <RequiredItemsField {...form.field('requiredItemIds')} />
       <ManualsField linkable {...form.field('manualIds')} />

@@ -1,15 +1,15 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { fail, ok, type Result } from '@/core/result';
 import { discardOriginal, shrink } from './shrink';
-import { PHOTO_EDGE, THUMB_EDGE } from './sizes';
+import { PHOTO_EDGE, THUMBNAIL_EDGE } from './sizes';
 
 /** Resized, upright and without a position, but not yet kept. */
-export interface PreparedPhoto {
+export interface ShrunkPhoto {
   kind: 'photo';
   fileName: string;
   mimeType: string;
   uri: string;
-  thumbUri: string;
+  thumbnailUri: string;
 }
 
 /** The addresses of up to `most` pictures from the system's picker, which needs no permission. */
@@ -22,15 +22,15 @@ export async function choosePhotos(most: number): Promise<string[]> {
   return assets?.map(({ uri }) => uri) ?? [];
 }
 
-export async function preparePhoto(
+export async function shrinkPhoto(
   sourceUri: string,
   longEdge: number = PHOTO_EDGE,
-): Promise<Result<PreparedPhoto, { kind: 'unreadablePhoto' }>> {
+): Promise<Result<ShrunkPhoto, { kind: 'unreadablePhoto' }>> {
   try {
     const uri = await shrink(sourceUri, longEdge);
-    const thumbUri = await shrink(uri, THUMB_EDGE);
+    const thumbnailUri = await shrink(uri, THUMBNAIL_EDGE);
     discardOriginal(sourceUri).catch(() => undefined);
-    return ok({ kind: 'photo', fileName: 'photo.jpg', mimeType: 'image/jpeg', uri, thumbUri });
+    return ok({ kind: 'photo', fileName: 'photo.jpg', mimeType: 'image/jpeg', uri, thumbnailUri });
   } catch {
     return fail({ kind: 'unreadablePhoto' });
   }

@@ -1,5 +1,5 @@
 export const PHOTO_EDGE = 1400;
-export const THUMB_EDGE = 320;
+export const THUMBNAIL_EDGE = 320;
 export const JPEG_QUALITY = 0.8;
 
 export interface Size {

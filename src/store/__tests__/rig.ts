@@ -91,7 +91,7 @@ function createPhone(server, apps) {
           fileName: content,
           mimeType,
           uri,
-          thumbUri: kind === 'photo' ? uri : undefined,
+          thumbnailUri: kind === 'photo' ? uri : undefined,
         }),
       );
     },

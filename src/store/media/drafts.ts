@@ -13,7 +13,7 @@ export interface PickedFile {
   fileName: string;
   mimeType: string;
   uri: string;
-  thumbUri?: string;
+  thumbnailUri?: string;
 }
 
 export interface Drafts {
@@ -69,13 +69,13 @@ export function watchDrafts(device: Device, files: FileStore): Drafts {
       return id;
     },
     noteOf: (id) => notes.get(id),
-    async stage({ uri, thumbUri, ...draft }) {
+    async stage({ uri, thumbnailUri, ...draft }) {
       const id = device.newId();
       const localPath = mediaPath(id, draft.kind);
-      const thumbPath = thumbUri && mediaPath(id, 'thumb');
+      const thumbPath = thumbnailUri && mediaPath(id, 'thumb');
       try {
         await files.keep(uri, localPath);
-        if (thumbUri && thumbPath) await files.keep(thumbUri, thumbPath);
+        if (thumbnailUri && thumbPath) await files.keep(thumbnailUri, thumbPath);
       } catch {
         return fail({ kind: 'cannotStore' });
       }

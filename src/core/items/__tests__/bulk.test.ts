@@ -104,7 +104,7 @@ describe('categories and tags', () => {
   it('refuses a blank name and one that is taken', () => {
     const { phone } = pair();
     expect(phone.run(addNamed, { type: 'tag', name: ' ' })).toMatchObject({
-      failure: { kind: 'nameRequired' },
+      failure: { kind: 'nameMissing' },
     });
     expect(phone.run(addNamed, { type: 'tag', name: 'GOLD' })).toMatchObject({
       failure: { kind: 'nameTaken' },

@@ -4,7 +4,7 @@ import { createCrew, type Phone } from '@/testing/crew';
 import { editOn, lendOn } from '@/testing/items';
 import { catalogueValues, importOn, planOf, runnerOn } from '@/testing/sheets';
 import { stockListCsv } from '@/testing/stockList';
-import { runImport, undoImport } from '../run';
+import { carryOutImport, undoImport } from '../run';
 
 const STOCK = [
   'Item,Qty,Category,Tags,Location,Kit,Supplier',
@@ -115,7 +115,7 @@ describe('importing', () => {
     const phone = createCrew().phone();
     const plan = await planOf('Item,QR\nChair,S-1\nVase,S-2', phone.db);
     phone.create('item', { title: 'Lamp', quantity: 1, qrCode: 'S-1' });
-    expect(await runImport(runnerOn(phone), plan)).toMatchObject({
+    expect(await carryOutImport(runnerOn(phone), plan)).toMatchObject({
       written: [{ after: { title: 'Vase' } }],
       problems: [{ row: 2, causes: [{ kind: 'codeTaken' }] }],
     });
@@ -126,7 +126,7 @@ describe('importing', () => {
     const seen: number[][] = [];
     const onProgress = (done: number, total: number) =>
       void seen.push([done, phone.db.item.size, total]);
-    await runImport({ run: phone.run, onProgress }, await planOf(stockListCsv(1500)));
+    await carryOutImport({ run: phone.run, onProgress }, await planOf(stockListCsv(1500)));
     expect(seen).toEqual([0, 1000, 1500].map((done) => [done, done, 1500]));
   });
 });

@@ -29,7 +29,7 @@ describe('adding a place', () => {
   });
 
   it.each([
-    ['   ', 'nameRequired'],
+    ['   ', 'nameMissing'],
     ['x'.repeat(121), 'nameTooLong'],
     [' bay   1', 'nameTaken'],
   ])('refuses the name "%s"', (name, kind) => {

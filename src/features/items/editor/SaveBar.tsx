@@ -31,7 +31,7 @@ export function SaveBar({ form, blockedBy, onSave, onSaveAndAdd }: Props): React
           <Button
             grow
             variant="secondary"
-            label={text.saveAndAdd}
+            label={text.saveThenNext}
             disabled={disabled}
             onPress={onSaveAndAdd}
           />

@@ -59,7 +59,7 @@ export function SelectionBar({ db, selection, items, shown }: Props): ReactEleme
 
   async function remove(): Promise<void> {
     const question = {
-      title: text.deleteTitle(count),
+      title: text.askToDelete(count),
       message: text.deleteMessage,
       confirmLabel: common.delete,
       danger: true,

@@ -13,7 +13,7 @@ interface Props {
   onUndo(): void;
 }
 
-export function ImportResult({ finished, onChoose, onUndo }: Props): ReactElement {
+export function ImportOutcome({ finished, onChoose, onUndo }: Props): ReactElement {
   const router = useRouter();
   const confirm = useConfirm();
   const { fileName, written, problems, failure } = finished;

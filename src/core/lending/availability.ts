@@ -36,16 +36,32 @@ interface Query {
   newDue?: number;
   /** Asks about units that leave now, even if the session starts later. */
   outNow?: boolean;
+  /** Asks about the days up to this date only. */
+  until?: number;
   /** Leaves out the plans made after this. */
   asOf?: Stamp;
 }
 
-function planStamp(db: Catalogue, session: BorrowSession, line: BorrowLine): Stamp {
-  const extended = standing(extensionsOf(db, session.id)).map(({ born }) => born);
-  return [line.stamps.qtyPlanned ?? '', session.stamps.startAt ?? '', ...extended].reduce(
-    laterStamp,
-    line.born,
+/**
+ * A plan is for the dates in force when it was made. Once a session has started, an extension is
+ * for what is out, so it leaves the unlent rest of a plan where it was.
+ */
+function planOf(
+  db: Catalogue,
+  session: BorrowSession,
+  line: BorrowLine,
+): { made: Stamp; to: number } {
+  const planned = laterStamp(line.born, line.stamps.qtyPlanned ?? '');
+  const extensions = standing(extensionsOf(db, session.id)).filter(
+    ({ at, born }) => at < session.startAt || born < planned,
   );
+  return {
+    made: [session.stamps.startAt ?? '', ...extensions.map(({ born }) => born)].reduce(
+      laterStamp,
+      planned,
+    ),
+    to: Math.max(session.dueAt, ...extensions.map(({ newDue }) => newDue)),
+  };
 }
 
 function claimsOf(db: Catalogue, line: BorrowLine, now: number): Claim[] {
@@ -56,17 +72,19 @@ function claimsOf(db: Catalogue, line: BorrowLine, now: number): Claim[] {
   return [
     // Nobody knows when overdue stock will be back.
     { session, qty: stillOut, from: 0, to: now > due ? Infinity : due },
-    { session, qty: toLend, from: session.startAt, to: due, made: planStamp(db, session, line) },
+    { session, qty: toLend, from: session.startAt, ...planOf(db, session, line) },
   ].filter(({ qty }) => qty > 0);
 }
 
 export function availabilityOf(db: Catalogue, item: Item, query: Query): Availability {
-  const { session, now, newDue, outNow, asOf } = query;
+  const { session, now, newDue, outNow, until, asOf } = query;
   const due = dueOf(db, session);
   const from = outNow ? now : Math.max(now, newDue === undefined ? session.startAt : due);
+  // An overdue session has no days left, but what it takes now is gone now.
+  const to = Math.max(from + 1, until ?? newDue ?? due);
   const claims = openLinesOf(db, item.id)
     .flatMap((line) => (line.sessionId === session.id ? [] : claimsOf(db, line, now)))
-    .filter((claim) => claim.from < (newDue ?? due) && claim.to > from)
+    .filter((claim) => claim.from < to && claim.to > from)
     .filter(({ made }) => !asOf || !made || made < asOf);
 
   // Demand rises only where a claim starts, so the peak is at one of those moments.
@@ -98,11 +116,17 @@ export function clashOn(db: Catalogue, line: BorrowLine, query: Query): Clash | 
   const { stillOut, toLend } = countsOf(db, line);
   const isOver = isClosed(db, session.id) || (newDue ?? dueOf(db, session)) < now;
   if (!item || isOver || stillOut + toLend === 0) return undefined;
-  const asOf = stillOut === 0 && newDue === undefined ? planStamp(db, session, line) : undefined;
-  const clash = clashOver(availabilityOf(db, item, { ...query, asOf }), stillOut + toLend);
-  const leftEarly = stillOut > 0 && session.startAt > now && newDue === undefined;
-  if (clash || !leftEarly) return clash;
-  return clashOver(availabilityOf(db, item, { ...query, outNow: true }), stillOut);
+  const clashIf = (applies: boolean, needed: number, more?: Partial<Query>): Clash | undefined =>
+    applies ? clashOver(availabilityOf(db, item, { ...query, ...more }), needed) : undefined;
+  const startsLater = session.startAt > now;
+  if (newDue !== undefined) return clashIf(true, startsLater ? stillOut + toLend : stillOut);
+
+  const plan = planOf(db, session, line);
+  const asOf = stillOut === 0 ? plan.made : undefined;
+  return (
+    clashIf(toLend > 0 && plan.to > now, stillOut + toLend, { until: plan.to, asOf }) ??
+    clashIf(stillOut > 0, stillOut, { outNow: true })
+  );
 }
 
 export function clashesOf(db: Catalogue, query: Query): Clash[] {

@@ -1,6 +1,7 @@
 import { wallTime } from '@/testing/lending';
-import { clashesOf } from '../availability';
-import { lendContainer, lendPlanned, plan, planContainer } from '../lend';
+import { availabilityOf, clashesOf } from '../availability';
+import { extend } from '../extend';
+import { lend, lendContainer, lendPlanned, plan, planContainer } from '../lend';
 import { closeSession } from '../lifecycle';
 import { totalsOf } from '../lines';
 import { billOn, openDepot, rentChairs, stockOn } from './depot';
@@ -44,6 +45,43 @@ test('extending 24 past a booking of 190 warns of 14 short and names it', () => 
   book('Tuesday', 190, '2026-11-03', '2026-11-03 23:59');
   expect(clashes(depot.session)).toEqual([]);
   expect(clashes(depot.session, wallTime('2026-11-04'))).toEqual([[14, 'Tuesday']]);
+});
+
+test('an extension holds what is out, and not the rest of a plan that never left', () => {
+  const depot = openDepot();
+  const { crew, ana, chair, start } = depot;
+  const { book, clashes } = diary(depot);
+  const { session, sessionId, chairs } = start({ planned: [[chair, 180]], lent: [[chair, 24]] });
+  book('Tuesday', 190, '2026-11-03', '2026-11-03 23:59');
+  const newDue = wallTime('2026-11-06');
+  crew.now = wallTime('2026-11-01');
+  expect(clashes(session, newDue)).toEqual([[14, 'Tuesday']]);
+  ana.must(extend, { sessionId, newDue, fee: 0 });
+  expect(clashes(session)).toEqual([[14, 'Tuesday']]);
+  expect(clashes(book('Thursday', 176, '2026-11-05', '2026-11-05 23:59'))).toEqual([]);
+
+  ana.must(plan, { ...chairs, qty: 30 });
+  expect(clashes(session)).toEqual([[20, 'Tuesday']]);
+});
+
+test('a booking that is extended while it is being loaded keeps its whole plan', () => {
+  const depot = openDepot();
+  const { book, clashes } = diary(depot);
+  const sunday = book('Sunday', 180, '2026-11-01', '2026-11-02');
+  const newDue = wallTime('2026-11-04');
+  depot.ana.must(lend, { sessionId: sunday.id, itemId: depot.chair.id, qty: 24 });
+  book('Tuesday', 30, '2026-11-03', '2026-11-03 23:59');
+  expect(clashes(sunday, newDue)).toEqual([[10, 'Tuesday']]);
+  depot.ana.must(extend, { sessionId: sunday.id, newDue, fee: 0 });
+  expect(clashes(sunday)).toEqual([[10, 'Tuesday']]);
+});
+
+test('lending on an overdue session takes from the booking that is running now', () => {
+  const depot = rentChairs(10);
+  const { ana, chair, session } = depot;
+  diary(depot).book('Tuesday', 190, '2026-11-03', '2026-11-03 23:59');
+  const query = { session, now: wallTime('2026-11-03 11:00'), outNow: true };
+  expect(availabilityOf(ana.db, chair, query).free).toBe(10);
 });
 
 test('loading a booking early warns of the one that comes before it', () => {

@@ -1,12 +1,10 @@
 import type { Catalogue } from '../data/catalogue';
 import type { BorrowSession, Extension } from '../records/registry';
 import { fail, ok, type Result } from '../result';
-import { extraRent } from './bill';
 import { extensionsOf, seenOf } from './entries';
 import { whileOpen, type OnSession } from './lifecycle';
-import { countsOf, linesOf } from './lines';
-import { sumOf } from './lists';
 import type { NoAmount } from './money';
+import { rentToKeep } from './overtime';
 import { daysOn, rentalDays } from './periods';
 import { dueOf } from './sessions';
 
@@ -20,12 +18,7 @@ export function proposedDue(db: Catalogue, session: BorrowSession, now: number):
 
 /** The rent on what is still out, for the added days. */
 export function proposedFee(db: Catalogue, session: BorrowSession, newDue: number): number {
-  const due = dueOf(db, session);
-  if (!session.isRental || newDue <= due) return 0;
-  const days = rentalDays(due, newDue, session.timeZone);
-  return sumOf(linesOf(db, session.id), (line) =>
-    extraRent(line, countsOf(db, line).stillOut, days),
-  );
+  return session.isRental ? rentToKeep(db, session, newDue) : 0;
 }
 
 /** An extension adds its fee and nothing else: the days first agreed stay as they were billed. */

@@ -1,17 +1,16 @@
 /** The app proposes charges. Only a person adds them. */
 import { getRecord, type Catalogue } from '../data/catalogue';
+import type { Tx } from '../data/transaction';
 import { derivedId } from '../ids';
 import type { BorrowSession, Charge, Movement } from '../records/registry';
 import { fail, ok, type Result } from '../result';
 import { isLoss, stillLost } from '../stock/tally';
-import { effectOf, extraRent } from './bill';
-import { byAge, chargesOf, movementsOf, standing } from './entries';
+import { effectOf } from './bill';
+import { byAge, chargesOf, movementsOf, reverse, standing } from './entries';
 import { whileOpen, type OnSession } from './lifecycle';
-import { countsOf, linesOf } from './lines';
 import { sumOf } from './lists';
 import type { NoAmount } from './money';
-import { rentalDays } from './periods';
-import { dueOf } from './sessions';
+import { lateRent } from './overtime';
 
 export interface Proposal {
   /** The id of the charge that accepts it, which is the same on every phone. */
@@ -31,22 +30,8 @@ interface Source {
   rate: number | null;
 }
 
-/** An extension's fee is for what was still out, so it does not excuse what had come back late. */
-function lateRent(db: Catalogue, session: BorrowSession, now: number): number {
-  const rentUntil = (lineId: string, qty: number, until: number, due: number): number => {
-    const line = until > due && getRecord(db, 'borrowLine', lineId);
-    return line ? extraRent(line, qty, rentalDays(due, until, session.timeZone)) : 0;
-  };
-  const resolved = standing(movementsOf(db, session.id)).filter(
-    ({ kind, resolves }) => kind !== 'lend' && resolves === null,
-  );
-  const due = dueOf(db, session);
-  return (
-    sumOf(resolved, ({ lineId, qty, at }) => rentUntil(lineId, qty, at, dueOf(db, session, at))) +
-    sumOf(linesOf(db, session.id), (line) =>
-      rentUntil(line.id, countsOf(db, line).stillOut, now, due),
-    )
-  );
+function nextChargeId(sourceId: string, made: readonly Charge[]): string {
+  return derivedId('charge', sourceId, made.length);
 }
 
 function harmIn(db: Catalogue, sessionId: string): Source[] {
@@ -83,7 +68,7 @@ export function proposalsFor(db: Catalogue, session: BorrowSession, now: number)
     const open = owed - covered;
     const covers = kind === 'late' && open > 0 ? Math.max(0, open - lateByHand) : open;
     if (covers === 0) return [];
-    const target = { id: derivedId('charge', id, made.length), sourceId: id, covers };
+    const target = { id: nextChargeId(id, made), sourceId: id, covers };
     if (covers > 0) return [{ ...target, kind, amount: rate === null ? null : covers * rate }];
     const amount = Math.round((sumOf(inForce, effectOf) * -covers) / covered);
     return amount > 0 ? [{ ...target, kind: 'credit', amount }] : [];
@@ -104,3 +89,25 @@ export const acceptProposals = whileOpen(
     return ok(charges);
   },
 );
+
+/**
+ * Undoes what was charged for a movement that did not happen. If another takes its place and has no
+ * charge of its own, that one is charged at the rate that a person had accepted.
+ */
+export function moveCharges(tx: Tx, from: Movement, to?: Movement): void {
+  const { sessionId } = from;
+  const charges = chargesOf(tx.db, sessionId);
+  const made = standing(charges).filter(({ sourceId }) => sourceId === from.id);
+  for (const charge of made) reverse(tx, charge);
+
+  const [first] = made.sort(byAge);
+  const covered = sumOf(made, ({ covers }) => covers);
+  if (!to || !first || covered <= 0) return;
+  const isFor = ({ sourceId }: Charge): boolean => sourceId === to.id;
+  if (standing(charges).some(isFor)) return;
+  const covers = Math.min(covered, to.qty);
+  const amount = Math.max(0, Math.round((sumOf(made, effectOf) * covers) / covered));
+  const { kind, at, note } = first;
+  const draft = { sessionId, kind, at, note, amount, covers, sourceId: to.id };
+  tx.create('charge', draft, nextChargeId(to.id, charges.filter(isFor)));
+}

@@ -3,6 +3,7 @@ import { unwrap } from '@/testing/crew';
 import { editOn } from '@/testing/items';
 import { wallTime } from '@/testing/lending';
 import { allFlags } from '../attention';
+import { movementsOf } from '../entries';
 import { extend, proposedDue, proposedFee } from '../extend';
 import { lend, lendPlanned } from '../lend';
 import { addCharge, addPayment, applyDeposit, refundDeposit, setPrice } from '../money';
@@ -119,6 +120,55 @@ describe('proposed charges', () => {
     expect(proposalsFor(ana.db, session, crew.now)).toMatchObject([
       { kind: 'late', amount: 900_00 },
     ]);
+  });
+
+  test('units lent on an overdue session have the days that their rent pays for', () => {
+    const { crew, ana, session, chairs } = rentChairs(10);
+    const lateFeeAt = (time) => proposalsFor(ana.db, session, wallTime(time))[0].amount;
+    crew.now = wallTime('2026-11-06 09:00');
+    ana.must(lend, { ...chairs, qty: 4 });
+    ana.must(takeBack, { ...chairs, units: { ok: 10 } });
+    expect(billOn(ana, session).rentalTotal).toBe(14 * 3 * 4_50);
+    expect(lateFeeAt('2026-11-09 09:00')).toBe(10 * 4 * 4_50);
+    expect(lateFeeAt('2026-11-10 09:00')).toBe((10 * 4 + 4) * 4_50);
+    expect(proposedFee(ana.db, session, wallTime('2026-11-08'))).toBe(0);
+    expect(proposedFee(ana.db, session, wallTime('2026-11-11 09:00'))).toBe(4 * 2 * 4_50);
+  });
+
+  test('a rental that is entered after it ended is late from its due date', () => {
+    const { crew, ana, session, chairs } = rentChairs(10, { startAt: wallTime('2026-10-25') });
+    expect(proposalsFor(ana.db, session, wallTime('2026-10-30 12:00'))[0].amount).toBe(135_00);
+    crew.now = wallTime('2026-10-30 12:00');
+    ana.must(lend, { ...chairs, qty: 4 });
+    expect(proposalsFor(ana.db, session, crew.now)[0].amount).toBe(135_00);
+  });
+
+  test('a lend that is corrected on an overdue session is still late', () => {
+    const { crew, ana, session, sessionId, chairs } = rentChairs(10);
+    crew.now = wallTime('2026-11-04 09:00');
+    ana.must(undoEntries, { entries: movementsOf(ana.db, sessionId) });
+    ana.must(lend, { ...chairs, qty: 8 });
+    expect(proposalsFor(ana.db, session, crew.now)).toMatchObject([{ amount: 8 * 2 * 4_50 }]);
+  });
+
+  test('a return that is corrected a week later was still on time', () => {
+    const { crew, ana, session, chairs } = rentChairs(10);
+    const entries = ana.must(takeBack, { ...chairs, units: { ok: 10 } });
+    crew.now = wallTime('2026-11-09 09:00');
+    ana.must(undoEntries, { entries });
+    const replaces = ana.must(takeBack, { ...chairs, units: { ok: 1 } });
+    ana.must(takeBack, { ...chairs, units: { ok: 8 }, replaces });
+    crew.now = wallTime('2026-11-10 09:00');
+    ana.must(takeBack, { ...chairs, units: { ok: 2 } });
+    expect(proposalsFor(ana.db, session, crew.now)).toMatchObject([{ amount: 2 * 8 * 4_50 }]);
+  });
+
+  test('a return that two phones recorded is late for no more units than went out', () => {
+    const { crew, ana, ben, session, chairs } = rentChairs(10);
+    crew.now = wallTime('2026-11-03 09:00');
+    for (const phone of [ana, ben]) phone.must(takeBack, { ...chairs, units: { ok: 10 } });
+    crew.syncAll();
+    expect(proposalsFor(ana.db, session, crew.now)).toMatchObject([{ amount: 45_00 }]);
   });
 
   test('late rent stops, and is not credited, when overdue units are marked missing', () => {

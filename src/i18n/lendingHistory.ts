@@ -29,15 +29,16 @@ export const historyText = {
 export const attentionText = {
   title: 'Needs attention',
   intro:
-    'Crews recorded these while they could not hear each other. Nothing was thrown away: say what really happened.',
-  summary: (count: number): string =>
-    `${plural(count, 'record')} from offline work ${count === 1 ? 'needs' : 'need'} a decision.`,
+    'These records disagree, as they can when crews work offline. Nothing was thrown away: say what really happened.',
+  summary: (count: number): string => `${plural(count, 'question')} about records that disagree`,
   settled: 'Settled',
   none: {
     title: 'Nothing needs attention',
     message: 'If offline crews lend the same stock or record something twice, it shows here.',
   },
   openSession: (name: string): string => `Open the session of ${name}`,
+  openItem: (title: string): string => `Open ${title}`,
+  weOwn: (qty: number): string => `We own ${formatCount(qty)}`,
   duplicate: {
     titles: {
       lend: 'Lent twice?',
@@ -69,6 +70,11 @@ export const attentionText = {
     message: (out: number, owned: number): string =>
       `The records show ${formatCount(out)} out, of ${formatCount(owned)} in stock.`,
     mistake: (by: number): string => `Take ${formatCount(by)} off the latest lend`,
-    happened: (out: number): string => `We own ${formatCount(out)}`,
+  },
+  countInDoubt: {
+    title: (title: string): string => `Already counted? ${title}`,
+    message: (by: number, counted: number, quantity: number): string =>
+      `${plural(by, 'missing or broken unit is', 'missing or broken units are')} back, and the last count, of ${formatCount(counted)}, may already include ${by === 1 ? 'it' : 'them'}. The quantity stays at ${formatCount(quantity)} until you decide.`,
+    counted: (qty: number): string => `Counted ${formatCount(qty)}`,
   },
 };

@@ -25,13 +25,22 @@ export const container = defineRecord(
   { lists: ['photoIds'], parents: ['locationId'], deleters: 'admin' },
 );
 
+const lossesKnown = z.object({
+  /** The units that each device had marked missing or broken. */
+  byDevice: z.array(z.tuple([z.string().max(64), z.int().min(0)])).max(limits.linksPerRecord),
+  /** How many of those had been found or repaired. */
+  recovered: z.int().min(0),
+  /** How far the count passed the records, up to the units still lost. */
+  surplus: z.int(),
+});
+
 export const item = defineRecord(
   {
     title: field.name,
     /** The last count. Losses since then come off it: read it through `stockOf`. */
     quantity: field.count,
-    /** The losses that the counting device knew of, which the count therefore leaves out. */
-    lossesCounted: z.int().min(0).default(0),
+    /** The lost units that the count leaves out: their number, or all that its device knew of them. */
+    lossesCounted: z.union([z.int().min(0), lossesKnown]).default(0),
     categoryId: field.optional(field.id),
     tagIds: field.ids(limits.tagsPerItem),
     locationId: field.optional(field.id),

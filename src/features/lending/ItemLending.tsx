@@ -6,6 +6,7 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useNow } from '@/hooks/useNow';
 import { itemLendingText as text } from '@/i18n/lending';
 import { Button, Group, Row } from '@/ui';
+import { AttentionNotice } from './attention/AttentionNotice';
 import { Losses } from './Losses';
 import { OutingRow } from './OutingRow';
 
@@ -24,6 +25,7 @@ export function ItemLending({ item }: { item: Item }): ReactElement {
   );
   return (
     <>
+      <AttentionNotice db={db} itemId={item.id} />
       <Group title={text.current}>
         {current.map(renderOuting)}
         <Row

@@ -1,12 +1,15 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { getRecord, type Catalogue } from '@/core/data/catalogue';
+import { doubtOn } from '@/core/lending/attention';
 import { recover } from '@/core/lending/takeBack';
 import type { Movement } from '@/core/records/registry';
 import { stillLost } from '@/core/stock/tally';
-import { useRun } from '@/hooks/useWorkspace';
+import { useWorkspace } from '@/hooks/useWorkspace';
 import { countText, joinParts, lossText, unitsOf } from '@/i18n/lending';
 import { Button, CountField, Group, Row, rules, Sheet, useForm } from '@/ui';
 import { explain } from './failures';
+import { attentionHref } from './links';
 import { useLedger } from './useLedger';
 import { dayOf, titleOf } from './wording';
 
@@ -75,7 +78,8 @@ function RecoverSheet({
   loss: Movement;
   onClose(): void;
 }): ReactElement {
-  const run = useRun();
+  const router = useRouter();
+  const { device } = useWorkspace();
   const { announce } = useLedger();
   const lost = stillLost(db, loss.id);
   const title = titleOf(db, loss);
@@ -84,9 +88,12 @@ function RecoverSheet({
   function save(): void {
     const values = form.validate();
     if (!values) return;
-    const result = run(recover, { lossId: loss.id, ...values });
+    const result = device.run(recover, { lossId: loss.id, ...values });
     if (!result.ok) return form.setError('qty', explain(result.failure));
     onClose();
+    const item = getRecord(db, 'item', loss.itemId);
+    if (item && doubtOn(device.data().db, item))
+      return router.push(attentionHref({ itemId: item.id }));
     announce(lossText.done(unitsOf(values.qty, title)), [result.value]);
   }
 

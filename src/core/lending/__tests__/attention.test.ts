@@ -5,8 +5,9 @@ import { lend, lendContainer } from '../lend';
 import { closeSession } from '../lifecycle';
 import { totalsOf } from '../lines';
 import { addPayment } from '../money';
+import { acceptProposals, proposalsFor } from '../proposals';
 import { dueOf } from '../sessions';
-import { returnAll, takeBack } from '../takeBack';
+import { recover, returnAll, takeBack } from '../takeBack';
 import { billOn, refusal, rentChairs, stockOn } from './depot';
 
 /** Both phones see the one flag, and both give the same answer before they hear of each other. */
@@ -92,6 +93,56 @@ test('one payment entered on two phones is flagged', () => {
     phone.must(addPayment, { sessionId, kind: 'payment', amount: 100_00 });
   settleOnBoth(depot, { kind: 'duplicate' }, 'mistake');
   expect(billOn(ben, session).balance).toBe(35_00);
+});
+
+describe('a loss that proves to be recorded twice, or wrongly', () => {
+  function lose({ crew, session, sessionId, chairs }, phone, { charged = false } = {}) {
+    const [loss] = phone.must(takeBack, { ...chairs, units: { missing: 2 } });
+    const proposals = proposalsFor(phone.db, session, crew.now);
+    if (charged) phone.must(acceptProposals, { sessionId, proposals });
+    return loss;
+  }
+
+  test.each([
+    [true, true],
+    [true, false],
+    [false, true],
+  ])('is charged once (first phone charged it: %s, second: %s)', (first, second) => {
+    const depot = rentChairs(10);
+    const { crew, ana, ben, session } = depot;
+    lose(depot, ana, { charged: first });
+    lose(depot, ben, { charged: second });
+    settleOnBoth(depot, { kind: 'duplicate' }, 'mistake');
+    expect(billOn(ana, session).balance).toBe(225_00);
+    expect(proposalsFor(ana.db, session, crew.now)).toEqual([]);
+  });
+
+  test('stays found, whichever record the find was made on', () => {
+    const depot = rentChairs(10);
+    const { ana, ben, chair } = depot;
+    lose(depot, ana);
+    ben.must(recover, { lossId: lose(depot, ben).id, qty: 2 });
+    settleOnBoth(depot, { kind: 'duplicate' }, 'mistake');
+    expect(stockOn(ana, chair)).toMatchObject({ quantity: 200, out: 8, missing: 0 });
+  });
+
+  test('is not charged when all came back', () => {
+    const depot = rentChairs(10);
+    depot.ana.must(returnAll, depot.chairs);
+    lose(depot, depot.ben, { charged: true });
+    settleOnBoth(depot, { kind: 'overReturned' }, 'mistake');
+    expect(billOn(depot.ana, depot.session).balance).toBe(135_00);
+  });
+
+  test('is charged for the part that did not come back', () => {
+    const depot = rentChairs(10);
+    const { crew, ana, ben, session, chairs } = depot;
+    ana.must(takeBack, { ...chairs, units: { ok: 9 } });
+    lose(depot, ben, { charged: true });
+    settleOnBoth(depot, { kind: 'overReturned' }, 'mistake');
+    expect(billOn(ana, session).balance).toBe(180_00);
+    expect(proposalsFor(ana.db, session, crew.now)).toEqual([]);
+  });
 });
 
 test('equal returns made knowingly, and two crews scanning unit by unit, are ordinary work', () => {

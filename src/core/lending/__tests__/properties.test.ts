@@ -1,3 +1,4 @@
+import { recordCount } from '@/core/checks/restock';
 import { emptyCatalogue, getRecord, listLive, putRecords } from '@/core/data/catalogue';
 import { stockOf } from '@/core/stock/stock';
 import { applyChange } from '@/core/sync/merge';
@@ -50,6 +51,7 @@ function work(seed, { offline, afterEach = () => {} }) {
         run(takeBack, { ...line, units: { [pick(['damaged', 'broken', 'missing'])]: 1 + int(3) } }),
       () => run(takeBack, { ...line, units: { ok: int(2), broken: int(2), missing: int(2) } }),
       () => run(pick([lendContainer, returnContainer]), { sessionId, containerId: kit.id }),
+      () => offline && run(recordCount, { ...line, quantity: int(16) }),
       () => run(plan, { ...line, qty: int(6) }),
       () => run(pick([lendPlanned, returnAll, closeSession, reopenSession]), { sessionId }),
       () =>

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
+import { recordCount } from '@/core/checks/restock';
 import { takeBack } from '@/core/lending/takeBack';
 import { addSession, addWeddingStock, twoAtFifteenADay } from '@/testing/lending';
 import { renderApp } from '@/testing/renderApp';
@@ -61,6 +62,22 @@ test('closing asks about proposed charges, and a reopened session is corrected f
   await press('Undo: Marked 2 × Chair missing', 'Undo it');
   expect(await screen.findByText(/^Undone by admin@example.com/)).toBeOnTheScreen();
   expect(await findButton('Scan to return')).toBeOnTheScreen();
+});
+
+test('marking units found after a count that rose asks whether they were in it', async () => {
+  await renderApp({
+    async seed(team) {
+      const { chair } = await team.seed(addWeddingStock);
+      const { id } = await team.seed((tx) => addSession(tx, { lent: [[chair, 2]] }));
+      await team.run(takeBack, { sessionId: id, itemId: chair.id, units: { missing: 2 } });
+      await team.run(recordCount, { itemId: chair.id, quantity: 200 });
+      return `/item/${chair.id}`;
+    },
+  });
+  await press(/^Mark found/, 'Put back in stock');
+  expect(await findButton('We own 202')).toBeOnTheScreen();
+  await press('We own 200');
+  expect(await screen.findByText('Nothing needs attention')).toBeOnTheScreen();
 });
 
 test('a statement that cannot be made into a PDF says so', async () => {

@@ -1,22 +1,18 @@
 import { useRouter } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import type { Catalogue } from '@/core/data/catalogue';
-import { allFlags, sessionsIn } from '@/core/lending/attention';
+import { allFlags, concerns, type Subject } from '@/core/lending/attention';
 import { attentionText as text } from '@/i18n/lendingHistory';
 import { Row } from '@/ui';
+import { attentionHref } from '../links';
 
-/** Leads to what offline work left in doubt: everywhere, or on one session. */
+/** Leads to what is in doubt: everywhere, on one session or on one item. */
 export function AttentionNotice({
   db,
-  sessionId,
-}: {
-  db: Catalogue;
-  sessionId?: string;
-}): ReactElement | null {
+  ...subject
+}: { db: Catalogue } & Subject): ReactElement | null {
   const router = useRouter();
-  const flags = useMemo(() => allFlags(db), [db]).filter(
-    (flag) => !sessionId || sessionsIn(flag).some(({ id }) => id === sessionId),
-  );
+  const flags = useMemo(() => allFlags(db), [db]).filter((flag) => concerns(flag, subject));
   if (flags.length === 0) return null;
   return (
     <Row
@@ -24,7 +20,7 @@ export function AttentionNotice({
       meta={text.summary(flags.length)}
       icon="alert-circle-outline"
       danger
-      onPress={() => router.push('/attention')}
+      onPress={() => router.push(attentionHref(subject))}
     />
   );
 }

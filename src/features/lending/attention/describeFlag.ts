@@ -1,7 +1,12 @@
-import type { Catalogue } from '@/core/data/catalogue';
+import { settingsOf } from '@/core/catalogue/organisation';
+import { stampTime } from '@/core/clock';
+import { getRecord, type Catalogue } from '@/core/data/catalogue';
+import { formatInstant } from '@/core/dates';
 import { newestOf, type Flag, type Verdict } from '@/core/lending/attention';
-import type { Entry } from '@/core/lending/entries';
+import { byAge, standing, type Entry } from '@/core/lending/entries';
 import type { BorrowLine } from '@/core/records/registry';
+import { lossLedgerOf } from '@/core/stock/losses';
+import { stockOf } from '@/core/stock/stock';
 import { lineTally } from '@/core/stock/tally';
 import { countText, firstFew, joinParts } from '@/i18n/lending';
 import { attentionText as text } from '@/i18n/lendingHistory';
@@ -50,15 +55,47 @@ function describeOverReturned(db: Catalogue, lines: readonly BorrowLine[]): Flag
   };
 }
 
+function describeDoubt(
+  db: Catalogue,
+  { item, by }: Extract<Flag, { kind: 'countInDoubt' }>,
+): FlagWording {
+  const wording = text.countInDoubt;
+  const { quantity } = stockOf(db, item);
+  const countedAt = stampTime(item.stamps.quantity ?? item.born);
+  const evidence = [
+    {
+      fact: wording.counted(item.quantity),
+      detail: formatInstant(countedAt, settingsOf(db).timeZone),
+    },
+  ];
+  const find = standing(lossLedgerOf(db, item.id))
+    .filter(({ resolves }) => resolves)
+    .sort(byAge)
+    .pop();
+  const session = getRecord(db, 'borrowSession', find?.sessionId);
+  if (find && session) {
+    const { title } = describeEntries(db, session, [find]);
+    evidence.push({ fact: title, detail: whoAndWhen(db, session, find) });
+  }
+  return {
+    title: wording.title(item.title),
+    message: wording.message(by, item.quantity, quantity),
+    mistake: text.weOwn(quantity),
+    happened: text.weOwn(quantity + by),
+    evidence,
+  };
+}
+
 export function describeFlag(db: Catalogue, flag: Flag): FlagWording {
   if (flag.kind === 'duplicate') return describeDuplicate(db, flag);
   if (flag.kind === 'overReturned') return describeOverReturned(db, flag.lines);
+  if (flag.kind === 'countInDoubt') return describeDoubt(db, flag);
   const { item, qty, by, holdings } = flag;
   return {
     title: text.overLent.title(item.title, by),
     message: text.overLent.message(qty, qty - by),
     mistake: text.overLent.mistake(by),
-    happened: text.overLent.happened(qty),
+    happened: text.weOwn(qty),
     evidence: holdings.map((held) => {
       const [latest] = newestOf(db, held.line, 'lend');
       return {

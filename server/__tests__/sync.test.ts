@@ -73,6 +73,22 @@ describe.each(databaseKinds)('sync on %s', (kind) => {
       expect(results).toMatchObject([{ ok: false, reason: 'in_use' }]);
     });
 
+    it('follows an item to its new code and place, whatever is edited with or after them', async () => {
+      const [box, crate] = times(2, () => change('container', { name: 'Box' }));
+      const chair = newItem({ containerId: box.id, qrCode: 'S-100' });
+      await ada.push(box, crate, chair);
+      await Promise.all([
+        ada.push(edit(chair, { containerId: crate.id, qrCode: 'S-200' })),
+        ada.push(edit(chair, { notes: 'Wobbly' })),
+      ]);
+      await ada.push(edit(chair, { notes: 'Mended' }));
+      const results = await ada.push(
+        ...['S-100', 'S-200'].map((qrCode) => newItem({ qrCode })),
+        ...[box, crate].map(({ id }) => change('container', { deleted: true }, id)),
+      );
+      expect(results.map(({ ok }) => ok)).toEqual([true, false, true, false]);
+    });
+
     it('refuses each bad change by itself', async () => {
       const bad = [
         newItem({ quantity: -1 }),

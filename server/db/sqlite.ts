@@ -16,6 +16,8 @@ export function openSqlite(file: string): Promise<Database> {
   connection.pragma('journal_mode = WAL');
   // A commit reaches the disk before it is acknowledged.
   connection.pragma('synchronous = FULL');
+  // At the default of 1,000 pages, every bulk edit would wait for its pages to be written twice.
+  connection.pragma('wal_autocheckpoint = 8000');
 
   const statements = new Map<string, SqliteStatement>();
   const prepare = (text: string): SqliteStatement => {

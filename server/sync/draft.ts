@@ -19,14 +19,20 @@ export interface Draft extends PushSource {
 }
 
 type Table = 'records' | 'change_results';
-type Row = { id: string; json: string };
+type RecordRow = Tables['records'];
+type Row = Pick<RecordRow, 'id' | 'json'> & Partial<RecordRow>;
+
+const CONTENT = ['seq', 'size', 'json'] as const;
+/** Naming one of these in an update rewrites its index entry, even if the value stays the same. */
+const LOOKUPS = ['parent_id', 'code_hash'] as const;
 
 export function createDraft(db: Database, org: Tables['organisations']): Draft {
   const known: Record<Table, Map<string, Row | null>> = {
     records: new Map(),
     change_results: new Map(),
   };
-  const newRecords = new Map<string, Tables['records']>();
+  const newRecords = new Map<string, RecordRow>();
+  const withNewLookups = new Set<string>();
   const newResults: Tables['change_results'][] = [];
 
   async function select(
@@ -34,7 +40,10 @@ export function createDraft(db: Database, org: Tables['organisations']): Draft {
     column: 'id' | 'code_hash' | 'parent_id',
     values: string[],
   ): Promise<Row[]> {
-    const own = db.selectFrom(table).select(['id', 'json']).where('org_id', '=', org.id);
+    const own = db
+      .selectFrom(table)
+      .select(['id', 'json', ...(table === 'records' ? LOOKUPS : [])])
+      .where('org_id', '=', org.id);
     const found: Row[][] = [];
     for (const batch of inBatches(values, ROWS_PER_STATEMENT)) {
       found.push(await own.where(column, 'in', batch).execute());
@@ -57,9 +66,11 @@ export function createDraft(db: Database, org: Tables['organisations']): Draft {
 
   async function flush(): Promise<void> {
     for (const rows of inBatches([...newRecords.values()], ROWS_PER_STATEMENT)) {
-      await upsertRecords(db, rows);
+      const moved = rows.some(({ id }) => withNewLookups.has(id));
+      await upsertRecords(db, rows, moved ? [...CONTENT, ...LOOKUPS] : CONTENT);
     }
     newRecords.clear();
+    withNewLookups.clear();
     for (const rows of inBatches(newResults.splice(0), ROWS_PER_STATEMENT)) {
       await db.insertInto('change_results').values(rows).execute();
     }
@@ -75,6 +86,8 @@ export function createDraft(db: Database, org: Tables['organisations']): Draft {
     store(records) {
       for (const record of records) {
         const row = rowOf(record, org.id, ++org.seq);
+        const old = known.records.get(row.id);
+        if (LOOKUPS.some((column) => old?.[column] !== row[column])) withNewLookups.add(row.id);
         newRecords.set(row.id, row);
         known.records.set(row.id, row);
       }
@@ -93,7 +106,7 @@ function recordOf({ json }: Row): AnyRecord {
   return expandRecord(JSON.parse(json));
 }
 
-function rowOf(record: AnyRecord, orgId: string, seq: number): Tables['records'] {
+function rowOf(record: AnyRecord, orgId: string, seq: number): RecordRow {
   const json = JSON.stringify(compactRecord(record));
   const code = heldCodeKey(record);
   return {
@@ -109,18 +122,20 @@ function rowOf(record: AnyRecord, orgId: string, seq: number): Tables['records']
   };
 }
 
-async function upsertRecords(db: Database, rows: Tables['records'][]): Promise<void> {
+async function upsertRecords(
+  db: Database,
+  rows: RecordRow[],
+  updated: readonly (keyof RecordRow)[],
+): Promise<void> {
   await db
     .insertInto('records')
     .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(['id', 'org_id']).doUpdateSet(({ ref }) => ({
-        seq: ref('excluded.seq'),
-        parent_id: ref('excluded.parent_id'),
-        code_hash: ref('excluded.code_hash'),
-        size: ref('excluded.size'),
-        json: ref('excluded.json'),
-      })),
+      conflict
+        .columns(['id', 'org_id'])
+        .doUpdateSet(({ ref }) =>
+          Object.fromEntries(updated.map((column) => [column, ref(`excluded.${column}`)])),
+        ),
     )
     .execute();
 }

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useFocusedFieldInView } from './keyboard';
 import { contentColumn, space } from './theme';
 
 interface Props<Item> extends Pick<
@@ -55,7 +56,11 @@ export function List<Item>({
 /** A scrolling column of cards or fields, with gutters. */
 export function Scroll({ children, style }: Pick<ViewProps, 'children' | 'style'>): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.page, style]}>
+    <ScrollView
+      {...useFocusedFieldInView()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.page, style]}
+    >
       {children}
     </ScrollView>
   );

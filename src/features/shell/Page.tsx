@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/i18n/common';
 import { useColors } from '@/ui';
+import { AboveKeyboard } from '@/ui/keyboard';
 
 /** The ground of every route: clear of the keyboard and of a notch at the side, and named in a browser's tab. */
 export function Page({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -14,12 +15,8 @@ export function Page({ title, children }: { title: string; children: ReactNode }
     if (Platform.OS === 'web' && focused) document.title = `${title} · ${common.appName}`;
   }, [focused, title]);
   return (
-    // Android draws edge to edge, so it no longer shrinks the window for the keyboard either.
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={{ flex: 1, backgroundColor: page, paddingLeft: left, paddingRight: right }}
-    >
+    <AboveKeyboard style={{ backgroundColor: page, paddingLeft: left, paddingRight: right }}>
       {children}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

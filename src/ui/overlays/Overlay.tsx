@@ -1,8 +1,9 @@
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlatRows, useCardSurface } from '../Card';
+import { AboveKeyboard } from '../keyboard';
 import { space, useColors } from '../theme';
 import { Layer } from './Layer';
 
@@ -37,7 +38,7 @@ export function Overlay({
 
   return (
     <Layer label={label} onClose={onClose} transparent>
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: scrim }]}>
+      <AboveKeyboard style={{ backgroundColor: scrim }}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
@@ -55,13 +56,12 @@ export function Overlay({
             </OverlayDepth>
           </Animated.View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Layer>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: { justifyContent: 'center', padding: space.xl },
   panel: { width: '100%', flexShrink: 1, overflow: 'hidden' },

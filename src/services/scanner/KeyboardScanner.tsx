@@ -9,6 +9,8 @@ const REFOCUS_MS = 400;
  */
 export function KeyboardScanner({ onCode }: { onCode(code: string): void }): ReactElement | null {
   const input = useRef<TextInput>(null);
+  // The field is never emptied: a phone ignores that once the next code has begun to arrive.
+  const heard = useRef('');
   useEffect(() => {
     const timer = setInterval(() => {
       if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
@@ -25,10 +27,12 @@ export function KeyboardScanner({ onCode }: { onCode(code: string): void }): Rea
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
+      spellCheck={false}
       submitBehavior="submit"
-      onSubmitEditing={({ nativeEvent }) => {
-        input.current?.clear();
-        onCode(nativeEvent.text);
+      onSubmitEditing={({ nativeEvent: { text } }) => {
+        const code = text.startsWith(heard.current) ? text.slice(heard.current.length) : text;
+        heard.current = text;
+        onCode(code);
       }}
       style={styles.unseen}
     />

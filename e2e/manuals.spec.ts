@@ -70,6 +70,12 @@ test('a 100-page manual waits for the connection, then opens page by page', asyn
   await expectAccessible(page);
 });
 
+test('a Japanese manual that carries no font can be read', async ({ server, team, openDevice }) => {
+  const manual = await uploadManual(server, team, pdfOf(1, 'japanese'));
+  const { page } = await openDevice({ user: team.admin, path: `/manual/${manual.id}` });
+  await expect(page.frameLocator('iframe').locator('canvas')).toHaveText('組立');
+});
+
 test('a damaged manual gets a message', async ({ server, team, openDevice }) => {
   const manual = await uploadManual(server, team, pdfOf(2).subarray(0, 90));
   const { page } = await openDevice({ user: team.admin, path: `/manual/${manual.id}` });

@@ -1,9 +1,17 @@
-const { mkdirSync, readFileSync, writeFileSync } = require('node:fs');
-const { basename, join } = require('node:path');
+const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { basename, dirname, join } = require('node:path');
 const { buildSync } = require('esbuild');
 
-/** Decoders for scanned pages, and the two standard fonts that no phone has. */
+const inPdfJs = (path) => require.resolve(`pdfjs-dist/${path}`);
+
+/** For Chinese, Japanese and Korean text. The PDF standard names none of the UTF-8 and UTF-32 maps. */
+const CHARACTER_MAPS = readdirSync(dirname(inPdfJs('cmaps/LICENSE')))
+  .filter((name) => name.endsWith('.bcmap') && !/UTF(8|32)/.test(name))
+  .map((name) => `cmaps/${name}`);
+
+/** With decoders for scanned pages, and the two standard fonts that no phone has. */
 const RESOURCES = [
+  ...CHARACTER_MAPS,
   'wasm/jbig2.wasm',
   'wasm/openjpeg.wasm',
   'standard_fonts/FoxitDingbats.pfb',
@@ -34,7 +42,6 @@ function bundle(entry, define) {
 
 /** Writes pdf.js and its viewer as one page, which the app carries as an asset. */
 exports.writePdfViewer = function writePdfViewer(projectRoot) {
-  const inPdfJs = (path) => require.resolve(`pdfjs-dist/${path}`);
   const resources = RESOURCES.map((path) => [
     basename(path),
     readFileSync(inPdfJs(path), 'base64'),
@@ -55,6 +62,8 @@ exports.writePdfViewer = function writePdfViewer(projectRoot) {
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <title>PDF</title>
 <!-- Includes pdf.js, copyright Mozilla Foundation, under the Apache License 2.0. -->
+<!-- Its character maps:
+${readFileSync(inPdfJs('cmaps/LICENSE'), 'utf8')} -->
 <style>canvas { display: block; width: 100%; max-width: 900px; margin: auto; }</style>
 <body><script>${script.replaceAll('<!--', '\\x3C!--')}</script></body>
 </html>`,

@@ -45,7 +45,7 @@ export const sheetText = {
   appLinks: 'Open from a phone’s own camera',
   appLinksHelp: 'Puts an app link in each code, which makes it denser.',
   summary: (labels: number, sheets: number): string =>
-    `${plural(labels, 'label')} on ${plural(sheets, 'sheet')}. Print at 100% scale.`,
+    `${plural(labels, 'label')} on ${plural(sheets, 'sheet')}. Print one-sided, at 100% scale.`,
   print: 'Print',
   share: 'Share PDF',
   savePdf: 'Save as PDF',

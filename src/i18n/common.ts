@@ -16,6 +16,7 @@ export const common = {
   scan: 'Scan',
   search: 'Search',
   undo: 'Undo',
+  retryUpload: 'Upload failed — retry',
   none: 'None',
   choose: 'Choose',
   loading: 'Loading…',

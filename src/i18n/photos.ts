@@ -21,7 +21,6 @@ export const photoText = {
   makeCover: 'Use as cover',
   remove: 'Remove photo',
   notHere: 'This photo has not reached this device yet.',
-  uploadFailed: 'Upload failed — retry',
   full: (most: number): string => `There is room for ${plural(most, 'photo')}.`,
   failures: {
     unreadablePhoto: 'That picture could not be read. Try a JPEG or PNG.',

@@ -67,7 +67,6 @@ const uploadFaults: Record<string, string> = {
 export const uploadText = {
   reason: (lastError: string | null): string =>
     uploadFaults[lastError ?? ''] ?? 'The server could not store it. It is kept on this device.',
-  retry: 'Upload failed — retry',
   abandon: {
     title: 'Stop trying to upload?',
     message: 'Your team will not get this file unless you attach it again.',

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStoreSelector, useWorkspace } from '@/hooks/useWorkspace';
-import { photoText } from '@/i18n/photos';
+import { common } from '@/i18n/common';
 import { selectUploads } from '@/store/selectors';
 import { Button, Column, radii, useColors } from '@/ui';
 import { FullScreen } from './FullScreen';
@@ -31,7 +31,7 @@ export function PhotoView({ photoIds, label }: Props): ReactElement | null {
           variant="secondary"
           danger
           icon="cloud-alert-outline"
-          label={photoText.uploadFailed}
+          label={common.retryUpload}
           onPress={() => failed.forEach(({ id }) => void jobs.retry(id))}
         />
       )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { common } from '@/i18n/common';
 import { uploadText as text } from '@/i18n/sync';
 import type { PendingJob } from '@/store/state';
 import { Notice, useConfirm } from '@/ui';
@@ -18,7 +19,7 @@ export function FailedUpload({ job, name }: { job: PendingJob; name: string }): 
       title={name}
       message={text.reason(job.lastError)}
       actions={[
-        { label: text.retry, icon: 'refresh', onPress: () => jobs.retry(job.id) },
+        { label: common.retryUpload, icon: 'refresh', onPress: () => jobs.retry(job.id) },
         { label: text.abandon.confirmLabel, onPress: abandon },
       ]}
     />

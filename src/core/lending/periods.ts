@@ -6,13 +6,16 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const DAY_END = '23:59';
 
-function wallClock(instant: number, timeZone: string): number {
-  return instant + moment.tz(instant, timeZone).utcOffset() * MINUTE_MS;
+function offsetAt(instant: number, timeZone: string): number {
+  return moment.tz(instant, timeZone).utcOffset() * MINUTE_MS;
 }
 
 /** By the wall clock, so a change of the clocks adds no day. Rounded up, and at least 1. */
 export function rentalDays(from: number, to: number, timeZone: string): number {
-  return Math.max(1, Math.ceil((wallClock(to, timeZone) - wallClock(from, timeZone)) / DAY_MS));
+  const shift = offsetAt(to, timeZone) - offsetAt(from, timeZone);
+  const days = Math.max(1, Math.ceil((to - from + shift) / DAY_MS));
+  // A day that would end in the hour that the clocks skip ends an hour later.
+  return shift > 0 && days > 1 && daysOn(from, days - 1, timeZone) >= to ? days - 1 : days;
 }
 
 /** Keeps the time of day, so three days on is three days. The same day runs to its end. */

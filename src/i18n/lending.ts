@@ -51,6 +51,7 @@ export const outText = {
   toPay: (amount: string): string => `${amount} to pay`,
   toRefund: (amount: string): string => `${amount} to refund`,
   depositHeld: 'Deposit held',
+  creditDue: 'Credit to give',
   shortOfStock: 'Short of stock',
   none: {
     title: 'Nothing lent yet',
@@ -188,6 +189,7 @@ export const lendingFailures = {
     hasMoney: 'This rental has payments. Undo them before making it a plain loan.',
     alreadyReturned: 'Some of these units have come back. Undo their return first.',
     alreadyRecovered: 'Some of these units were found or repaired. Undo that first.',
+    alreadyCredited: 'A credit was given for this charge. Undo that first.',
     lentAgain: 'Some of these units have been lent again. Undo that first.',
     depositUsed: 'This deposit was applied or refunded. Undo that first.',
   },

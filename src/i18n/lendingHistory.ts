@@ -38,6 +38,7 @@ export const attentionText = {
   },
   openSession: (name: string): string => `Open the session of ${name}`,
   openItem: (title: string): string => `Open ${title}`,
+  line: (title: string, counts: string): string => `${title}: ${counts}`,
   weOwn: (qty: number): string => `We own ${formatCount(qty)}`,
   duplicate: {
     titles: {
@@ -59,11 +60,25 @@ export const attentionText = {
   overReturned: {
     title: 'More came back than went out',
     message: 'Either a return was recorded twice, or some units went out unrecorded.',
-    line: (title: string, counts: string): string => `${title}: ${counts}`,
     missingGoFirst:
       'Removing the extra returns clears the missing units first. If they really are missing, undo the wrong return in the session’s history.',
     mistake: 'Remove the extra returns',
     happened: 'More went out',
+  },
+  overLoaded: {
+    title: 'One load recorded twice?',
+    message:
+      'Two phones lent these, and together they come to more than was planned or owned. All of it counts until you decide.',
+    owned: (qty: number): string => `${formatCount(qty)} owned`,
+    mistake: (by: number): string => `Take off the extra ${formatCount(by)}`,
+    happened: 'All of it went out',
+  },
+  idleExtension: {
+    title: 'Days billed twice?',
+    message: (due: string): string =>
+      `The due date was changed to ${due}, so the rent already covers the days of this extension.`,
+    mistake: 'Remove the extension',
+    happened: 'Keep its fee',
   },
   overLent: {
     title: (title: string, by: number): string => `${title} is over-lent by ${formatCount(by)}`,

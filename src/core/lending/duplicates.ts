@@ -1,12 +1,14 @@
 /** Finds what two phones may both have recorded while neither could hear the other. */
 import type { Catalogue } from '../data/catalogue';
-import { isDerivedId } from '../ids';
+import type { Extension } from '../records/registry';
 import {
   actionKey,
   byAge,
   deviceOf,
   dismissalsOf,
   entriesOf,
+  extensionsOf,
+  isOwn,
   madeUnaware,
   standing,
   type Entry,
@@ -24,30 +26,42 @@ export interface Duplicate {
  * impossible. A typed quantity, a whole kit, a loss or an amount that matches is too much of a
  * coincidence.
  */
-function suspectsAmong(entries: readonly Entry[]): Entry[] {
+function suspectsAmong(entries: readonly Entry[]): Exclude<Entry, Extension>[] {
   const isOneScan = ([entry, ...others]: Group<Entry>): boolean =>
     others.length === 0 &&
     entry.type === 'movement' &&
     entry.qty === 1 &&
     (entry.kind === 'lend' || entry.kind === 'return');
-  const own = standing(entries).filter(({ id }) => !isDerivedId(id));
+  const own = standing(entries)
+    .filter(isOwn)
+    .filter((entry) => entry.type !== 'extension');
   return gather(own, actionKey).flatMap((action) => (isOneScan(action) ? [] : action));
 }
 
-/** Any two extensions overlap, since both run on from the same due date. */
-function likeness(entry: Entry): string {
-  if (entry.type === 'extension') return entry.type;
+function likeness(entry: Exclude<Entry, Extension>): string {
   if (entry.type === 'movement') return `${entry.lineId} ${entry.kind} ${entry.qty}`;
   return `${entry.type} ${entry.kind} ${entry.amount}`;
 }
 
-function asDuplicate(earlier: Entry, later: Entry): Duplicate {
-  const runsLonger =
-    earlier.type === 'extension' && later.type === 'extension' && later.newDue > earlier.newDue;
-  return runsLonger ? { kept: later, extra: earlier } : { kept: earlier, extra: later };
+export function isDismissed(db: Catalogue, entry: Entry, otherId: string): boolean {
+  return dismissalsOf(db, entry.sessionId).some(
+    ({ entryIds }) => entryIds.includes(entry.id) && entryIds.includes(otherId),
+  );
 }
 
-export function duplicatesIn(db: Catalogue, sessionId: string): Duplicate[] {
+/** Each phone's extensions run on from the same due date, so the longest run covers the others. */
+function rivalExtensions(db: Catalogue, sessionId: string): Duplicate[] {
+  const run: Extension[] = [];
+  return standing(extensionsOf(db, sessionId))
+    .sort((a, b) => b.newDue - a.newDue || byAge(a, b))
+    .flatMap((extra) => {
+      const kept = run.find((longer) => madeUnaware(longer, extra));
+      if (!kept) run.push(extra);
+      return kept && !isDismissed(db, kept, extra.id) ? { kept, extra } : [];
+    });
+}
+
+function equalEntries(db: Catalogue, sessionId: string): Duplicate[] {
   const entries = entriesOf(db, sessionId);
   const groups = gather(suspectsAmong(entries), likeness).filter((alike) => alike.length > 1);
   if (groups.length === 0) return [];
@@ -71,8 +85,14 @@ export function duplicatesIn(db: Catalogue, sessionId: string): Duplicate[] {
         .find((old) => madeUnaware(old, entry) && !slots(old, entry).some((s) => paired.has(s)));
       if (!twin) return;
       pair(twin, entry);
-      duplicates.push(asDuplicate(twin, entry));
+      duplicates.push({ kept: twin, extra: entry });
     });
   }
-  return duplicates.sort((a, b) => byAge(a.extra, b.extra) || byAge(a.kept, b.kept));
+  return duplicates;
+}
+
+export function duplicatesIn(db: Catalogue, sessionId: string): Duplicate[] {
+  return [...equalEntries(db, sessionId), ...rivalExtensions(db, sessionId)].sort(
+    (a, b) => byAge(a.extra, b.extra) || byAge(a.kept, b.kept),
+  );
 }

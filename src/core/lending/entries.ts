@@ -9,6 +9,9 @@ import { gather } from './lists';
 
 export type Entry = Movement | Extension | Charge | Payment;
 
+/** What is entered this soon after something else is taken to put it right. */
+export const CORRECTION_MS = 3_600_000;
+
 const bySession = ({ sessionId }: { sessionId: string }): string => sessionId;
 
 export const movementsOf = groupBy('movement', bySession);
@@ -37,13 +40,14 @@ export function standing<Row extends Entry>(entries: readonly Row[]): Row[] {
   return entries.filter(({ id, reverses }) => reverses === null && !undone.has(id));
 }
 
-/**
- * The version vector for a new entry that follows these. An entry with a derived id is left out:
- * it belongs to no one device, and cannot be doubled.
- */
+/** An entry with a derived id belongs to no one device, and cannot be doubled. */
+export function isOwn({ id }: Entry): boolean {
+  return !isDerivedId(id);
+}
+
+/** The version vector for a new entry that follows these. */
 export function seenOf(entries: readonly Entry[]): Entry['seen'] {
-  const own = entries.filter(({ id }) => !isDerivedId(id));
-  return gather(own, deviceOf).map((made) => [deviceOf(made[0]), made.length]);
+  return gather(entries.filter(isOwn), deviceOf).map((made) => [deviceOf(made[0]), made.length]);
 }
 
 function hadSeen(viewer: Entry, other: Entry): boolean {

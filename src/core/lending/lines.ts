@@ -3,8 +3,9 @@ import { groupBy } from '../data/indexes';
 import type { Tx } from '../data/transaction';
 import { derivedId } from '../ids';
 import type { BorrowLine, DraftOf, Item, Movement } from '../records/registry';
+import { stockOf } from '../stock/stock';
 import { lineTally, qtyReturned, stillOut } from '../stock/tally';
-import { byAge, movementsOf, seenOf } from './entries';
+import { byAge, CORRECTION_MS, movementsOf, seenOf } from './entries';
 import { sumOf } from './lists';
 
 export interface LineCounts {
@@ -77,6 +78,12 @@ export function countsFor(db: Catalogue, sessionId: string, itemId: string): Lin
   return countsOf(db, findLine(db, sessionId, itemId) ?? { id: '', qtyPlanned: 0 });
 }
 
+/** Added by mistake and taken off at once, as when its price proved to be wrong. */
+function wasFalseStart({ db, now }: Tx, line: BorrowLine): boolean {
+  if (isUsed(db, line) || line.stamps.unitPrice) return false;
+  return movementsOn(db, line).every(({ at }) => now - at <= CORRECTION_MS);
+}
+
 /** A new line copies the item's price, so that a later change of price leaves the bill alone. */
 export function ensureLine(
   tx: Tx,
@@ -88,7 +95,10 @@ export function ensureLine(
     unitPrice: item.rentalPrice,
     rentalUnit: item.rentalPrice === null ? null : (item.rentalUnit ?? 'day'),
   };
-  const draft = { sessionId, itemId: item.id, containerId, ...price };
+  const line = findLine(tx.db, sessionId, item.id);
+  if (line) return wasFalseStart(tx, line) ? tx.edit('borrowLine', line.id, price) : line;
+  const qtyOwned = stockOf(tx.db, item).quantity;
+  const draft = { sessionId, itemId: item.id, containerId, qtyOwned, ...price };
   return tx.create('borrowLine', draft, lineId(sessionId, item.id));
 }
 

@@ -15,3 +15,7 @@ export function gather<Row>(rows: readonly Row[], keyOf: (row: Row) => unknown):
   }
   return [...groups.values()];
 }
+
+export function unitsIn(rows: readonly { qty: number }[]): number {
+  return sumOf(rows, ({ qty }) => qty);
+}

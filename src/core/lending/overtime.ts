@@ -2,13 +2,10 @@
 import { getRecord, type Catalogue } from '../data/catalogue';
 import { createdAt, type BorrowLine, type BorrowSession, type Movement } from '../records/registry';
 import { extraRent } from './bill';
-import { byAge, movementsOf, standing } from './entries';
+import { byAge, CORRECTION_MS, movementsOf, standing } from './entries';
 import { gather, sumOf } from './lists';
 import { daysOn, rentalDays } from './periods';
 import { dueOf } from './sessions';
-
-/** What is entered this soon after an undo, or after a past rental is made, puts the record right. */
-const CORRECTION_MS = 3_600_000;
 
 interface Units {
   qty: number;
@@ -43,7 +40,9 @@ function timesOf(entries: Movement[]): Units[] {
   const undone: (Units & { undoneAt: number })[] = [];
   for (const { id, reverses, qty, at } of entries.sort(byAge)) {
     if (reverses === null) {
-      const recent = undone.filter(({ undoneAt }) => at - undoneAt <= CORRECTION_MS);
+      const recent = undone.filter(
+        ({ undoneAt }) => at >= undoneAt && at - undoneAt <= CORRECTION_MS,
+      );
       moved.set(id, take([...recent, { qty, at }], qty));
     } else {
       for (const units of moved.get(reverses) ?? []) undone.push({ ...units, undoneAt: at });

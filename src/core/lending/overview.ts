@@ -5,13 +5,14 @@ import { fold, nameKey } from '../text/fold';
 import { billOf } from './bill';
 import { byAge } from './entries';
 import { gather } from './lists';
+import { hasCreditDue } from './proposals';
 import { dueOf, statusOf, type SessionStatus } from './sessions';
 import { stillOutByItem, type ItemOut } from './stillOut';
 
 const REFERENCE_LENGTH = 8;
 const STATUSES = ['overdue', 'open', 'upcoming', 'closed'] as const;
 
-/** `unsettled` is a rental with a balance either way, or with a deposit still held. */
+/** `unsettled` is a rental with a balance either way, a deposit still held or a credit to give. */
 export const sessionFilters = ['all', ...STATUSES, 'unsettled'] as const;
 export type SessionFilter = (typeof sessionFilters)[number];
 
@@ -45,10 +46,10 @@ function searchSessions(db: Catalogue, text: string): BorrowSession[] {
   return named.length > 0 ? named : matching(sessions, text, textOf);
 }
 
-function isUnsettled(db: Catalogue, session: BorrowSession): boolean {
+function isUnsettled(db: Catalogue, session: BorrowSession, now: number): boolean {
   if (!session.isRental) return false;
   const { balance, deposit } = billOf(db, session);
-  return balance !== 0 || deposit.held > 0;
+  return balance !== 0 || deposit.held > 0 || hasCreditDue(db, session, now);
 }
 
 /** Within each status, what needs someone soonest comes first, and what closed last. */
@@ -61,7 +62,7 @@ export function sessionSections(
     return status === 'upcoming' ? session.startAt : dueOf(db, session);
   };
   const found = searchSessions(db, text).filter(
-    (session) => filter !== 'unsettled' || isUnsettled(db, session),
+    (session) => filter !== 'unsettled' || isUnsettled(db, session, now),
   );
   return STATUSES.filter((status) => [status, 'all', 'unsettled'].includes(filter))
     .map((status) => ({

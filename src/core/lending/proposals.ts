@@ -7,10 +7,11 @@ import { fail, ok, type Result } from '../result';
 import { isLoss, stillLost } from '../stock/tally';
 import { effectOf } from './bill';
 import { byAge, chargesOf, movementsOf, reverse, standing } from './entries';
-import { whileOpen, type OnSession } from './lifecycle';
+import type { OnSession, SessionClosed } from './lifecycle';
 import { sumOf } from './lists';
 import type { NoAmount } from './money';
 import { lateRent } from './overtime';
+import { isClosed } from './sessions';
 
 export interface Proposal {
   /** The id of the charge that accepts it, which is the same on every phone. */
@@ -75,20 +76,33 @@ export function proposalsFor(db: Catalogue, session: BorrowSession, now: number)
   });
 }
 
+/** Whether the bill holds a charge for something that is no longer owed. */
+export function hasCreditDue(db: Catalogue, session: BorrowSession, now: number): boolean {
+  return (
+    chargesOf(db, session.id).some(({ covers }) => covers > 0) &&
+    proposalsFor(db, session, now).some(({ kind }) => kind === 'credit')
+  );
+}
+
+/** Lost units often turn up after their session has closed, so it still takes a credit. */
+export function canAccept(db: Catalogue, sessionId: string, { kind }: Proposal): boolean {
+  return kind === 'credit' || !isClosed(db, sessionId);
+}
+
 /** Give a proposal another amount to change it, or 0 to waive it. */
-export const acceptProposals = whileOpen(
-  (
-    tx,
-    { sessionId, proposals, note }: OnSession & { proposals: readonly Proposal[]; note?: string },
-  ): Result<Charge[], NoAmount> => {
-    const charges: Charge[] = [];
-    for (const { id, amount, ...reason } of proposals) {
-      if (amount === null || amount < 0) return fail({ kind: 'noAmount' });
-      charges.push(tx.create('charge', { sessionId, at: tx.now, amount, note, ...reason }, id));
-    }
-    return ok(charges);
-  },
-);
+export function acceptProposals(
+  tx: Tx,
+  { sessionId, proposals, note }: OnSession & { proposals: readonly Proposal[]; note?: string },
+): Result<Charge[], NoAmount | SessionClosed> {
+  if (!proposals.every((one) => canAccept(tx.db, sessionId, one)))
+    return fail({ kind: 'sessionClosed' });
+  const charges: Charge[] = [];
+  for (const { id, amount, ...reason } of proposals) {
+    if (amount === null || amount < 0) return fail({ kind: 'noAmount' });
+    charges.push(tx.create('charge', { sessionId, at: tx.now, amount, note, ...reason }, id));
+  }
+  return ok(charges);
+}
 
 /**
  * Undoes what was charged for a movement that did not happen. If another takes its place and has no

@@ -1,19 +1,24 @@
 import { setCondition } from '../catalogue/condition';
 import { getRecord } from '../data/catalogue';
 import type { Tx } from '../data/transaction';
-import type { Movement } from '../records/registry';
+import type { Charge, Movement } from '../records/registry';
 import { fail, ok, type Result } from '../result';
 import { stockOf } from '../stock/stock';
 import { isLoss, lineTally, stillLost, stillOut } from '../stock/tally';
 import { depositOf } from './bill';
 import { liftCondition } from './conditions';
-import { byAge, reverse, undoId, type Entry } from './entries';
+import { byAge, chargesOf, reverse, standing, undoId, type Entry } from './entries';
 import type { SessionClosed } from './lifecycle';
 import { countsOf } from './lines';
+import { sumOf } from './lists';
 import { isClosed } from './sessions';
 
 export type UndoFailure =
-  SessionClosed | { kind: 'alreadyReturned' | 'alreadyRecovered' | 'lentAgain' | 'depositUsed' };
+  | SessionClosed
+  | {
+      kind:
+        'alreadyReturned' | 'alreadyRecovered' | 'alreadyCredited' | 'lentAgain' | 'depositUsed';
+    };
 
 /** Undoes an entry, and the change of condition that came with it. */
 export function retract(tx: Tx, entry: Entry, options?: { retyped: boolean }): void {
@@ -39,9 +44,18 @@ function isLentAgain(tx: Tx, entry: Entry): boolean {
   return entry.qty - excess > stockOf(tx.db, tx.need('item', entry.itemId)).available;
 }
 
-/** Payments, finds and repairs come after closing, so they can be undone after it too. */
+/** Payments, credits, finds and repairs come after closing, so they can be undone after it too. */
 export function outlivesClosing(entry: Entry): boolean {
+  if (entry.type === 'charge') return entry.kind === 'credit';
   return entry.type === 'payment' || (entry.type === 'movement' && entry.resolves !== null);
+}
+
+/** Whether a credit would be left with no charge to stand against. */
+function isCredited({ db }: Tx, { id, sessionId, sourceId }: Charge): boolean {
+  const others = standing(chargesOf(db, sessionId)).filter(
+    (each) => each.sourceId === sourceId && each.id !== id,
+  );
+  return sumOf(others, ({ covers }) => covers) < 0;
 }
 
 function obstacleTo(tx: Tx, entry: Entry): UndoFailure | undefined {
@@ -50,6 +64,8 @@ function obstacleTo(tx: Tx, entry: Entry): UndoFailure | undefined {
     const used = entry.kind === 'deposit' && depositOf(tx.db, entry.sessionId).held < entry.amount;
     return used ? { kind: 'depositUsed' } : undefined;
   }
+  if (entry.type === 'charge' && entry.covers > 0 && isCredited(tx, entry))
+    return { kind: 'alreadyCredited' };
   return entry.type === 'movement' ? movementObstacle(tx, entry) : undefined;
 }
 

@@ -28,6 +28,8 @@ export const borrowLine = defineRecord(
     /** The box or kit that it went out with, as a group. */
     containerId: field.optional(field.id),
     qtyPlanned: field.count.default(0),
+    /** The item's quantity when the line was added, or 0 if that is not known. */
+    qtyOwned: field.count.default(0),
     unitPrice: field.optional(field.amount),
     rentalUnit: field.optional(field.rentalUnit),
   },

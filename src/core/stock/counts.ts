@@ -8,7 +8,7 @@
  */
 import type { Catalogue } from '../data/catalogue';
 import { byAge, deviceOf, standing } from '../lending/entries';
-import { gather, sumOf } from '../lending/lists';
+import { gather, sumOf, unitsIn } from '../lending/lists';
 import type { Item, Movement } from '../records/registry';
 import { lossLedgerOf } from './losses';
 import { isLoss, itemTally, stillLost } from './tally';
@@ -20,8 +20,6 @@ interface SinceCount {
   /** How far the count passed the records, beyond what has come back. */
   unexplained: number;
 }
-
-const unitsIn = (movements: readonly Movement[]): number => sumOf(movements, ({ qty }) => qty);
 
 function unitsLost(db: Catalogue, itemId: string): number {
   const { missing, broken } = itemTally(db, itemId);

@@ -1,4 +1,5 @@
-import { allFlags, settleFlag } from '@/core/lending/attention';
+import { allFlags } from '@/core/lending/attention';
+import { settleFlag } from '@/core/lending/remedies';
 import { extend } from '@/core/lending/extend';
 import { lend, lendPlanned, plan, planContainer, type OnLine } from '@/core/lending/lend';
 import { closeSession, editSession, reopenSession, type OnSession } from '@/core/lending/lifecycle';

@@ -1,5 +1,5 @@
 import { wallTime } from '@/testing/lending';
-import { allFlags, settleFlag } from '../attention';
+import { allFlags } from '../attention';
 import { extend } from '../extend';
 import { lend, lendContainer } from '../lend';
 import { closeSession } from '../lifecycle';
@@ -8,19 +8,7 @@ import { addPayment } from '../money';
 import { acceptProposals, proposalsFor } from '../proposals';
 import { dueOf } from '../sessions';
 import { recover, returnAll, takeBack } from '../takeBack';
-import { billOn, refusal, rentChairs, stockOn } from './depot';
-
-/** Both phones see the one flag, and both give the same answer before they hear of each other. */
-function settleOnBoth({ crew, ana, ben }, expected, verdict) {
-  crew.syncAll();
-  for (const phone of [ana, ben]) {
-    const flags = allFlags(phone.db);
-    expect(flags).toMatchObject([expected]);
-    phone.must(settleFlag, { key: flags[0].key, verdict });
-  }
-  crew.syncAll();
-  expect(allFlags(ana.db)).toEqual([]);
-}
+import { billOn, refusal, rentChairs, settleOnBoth, stockOn } from './depot';
 
 test.each([
   ['mistake', 200],

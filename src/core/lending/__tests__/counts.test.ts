@@ -1,7 +1,8 @@
 import { recordCount } from '@/core/checks/restock';
 import { getRecord } from '@/core/data/catalogue';
 import { seededRandom } from '@/testing/random';
-import { allFlags, settleFlag } from '../attention';
+import { allFlags } from '../attention';
+import { settleFlag } from '../remedies';
 import { historyOf } from '../itemHistory';
 import { recover, returnAll, takeBack } from '../takeBack';
 import { undoEntries } from '../undo';

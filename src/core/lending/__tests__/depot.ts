@@ -10,6 +10,8 @@ import {
   wallTime,
   type SessionSeed,
 } from '@/testing/lending';
+import { allFlags } from '../attention';
+import { settleFlag } from '../remedies';
 import { billOf } from '../bill';
 
 /** Two synced phones and the wedding stock, on Friday 30 October 2026 at 10:00. */
@@ -44,3 +46,15 @@ export const refusal = (kind: string, details = {}) => ({
   ok: false,
   failure: { kind, ...details },
 });
+
+/** Both phones see the one flag, and both give the same answer before they hear of each other. */
+export function settleOnBoth({ crew, ana, ben }, expected, verdict) {
+  crew.syncAll();
+  for (const phone of [ana, ben]) {
+    const flags = allFlags(phone.db);
+    expect(flags).toMatchObject([expected]);
+    phone.must(settleFlag, { key: flags[0].key, verdict });
+  }
+  crew.syncAll();
+  expect(allFlags(ana.db)).toEqual([]);
+}

@@ -3,7 +3,8 @@ import { emptyCatalogue, getRecord, listLive, putRecords } from '@/core/data/cat
 import { stockOf } from '@/core/stock/stock';
 import { applyChange } from '@/core/sync/merge';
 import { seededRandom } from '@/testing/random';
-import { allFlags, settleFlag } from '../attention';
+import { allFlags } from '../attention';
+import { settleFlag } from '../remedies';
 import { billOf } from '../bill';
 import { extend } from '../extend';
 import { historyOf } from '../itemHistory';

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Catalogue } from '@/core/data/catalogue';
-import { sessionsIn, settleFlag, type Flag } from '@/core/lending/attention';
+import { sessionsIn, type Flag } from '@/core/lending/attention';
+import { settleFlag } from '@/core/lending/remedies';
 import { attentionText as text } from '@/i18n/lendingHistory';
 import { Button, Card, Chip, Chips, Column, IconTile, Inline, Text, useToast } from '@/ui';
 import { sessionHref } from '../links';

@@ -2,8 +2,11 @@ import { settingsOf } from '@/core/catalogue/organisation';
 import { stampTime } from '@/core/clock';
 import { getRecord, type Catalogue } from '@/core/data/catalogue';
 import { formatInstant } from '@/core/dates';
-import { newestOf, type Flag, type Verdict } from '@/core/lending/attention';
+import { newestOf, type Flag } from '@/core/lending/attention';
+import { type Verdict } from '@/core/lending/remedies';
 import { byAge, standing, type Entry } from '@/core/lending/entries';
+import { sumOf } from '@/core/lending/lists';
+import type { Overload } from '@/core/lending/overloads';
 import type { BorrowLine } from '@/core/records/registry';
 import { lossLedgerOf } from '@/core/stock/losses';
 import { stockOf } from '@/core/stock/stock';
@@ -31,7 +34,7 @@ function describeDuplicate(
   { session, pairs }: Extract<Flag, { kind: 'duplicate' }>,
 ): FlagWording {
   const evidence = (['kept', 'extra'] as const).map((side) => {
-    const entries = pairs.map((pair) => pair[side]);
+    const entries = [...new Set(pairs.map((pair) => pair[side]))];
     const { title, parts } = describeEntries(db, session, entries);
     return { fact: title, detail: [...parts, whoAndWhen(db, session, pairs[0][side])].join('\n') };
   });
@@ -45,13 +48,40 @@ function describeOverReturned(db: Catalogue, lines: readonly BorrowLine[]): Flag
   const wording = text.overReturned;
   const facts = lines.map((line) => {
     const counts = joinParts(describeCounts(db, line), ...describeHarm(lineTally(db, line.id)));
-    return wording.line(titleOf(db, line), counts);
+    return text.line(titleOf(db, line), counts);
   });
   const anyMissing = lines.some(({ id }) => lineTally(db, id).missing > 0);
   return {
     ...wording,
     message: anyMissing ? `${wording.message} ${wording.missingGoFirst}` : wording.message,
     evidence: firstFew(facts).map((fact) => ({ fact })),
+  };
+}
+
+function describeOverLoaded(db: Catalogue, loads: readonly Overload[]): FlagWording {
+  const wording = text.overLoaded;
+  const facts = loads.map(({ line }) => {
+    const { qtyPlanned, qtyOwned } = line;
+    const limit = qtyPlanned > 0 ? countText.planned(qtyPlanned) : wording.owned(qtyOwned);
+    const lent = countText.lent(lineTally(db, line.id).lend);
+    return text.line(titleOf(db, line), joinParts(lent, limit));
+  });
+  return {
+    ...wording,
+    mistake: wording.mistake(sumOf(loads, ({ by }) => by)),
+    evidence: firstFew(facts).map((fact) => ({ fact })),
+  };
+}
+
+function describeIdle(
+  db: Catalogue,
+  { session, extension }: Extract<Flag, { kind: 'idleExtension' }>,
+): FlagWording {
+  const { title } = describeEntries(db, session, [extension]);
+  return {
+    ...text.idleExtension,
+    message: text.idleExtension.message(formatInstant(session.dueAt, session.timeZone)),
+    evidence: [{ fact: title, detail: whoAndWhen(db, session, extension) }],
   };
 }
 
@@ -89,6 +119,8 @@ function describeDoubt(
 export function describeFlag(db: Catalogue, flag: Flag): FlagWording {
   if (flag.kind === 'duplicate') return describeDuplicate(db, flag);
   if (flag.kind === 'overReturned') return describeOverReturned(db, flag.lines);
+  if (flag.kind === 'overLoaded') return describeOverLoaded(db, flag.loads);
+  if (flag.kind === 'idleExtension') return describeIdle(db, flag);
   if (flag.kind === 'countInDoubt') return describeDoubt(db, flag);
   const { item, qty, by, holdings } = flag;
   return {

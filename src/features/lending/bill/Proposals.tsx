@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { acceptProposals, proposalsFor, type Proposal } from '@/core/lending/proposals';
+import { acceptProposals, canAccept, proposalsFor, type Proposal } from '@/core/lending/proposals';
 import { formatMoney } from '@/core/numbers';
 import { chargeNames, proposalText as text } from '@/i18n/lendingBill';
 import { Group, Text } from '@/ui';
@@ -11,12 +11,12 @@ import { describeReason } from './rows';
 import { SumFields, useSumForm } from './sumForm';
 
 export function Proposals(): ReactElement | null {
-  const { db, session, sessionId, now, status, openSheet } = useSession();
+  const { db, session, sessionId, now, openSheet } = useSession();
   const { attempt, announce } = useLedger();
   const proposals = proposalsFor(db, session, now);
   if (proposals.length === 0) return null;
-  const closed = status === 'closed';
-  const priced = proposals.filter(({ amount }) => amount !== null);
+  const open = proposals.filter((proposal) => canAccept(db, sessionId, proposal));
+  const priced = open.filter(({ amount }) => amount !== null);
 
   function acceptPriced(): void {
     const result = attempt(acceptProposals, { sessionId, proposals: priced });
@@ -27,8 +27,8 @@ export function Proposals(): ReactElement | null {
   return (
     <Group
       title={text.title}
-      note={closed ? text.closedNote : text.note}
-      action={priced.length > 0 && !closed ? { label, onPress: acceptPriced } : undefined}
+      note={open.length < proposals.length ? text.closedNote : text.note}
+      action={priced.length > 0 ? { label, onPress: acceptPriced } : undefined}
     >
       {proposals.map((proposal) => (
         <AmountRow
@@ -36,7 +36,11 @@ export function Proposals(): ReactElement | null {
           label={chargeNames[proposal.kind]}
           detail={describeReason(db, proposal)}
           value={proposal.amount === null ? text.noAmount : formatMoney(proposal.amount)}
-          onPress={closed ? undefined : () => openSheet(<ProposalSheet proposal={proposal} />)}
+          onPress={
+            open.includes(proposal)
+              ? () => openSheet(<ProposalSheet proposal={proposal} />)
+              : undefined
+          }
         />
       ))}
     </Group>

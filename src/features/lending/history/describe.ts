@@ -5,7 +5,7 @@ import type { Entry } from '@/core/lending/entries';
 import { gather, sumOf, type Group } from '@/core/lending/lists';
 import { formatMoney } from '@/core/numbers';
 import type { BorrowSession } from '@/core/records/registry';
-import { extendText, firstFew, joinParts, unitsOf } from '@/i18n/lending';
+import { extendText, firstFew, joinParts, sessionText, unitsOf } from '@/i18n/lending';
 import { chargeNames, paymentNames, proposalText } from '@/i18n/lendingBill';
 import { historyText as text } from '@/i18n/lendingHistory';
 import { describeReason } from '../bill/rows';
@@ -47,7 +47,8 @@ export function describeEntries(
   const [first] = entries;
   if (parts.length < 2) return { title: parts.join(), parts: [] };
   if (first?.type !== 'movement') {
-    return { title: proposalText.accepted(parts.length), parts: firstFew(parts) };
+    const sumUp = first?.type === 'extension' ? sessionText.extended : proposalText.accepted;
+    return { title: sumUp(parts.length), parts: firstFew(parts) };
   }
   const sumUp = first.kind === 'lend' ? text.lentMany : text.checkedInMany;
   return { title: sumUp(unitsIn(entries)), parts: firstFew(parts) };

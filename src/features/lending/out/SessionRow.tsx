@@ -4,6 +4,7 @@ import type { Catalogue } from '@/core/data/catalogue';
 import { clashesOf } from '@/core/lending/availability';
 import { billOf } from '@/core/lending/bill';
 import { totalsOf } from '@/core/lending/lines';
+import { hasCreditDue } from '@/core/lending/proposals';
 import { statusOf } from '@/core/lending/sessions';
 import { formatMoney } from '@/core/numbers';
 import type { BorrowSession } from '@/core/records/registry';
@@ -41,6 +42,7 @@ function marksOf({ db, session, now }: Props): Mark[] {
     marks.push({ label: word(formatMoney(Math.abs(balance))), tone });
   }
   if (deposit.held > 0 && status === 'closed') marks.push({ label: text.depositHeld, tone });
+  if (hasCreditDue(db, session, now)) marks.push({ label: text.creditDue, tone: 'amber' });
   return marks;
 }
 

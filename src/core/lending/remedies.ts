@@ -1,0 +1,118 @@
+/** What each answer to a flag writes. Two phones that give the same answer write the same records. */
+import type { Tx } from '../data/transaction';
+import { derivedId } from '../ids';
+import type { BorrowLine, Movement } from '../records/registry';
+import { ok, type Result } from '../result';
+import { countStock, stockOf } from '../stock/stock';
+import { stillLost } from '../stock/tally';
+import { allFlags, newestOf, type OverLent } from './attention';
+import type { Duplicate } from './duplicates';
+import { byAge, type Entry } from './entries';
+import { countsOf, move, movementsOn } from './lines';
+import { acceptLoad, type Overload } from './overloads';
+import { moveCharges } from './proposals';
+import { recover } from './takeBack';
+import { retract } from './undo';
+
+/** Either the records are a mistake and the surplus comes off, or they are true and stay. */
+export type Verdict = 'mistake' | 'happened';
+
+/** If more came back than went out, nothing is missing. Reports of harm are the last to go. */
+const SURPLUS_ORDER = ['missing', 'return', 'damaged', 'broken'] as const;
+
+/** Undoes a movement. What was found of it, and charged for it, passes to the one that stands. */
+function supersede(tx: Tx, wrong: Movement, right?: Movement): void {
+  if (right) {
+    const recovered = stillLost(tx.db, right.id) - stillLost(tx.db, wrong.id);
+    if (recovered > 0) recover(tx, { lossId: right.id, qty: recovered });
+  }
+  moveCharges(tx, wrong, right);
+  retract(tx, wrong);
+}
+
+/** Takes units off these movements in turn, by undoing each and writing again what is left. */
+function trim(tx: Tx, line: BorrowLine, movements: readonly Movement[], units: number): void {
+  let surplus = units;
+  for (const movement of movements) {
+    if (surplus <= 0) return;
+    const { id, kind, at, note, photoId } = movement;
+    const qty = movement.qty - surplus;
+    const rest = { kind, qty, at, note, photoId };
+    supersede(tx, movement, qty > 0 ? move(tx, line, rest, derivedId('rest', id, qty)) : undefined);
+    surplus -= movement.qty;
+  }
+}
+
+function trimReturns(tx: Tx, line: BorrowLine): void {
+  const returns = SURPLUS_ORDER.flatMap((kind) => newestOf(tx.db, line, kind));
+  trim(tx, line, returns, countsOf(tx.db, line).excess);
+}
+
+function lendSurplus(tx: Tx, line: BorrowLine): void {
+  const qty = countsOf(tx.db, line).excess;
+  const turn = movementsOn(tx.db, line).filter(({ kind }) => kind === 'lend').length;
+  const at = tx.need('borrowSession', line.sessionId).startAt;
+  move(tx, line, { kind: 'lend', qty, at }, derivedId('surplus', line.id, turn, qty));
+}
+
+function dismiss(tx: Tx, { id, sessionId }: Entry, otherId: string): void {
+  const entryIds: [string, string] = id < otherId ? [id, otherId] : [otherId, id];
+  tx.create('dismissal', { sessionId, entryIds }, derivedId('dismissal', ...entryIds));
+}
+
+function settleDuplicate(tx: Tx, { kept, extra }: Duplicate, verdict: Verdict): void {
+  dismiss(tx, kept, extra.id);
+  if (extra.type !== 'movement') {
+    if (verdict === 'mistake') retract(tx, extra);
+  } else if (verdict === 'mistake') supersede(tx, extra, tx.need('movement', kept.id));
+  else if (extra.kind === 'lend') acceptLoad(tx, extra.lineId);
+  else trimReturns(tx, tx.need('borrowLine', extra.lineId));
+}
+
+function settleOverload(tx: Tx, { line, lends, by }: Overload, verdict: Verdict): void {
+  if (verdict === 'mistake') {
+    trim(tx, line, lends, by);
+    trimReturns(tx, line);
+  }
+  acceptLoad(tx, line.id);
+}
+
+function ownAllThatIsOut(tx: Tx, { item, qty, holdings }: OverLent): void {
+  countStock(tx, item.id, qty);
+  for (const { line } of holdings) acceptLoad(tx, line.id);
+}
+
+/** The sessions that lent last give way first. */
+function trimLends(tx: Tx, { item, holdings }: OverLent): void {
+  const lends = holdings.flatMap(({ line }) => newestOf(tx.db, line, 'lend'));
+  for (const lent of lends.sort(byAge).reverse()) {
+    const line = tx.need('borrowLine', lent.lineId);
+    const { overLent } = stockOf(tx.db, item);
+    trim(tx, line, [lent], Math.min(overLent, countsOf(tx.db, line).stillOut));
+  }
+}
+
+/** A flag that someone else has settled meanwhile is left as they settled it. */
+export function settleFlag(
+  tx: Tx,
+  { key, verdict }: { key: string; verdict: Verdict },
+): Result<void, never> {
+  const flag = allFlags(tx.db).find((each) => each.key === key);
+  if (flag?.kind === 'duplicate') {
+    for (const pair of flag.pairs) settleDuplicate(tx, pair, verdict);
+  } else if (flag?.kind === 'overReturned') {
+    for (const line of flag.lines) (verdict === 'mistake' ? trimReturns : lendSurplus)(tx, line);
+  } else if (flag?.kind === 'overLoaded') {
+    for (const load of flag.loads) settleOverload(tx, load, verdict);
+  } else if (flag?.kind === 'idleExtension') {
+    if (verdict === 'mistake') retract(tx, flag.extension);
+    else dismiss(tx, flag.extension, flag.session.id);
+  } else if (flag?.kind === 'overLent') {
+    if (verdict === 'mistake') trimLends(tx, flag);
+    else ownAllThatIsOut(tx, flag);
+  } else if (flag?.kind === 'countInDoubt') {
+    const { quantity } = stockOf(tx.db, flag.item);
+    countStock(tx, flag.item.id, verdict === 'mistake' ? quantity : quantity + flag.by);
+  }
+  return ok();
+}

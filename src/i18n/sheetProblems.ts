@@ -67,6 +67,8 @@ const cellFailures = {
   damagedCode:
     'was damaged by the spreadsheet, which took it for a number. Format the column as text and enter the code again.',
   formulaError: 'is the error of a formula.',
+  uncalculated:
+    'is a formula with no saved result. Open the file in a spreadsheet, recalculate it and save it.',
 };
 
 type Cause =

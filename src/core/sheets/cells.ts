@@ -4,7 +4,8 @@ import { parseCount, parseMoney, type DecimalMark, type ParsedNumber } from '../
 import type { Condition, RentalUnit } from '../records/registry';
 import { fail, ok, type Result } from '../result';
 import { fold, nameKey, tidy } from '../text/fold';
-import { proseOf, textOf, type Cell } from './grid';
+import { proseOf, textOf, UNCALCULATED, type Cell } from './grid';
+import type { CellFailure } from './problems';
 
 const CONDITIONS: [Condition, RegExp][] = [
   [
@@ -22,6 +23,12 @@ const PLAIN_AMOUNT = /^\d{1,5}(?:\.\d\d?)?$/;
 
 const PIECES = /^[x×] ?| ?(?:[x×]|pcs?|pieces?|units?|items?|each|ea)\.?$/gi;
 const PER_PERIOD = / ?(?:\/|\bper |\ban? ) ?(day|event)$/i;
+
+export function formulaFault(cell: Cell): CellFailure | undefined {
+  if (cell === UNCALCULATED) return { kind: 'uncalculated' };
+  const failed = /^#(?:REF!|VALUE!|NAME\?|DIV\/0!|N\/A|NUM!|NULL!|SPILL!|ERROR!)$/.test(`${cell}`);
+  return failed ? { kind: 'formulaError' } : undefined;
+}
 
 /** The digits of a cell that a program wrote: a workbook's number, or text such as `1.2E+03`. */
 export function machineNumber(cell: Cell): string | undefined {

@@ -1,6 +1,6 @@
 import * as field from '../records/fields';
 import { readCondition, readCount, readMoney, readRentalUnit } from './cells';
-import { hasValue, textOf, type Cell } from './grid';
+import { hasValue, textOf, UNCALCULATED, type Cell } from './grid';
 import { headingKey, meaningOf, type Target } from './headings';
 import type { Table } from './table';
 
@@ -14,7 +14,8 @@ const OTHER_RECORDS =
   /^(?:e?mail(?:address)?|(?:tele)?phone(?:number)?|(?:first|last|sur)name|debit|credit|balance|iban|salary)$/;
 
 export function cellsIn({ rows }: Pick<Table, 'rows'>, column: number): Cell[] {
-  return rows.map(({ cells }) => cells[column]).filter(hasValue);
+  const given = rows.map(({ cells }) => cells[column]).filter(hasValue);
+  return given.filter((cell) => cell !== UNCALCULATED);
 }
 
 function fits(target: Target, cells: readonly Cell[]): boolean {

@@ -15,6 +15,10 @@ const MONTHS =
 const TIME = /(?:t|,? )\d{1,2}:\d\d.*$/;
 const FILLERS = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\bof\b/g;
 
+export function momentOfSerial(days: number): Date {
+  return new Date(SERIAL_EPOCH + Math.round(days * DAY_MS));
+}
+
 /** The numbers and month names of a date, without its weekday or time. */
 function partsOf(cell: Cell): string[] {
   const text = textOf(cell)
@@ -48,7 +52,11 @@ export function dateReadings(cell: Cell): Record<DateOrder, CalendarDate | null>
     monthFirst: date,
   });
   if (/^[3-7]\d{4}(?:\.\d+)?$/.test(textOf(cell))) {
-    return both(new Date(SERIAL_EPOCH + Number(textOf(cell)) * DAY_MS).toISOString().slice(0, 10));
+    return both(
+      momentOfSerial(Number(textOf(cell)))
+        .toISOString()
+        .slice(0, 10),
+    );
   }
   const [a, b, c, more] = partsOf(cell);
   if (!a || !b || more) return both(null);

@@ -3,6 +3,9 @@ import { tidy } from '../text/fold';
 /** A workbook's numbers stay numbers, so that no decimal mark has to be guessed for them. */
 export type Cell = string | number;
 
+/** Stands for a formula whose result the file does not hold. */
+export const UNCALCULATED = '=…';
+
 /** One worksheet, or a whole CSV file. Empty rows are kept, so an index gives the row's number. */
 export interface Grid {
   name: string;

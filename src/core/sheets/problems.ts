@@ -3,7 +3,8 @@ import type { Field } from './values';
 
 export type CellFailure =
   | NumberFailure
-  | { kind: 'notADate' | 'unknownCondition' | 'unknownUnit' | 'damagedCode' | 'formulaError' };
+  | { kind: 'notADate' | 'unknownCondition' | 'unknownUnit' | 'damagedCode' }
+  | { kind: 'formulaError' | 'uncalculated' };
 
 export type Cause =
   | (CellFailure & { field: Field; value: string })

@@ -3,7 +3,15 @@ import { fail, ok, type Result } from '../result';
 import * as cells from './cells';
 import { readDate } from './dateCells';
 import { isFingerprint } from './fingerprint';
-import { hasValue, isFilled, proseOf, textOf, type Cell, type TableRow } from './grid';
+import {
+  hasValue,
+  isFilled,
+  proseOf,
+  textOf,
+  UNCALCULATED,
+  type Cell,
+  type TableRow,
+} from './grid';
 import { BARCODE_LIST, headingKey, meaningOf, type Target } from './headings';
 import type { Cause, CellFailure } from './problems';
 import type { ColumnChoice } from './questions';
@@ -33,10 +41,7 @@ type SingleField = Exclude<Field, 'tags' | 'path' | 'notes'>;
 const LOCATION_LEVELS = 3;
 const UNIT_OF: Partial<Record<Target, RentalUnit>> = { dayPrice: 'day', eventPrice: 'event' };
 
-const readName: Reader<string> = (cell) =>
-  /^#(?:REF!|VALUE!|NAME\?|DIV\/0!|N\/A)$/.test(`${cell}`)
-    ? fail({ kind: 'formulaError' })
-    : ok(textOf(cell));
+const readName: Reader<string> = (cell) => ok(textOf(cell));
 const readMoney: Reader<number> = (cell, { mark }) => cells.readMoney(cell, mark);
 
 /** The fields that take one cell, and the kinds of column that it may come from. */
@@ -80,7 +85,8 @@ function readSingle(into: SheetRow, row: TableRow, field: SingleField, sources: 
     }
     if (values[field] !== null) continue;
 
-    const read = SINGLE[field][0](cell, source);
+    const fault = cells.formulaFault(cell);
+    const read = fault ? fail(fault) : SINGLE[field][0](cell, source);
     values[field] = read.ok ? read.value : undefined;
     if (!read.ok) into.causes.push({ ...read.failure, field, value: textOf(cell) });
     if (source.target === 'kit') into.containerKind = 'structureKit';
@@ -112,15 +118,25 @@ export function rowReader(
   const [tags, notes, ids] = [sourcesOf('tags'), sourcesOf('notes'), sourcesOf('id')];
   const fingerprints = sourcesOf('fingerprint');
   const extras = all.filter(({ target }) => target === 'extra');
+  const lists = [
+    ['tags', tags],
+    ['path', levels],
+  ] as const;
 
   return (row) => {
     const read: SheetRow = { row: row.row, values: {}, extras: [], causes: [] };
     const each = <Value>(sources: Source[], map: (cell: Cell, source: Source) => Value): Value[] =>
       sources
-        .filter(({ at }) => hasValue(row.cells[at]))
+        .filter(({ at }) => hasValue(row.cells[at]) && row.cells[at] !== UNCALCULATED)
         .map((source) => map(row.cells[source.at] ?? '', source));
 
     for (const [field, sources] of singles) readSingle(read, row, field, sources);
+    for (const [field, sources] of lists) {
+      for (const { at } of sources) {
+        const fault = cells.formulaFault(row.cells[at] ?? '');
+        if (fault) read.causes.push({ ...fault, field, value: textOf(row.cells[at]) });
+      }
+    }
     if (tags.length > 0) read.values.tags = orNull(cells.readTags(each(tags, (cell) => cell)));
     if (notes.length > 0) read.values.notes = orNull(each(notes, proseOf).join('\n'));
     if (levels.length > 0) {

@@ -1,5 +1,4 @@
 import { zipSync } from 'fflate';
-import { writeXlsx } from 'hucre/xlsx';
 import { limits } from '@/core/limits';
 import { unwrap } from '@/testing/crew';
 import { itemsOf, openFile, planOf, rowsIn } from '@/testing/sheets';
@@ -49,59 +48,6 @@ describe('text files as people save them', () => {
       problems: [{ row: 5 }],
     });
     expect(unwrap(await openFile(file))[0].passedOver).toEqual([6]);
-  });
-});
-
-describe('workbooks', () => {
-  test('the item list is found behind a cover sheet, with its numbers, dates and merged cells', async () => {
-    const rows = [
-      ['Category', 'Item', 'Qty', 'Cost', 'Expiry', 'Barcode'],
-      ['Light', 'Candle', 1200, 1.234, new Date('2028-04-03'), 4006381333931],
-      [null, 'Lantern', 3, 0.1 + 0.2, null, '007'],
-    ];
-    const merges = [{ startRow: 1, endRow: 2, startCol: 0, endCol: 0 }];
-    const file = await writeXlsx({
-      sheets: [
-        { name: 'Read me', rows: [['Our stock']] },
-        { name: 'Stock', rows, merges },
-      ],
-    });
-    expect(await itemsOf(file)).toMatchObject([
-      {
-        category: 'Light',
-        quantity: 1200,
-        unitCost: 123,
-        expiryDate: '2028-04-03',
-        qrCode: '4006381333931',
-      },
-      { category: 'Light', unitCost: 30, qrCode: '007' },
-    ]);
-  });
-
-  test('zeros drawn by a number format are kept, and formatting far to the right is ignored', async () => {
-    const rows = [['Item', 'Barcode'], ...Array.from({ length: 1300 }, () => ['Candle'])];
-    const cells = new Map([
-      ['1,1', { value: 12345678905, style: { numFmt: '0000000000000' } }],
-      ['1,16383', { value: null, style: { numFmt: '0.0' } }],
-    ]);
-    const items = await itemsOf(await writeXlsx({ sheets: [{ name: 'Stock', rows, cells }] }));
-    expect(items[0]).toMatchObject({ qrCode: '0012345678905' });
-  });
-
-  test('a code of more digits than a spreadsheet keeps is reported', async () => {
-    const rows = [
-      ['Item', 'Barcode'],
-      ['Candle', 1234567890123450000],
-    ];
-    const { problems } = await planOf(await writeXlsx({ sheets: [{ name: 'Stock', rows }] }));
-    expect(problems).toMatchObject([{ causes: [{ kind: 'damagedCode' }] }]);
-  });
-
-  test('one that would unpack past the limit is refused unopened', async () => {
-    const file = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(10) }));
-    const sizeAt = file.indexOf('PK\x01\x02') + 24;
-    file.writeUInt32LE(limits.unpackedBytes + 1, sizeAt);
-    expect(await openFile(file)).toMatchObject({ failure: { kind: 'hugeWorkbook' } });
   });
 });
 

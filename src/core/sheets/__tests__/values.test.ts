@@ -111,7 +111,7 @@ test.each([
   ['Qty', 'a few', 'notANumber'],
   ['Qty', '-', 'notANumber'],
   ['Qty', 'none', 'notANumber'],
-  ['Qty', '#N/A', 'notANumber'],
+  ['Qty', '#N/A', 'formulaError'],
   ['Qty', '2.5', 'tooManyDecimals'],
   ['Qty', '-3', 'negativeNumber'],
   ['Qty', '1000001', 'numberTooLarge'],
@@ -120,6 +120,9 @@ test.each([
   ['Condition', 'meh', 'unknownCondition'],
   ['Rental unit', 'week', 'unknownUnit'],
   ['Category', '#REF!', 'formulaError'],
+  ['Location', '#REF!', 'formulaError'],
+  ['Tags', '#NAME?', 'formulaError'],
+  ['Barcode', '#VALUE!', 'formulaError'],
   ['Location', 'x'.repeat(121), 'tooLong'],
   ['Qty', '4\t5', 'extraCells'],
 ])('%s holding %s leaves that row out', async (heading, cell, kind) => {

@@ -18,14 +18,12 @@ const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** The container of both .xls files and workbooks with a password. */
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
 
-// The XLSX library is large, and most launches never need it.
-const workbooks = (): Promise<typeof import('./workbook')> => import('./workbook');
-
 /** Goes by content, since files are often named for what they are not. */
 async function readGrids(bytes: Uint8Array): Promise<Result<Grid[], FileFailure>> {
   const startsWith = (magic: number[]): boolean => magic.every((byte, at) => bytes[at] === byte);
   if (startsWith(COMPOUND_FILE)) return fail({ kind: 'oldOrLocked' });
-  if (startsWith(ZIP)) return (await workbooks()).readWorkbook(bytes, MOST_ROWS);
+  // The XLSX libraries are large, and most launches never need them.
+  if (startsWith(ZIP)) return (await import('./xlsx/read')).readWorkbook(bytes, MOST_ROWS);
   return readDelimited(bytes, MOST_ROWS);
 }
 
@@ -60,5 +58,5 @@ export async function writeSpreadsheet(
   report: Report,
   format: FileFormat,
 ): Promise<string | Uint8Array> {
-  return format === 'csv' ? writeCsv(report) : (await workbooks()).writeWorkbook(report);
+  return format === 'csv' ? writeCsv(report) : (await import('./xlsx/write')).writeWorkbook(report);
 }

@@ -14,6 +14,7 @@ describe('text files as people save them', () => {
     ['decomposed accents', CLEAN.normalize('NFD')],
     ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
     ['old Mac line ends', CLEAN.replaceAll('\n', '\r')],
+    ['a stray NUL', CLEAN.replace('chair', 'chair\0')],
     ['tabs', CLEAN.replaceAll(',', '\t')],
     ['semicolons and decimal commas', `sep=;\n${CLEAN.replaceAll(',', ';').replace('.', ',')}`],
     ['spaces around cells', CLEAN.replaceAll(',', ' , ')],

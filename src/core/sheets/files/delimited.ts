@@ -9,7 +9,7 @@ import { escapeText, unescapeText } from './escape';
 const SEPARATORS = [',', ';', '\t', '|'];
 
 /** PDF, RTF, JSON, HTML, XML, or anything binary. */
-const OTHER_FORMAT = /^\s*(?:%PDF|\[?\s*\{|<[?!a-z])|\0/i;
+const OTHER_FORMAT = /^\s*(?:%PDF|\[?\s*\{|<[?!a-z])|^.*\0|\0\0/i;
 
 function parse(text: string, config: Papa.ParseConfig<string[]>): Papa.ParseResult<string[]> {
   return Papa.parse<string[]>(text, { ...config, newline: '\n', transform: unescapeText });
@@ -25,8 +25,10 @@ function separatorOf(text: string): string {
 }
 
 export function readDelimited(bytes: Uint8Array, mostRows: number): Result<Grid[], FileFailure> {
-  const text = ensureString(bytes).replace(/\r*\n|\r/g, '\n');
-  if (OTHER_FORMAT.test(text.slice(0, 1000))) return fail({ kind: 'notASpreadsheet' });
+  const given = ensureString(bytes);
+  if (OTHER_FORMAT.test(given.slice(0, 1000))) return fail({ kind: 'notASpreadsheet' });
+  // Exports from old databases hold the odd NUL.
+  const text = given.replace(/\r*\n|\r/g, '\n').replaceAll('\0', '');
   const config = { delimiter: separatorOf(text), preview: mostRows };
   const { data, errors } = parse(text, config);
   const stray = errors.find(({ type }) => type === 'Quotes');

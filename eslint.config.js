@@ -3,7 +3,7 @@ const expo = require('eslint-config-expo/flat');
 /** Each folder, and the folders besides itself that it may import. */
 const layers = {
   'src/core': [],
-  'src/i18n': [],
+  'src/i18n': ['src/core'],
   'src/services': ['src/core'],
   'src/store': ['src/services', 'src/core'],
   'src/ui': ['src/core', 'src/i18n'],

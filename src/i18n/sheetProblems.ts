@@ -1,3 +1,6 @@
+import type { FileFailure } from '@/core/sheets/grid';
+import type { Cause } from '@/core/sheets/problems';
+import type { Question } from '@/core/sheets/questions';
 import { formatCount } from './common';
 
 export const fieldNames = {
@@ -16,7 +19,6 @@ export const fieldNames = {
   qrCode: 'Code',
   notes: 'Notes',
 };
-type Field = keyof typeof fieldNames;
 
 export function quoted(text: string): string {
   return `“${text.length > 40 ? `${text.slice(0, 39)}…` : text}”`;
@@ -35,12 +37,9 @@ const fileFailures = {
   noRows: 'There are no items under the headings.',
 };
 
-type FileFailure =
-  | { kind: keyof typeof fileFailures }
-  | { kind: 'fileTooLarge' | 'tooManyRows' | 'tooManyColumns'; most: number }
-  | { kind: 'strayQuote'; row: number };
-
-export function describeFileFailure(failure: FileFailure): string {
+export function describeFileFailure(
+  failure: FileFailure | { kind: keyof typeof fileFailures },
+): string {
   switch (failure.kind) {
     case 'fileTooLarge':
       return `This file is larger than ${failure.most / 2 ** 20} MB. Split it, or save it as CSV without pictures.`;
@@ -71,15 +70,6 @@ const cellFailures = {
     'is a formula with no saved result. Open the file in a spreadsheet, recalculate it and save it.',
 };
 
-type Cause =
-  | { kind: keyof typeof cellFailures; field: Field; value: string }
-  | { kind: 'noTitle' | 'extraCells' | 'deletedSince' }
-  | { kind: 'tooLong'; field: Field; most: number }
-  | { kind: 'tooManyTags'; most: number }
-  | { kind: 'sameId' | 'sameCode'; as: number }
-  | { kind: 'codeTaken'; value: string; holder: string }
-  | { kind: 'fewerThanOut'; out: number };
-
 export function describeCause(cause: Cause): string {
   switch (cause.kind) {
     case 'noTitle':
@@ -103,13 +93,6 @@ export function describeCause(cause: Cause): string {
     default:
       return `${fieldNames[cause.field]} ${quoted(cause.value)} ${cellFailures[cause.kind]}`;
   }
-}
-
-interface Question {
-  kind: 'price' | 'mark' | 'order';
-  heading: string;
-  row: number;
-  value: string;
 }
 
 const questions = {

@@ -8,6 +8,7 @@ import { movementsOf, paymentsOf } from './lending/entries';
 import { linesBySession, linesOfItem } from './lending/lines';
 import { isClosed } from './lending/sessions';
 import { prepareSearch } from './search/search';
+import { lossLedgerOf } from './stock/losses';
 import { itemTally } from './stock/tally';
 import { countsIn } from './storage/counts';
 
@@ -21,6 +22,7 @@ const readings: ((db: Catalogue, key: string) => unknown)[] = [
   linesBySession,
   movementsOf,
   isClosed,
+  lossLedgerOf,
   conditionHistory,
   paymentsOf,
   countsIn,

@@ -37,6 +37,8 @@ export function defineIndex<Type extends RecordType, State>(
 }
 
 const NONE: never[] = [];
+/** Up to this size a group rests as an array, which takes a third of the memory of a set. */
+const SMALL_GROUP = 4;
 
 /**
  * Live records by a key, such as items by container, in no particular order. A group's array
@@ -62,10 +64,14 @@ export function groupBy<Type extends RecordType>(
     groups.set(key, members);
     return members;
   };
+  const join = (groups: Groups, key: string, row: Row): void => {
+    if (!groups.has(key)) return void groups.set(key, row);
+    const members = open(groups, key).add(row);
+    if (members.size <= SMALL_GROUP) groups.set(key, [...members]);
+  };
   const index = defineIndex<Type, Groups>(type, {
     start: () => new Map(),
-    add: (groups, row) =>
-      eachKey(row, (key) => (groups.has(key) ? open(groups, key).add(row) : groups.set(key, row))),
+    add: (groups, row) => eachKey(row, (key) => join(groups, key, row)),
     remove: (groups, row) => eachKey(row, (key) => open(groups, key).delete(row)),
   });
 

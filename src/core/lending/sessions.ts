@@ -25,15 +25,19 @@ interface Open {
   lines: Map<string, Set<string>>;
 }
 
-function review({ sessions, lines }: Open, db: Catalogue, sessionId: string): void {
+function review(open: Open, db: Catalogue, sessionId: string): void {
+  const { sessions } = open;
+  const wasOpen = sessions.has(sessionId);
   const session = getLive(db, 'borrowSession', sessionId);
-  const isOpen = session && !staysClosed(db, session);
-  if (isOpen) sessions.set(sessionId, session);
-  else if (!sessions.delete(sessionId)) return;
-  for (const { id, itemId } of linesBySession(db, sessionId)) {
-    if (isOpen) lines.set(itemId, (lines.get(itemId) ?? new Set<string>()).add(id));
-    else lines.get(itemId)?.delete(id);
-  }
+  if (session && !staysClosed(db, session)) sessions.set(sessionId, session);
+  else sessions.delete(sessionId);
+  if (sessions.has(sessionId) === wasOpen) return;
+  for (const line of linesBySession(db, sessionId)) reviewLine(open, line);
+}
+
+function reviewLine({ sessions, lines }: Open, { id, itemId, sessionId }: BorrowLine): void {
+  if (sessions.has(sessionId)) lines.set(itemId, (lines.get(itemId) ?? new Set<string>()).add(id));
+  else lines.get(itemId)?.delete(id);
 }
 
 const openIn = joinedIndex(
@@ -48,7 +52,10 @@ const openIn = joinedIndex(
       );
     }
     for (const id of touched) if (id) review(open, db, id);
+    if (!before) return;
+    diffTable(before.borrowLine, db.borrowLine, (_old, line) => line && reviewLine(open, line));
   },
+  'borrowSession',
 );
 
 export function isClosed(db: Catalogue, sessionId: string): boolean {

@@ -22,6 +22,32 @@ export const recordNames = {
   tutorial: 'Tutorial',
 };
 
+export const changeText = {
+  added: (record: string): string => `${record} added`,
+  deleted: (record: string): string => `${record} deleted`,
+  restored: (record: string): string => `${record} restored`,
+  edited: (record: string, parts: string[]): string =>
+    parts.length > 0 ? `${record} changed: ${parts.join(', ')}` : `${record} changed`,
+  parts: {
+    title: 'title',
+    name: 'name',
+    quantity: 'quantity',
+    locationId: 'place',
+    parentId: 'place',
+    categoryId: 'category',
+    tagIds: 'tags',
+    condition: 'condition',
+    notes: 'notes',
+    qrCode: 'code',
+    photoIds: 'photos',
+    manualIds: 'manuals',
+    rentalPrice: 'rental price',
+    unitCost: 'unit cost',
+    expiryDate: 'expiry date',
+    parLevel: 'par level',
+  } as Record<string, string>,
+};
+
 const KEPT = 'Your work is safe on this device.';
 
 export const syncText = {
@@ -43,17 +69,6 @@ export const syncText = {
   needsAttention: 'Needs attention',
   waiting: 'Waiting to be sent',
   fileWaits: 'Waiting to upload',
-  change({
-    type,
-    create,
-    fields,
-  }: {
-    type: keyof typeof recordNames;
-    create?: boolean;
-    fields: Record<string, unknown>;
-  }): string {
-    return `${recordNames[type]} ${fields.deleted ? 'deleted' : create ? 'added' : 'changed'}`;
-  },
 };
 
 const uploadFaults: Record<string, string> = {

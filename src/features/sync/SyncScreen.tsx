@@ -10,6 +10,7 @@ import { syncText as text } from '@/i18n/sync';
 import { selectRefusals, selectUploads } from '@/store/selectors';
 import type { PendingJob, Refusal, RootState } from '@/store/state';
 import { Button, List, Row, SectionHeading } from '@/ui';
+import { describeChange } from './describeChange';
 import { FailedUpload } from './FailedUpload';
 import { RefusedChange } from './RefusalNotice';
 import { subjectOf } from './subjectOf';
@@ -69,7 +70,7 @@ export function SyncScreen(): ReactElement {
           <Row
             icon="clock-outline"
             title={name}
-            meta={text.change(line.change)}
+            meta={describeChange(line.change)}
             onPress={href ? () => router.push(href) : undefined}
           />
         );

@@ -6,6 +6,7 @@ export const detailText = {
   out: 'Out',
   details: 'Details',
   move: 'Move',
+  choosePlace: 'Choose where it is kept',
   duplicate: 'Duplicate',
   delete: 'Delete item',
   notSet: 'Not set',

@@ -1,3 +1,4 @@
+export { Abreast } from './Abreast';
 export { ActionBar } from './ActionBar';
 export { Badge } from './Badge';
 export { Button, IconButton, type Action } from './Button';

@@ -1,19 +1,16 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { placeTrail, type Placement } from '@/core/catalogue/places';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { placeText } from '@/i18n/places';
-import { Badge, Icon, Inline, sizes, Text } from '@/ui';
-import { placeIcon } from './icons';
+import { Icon, Inline, radii, sizes, space, Text, Touchable } from '@/ui';
 import { placeHref } from './links';
-import { unitTint } from './tints';
 
 /** Every step from the unit down. Each opens its place. */
 export function PlacePath({ placement }: { placement: Partial<Placement> }): ReactElement {
   const router = useRouter();
   const trail = useCatalogueValue((db) => placeTrail(db, placement));
-  const tint = useCatalogueValue((db) => trail[0] && unitTint(db, trail[0].id));
   if (trail.length === 0) {
     return (
       <Inline gap="xs">
@@ -23,35 +20,34 @@ export function PlacePath({ placement }: { placement: Partial<Placement> }): Rea
     );
   }
   return (
-    <Inline gap="none" wrap>
-      {trail.map((place, index) => (
-        <Pressable
+    <Inline gap="none" wrap style={styles.path}>
+      {trail.map((place) => (
+        <Touchable
           key={place.id}
           role="link"
-          aria-label={placeText.open(place.name)}
+          label={placeText.open(place.name)}
           onPress={() => router.push(placeHref(place))}
-          style={({ pressed }) => [styles.step, pressed && styles.pressed]}
+          style={styles.step}
         >
-          <Inline gap="none">
-            <Inline style={styles.name}>
-              <Badge
-                large
-                label={place.name}
-                icon={placeIcon(place)}
-                tone="accent"
-                tint={index === 0 ? tint : undefined}
-              />
-            </Inline>
-            {index < trail.length - 1 && <Icon name="chevron-right" size={sizes.smallIcon} />}
-          </Inline>
-        </Pressable>
+          <Text variant="metaStrong" color="accent" numberOfLines={2} style={styles.name}>
+            {place.name}
+          </Text>
+          <Icon name="chevron-right" size={sizes.smallIcon} />
+        </Touchable>
       ))}
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { minHeight: sizes.target, maxWidth: '100%', justifyContent: 'center' },
+  path: { marginVertical: -space.sm },
+  step: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    maxWidth: '100%',
+    borderRadius: radii.small,
+  },
   name: { flexShrink: 1 },
-  pressed: { opacity: 0.7 },
 });

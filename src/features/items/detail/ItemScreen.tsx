@@ -2,11 +2,8 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { getRecord, type Catalogue } from '@/core/data/catalogue';
 import type { Item } from '@/core/records/registry';
-import { stockOf } from '@/core/stock/stock';
 import { ItemLending } from '@/features/lending/ItemLending';
 import { ManualList } from '@/features/manuals/ManualList';
-import { PhotoView } from '@/features/photos/PhotoView';
-import { PlacePath } from '@/features/places/PlacePath';
 import { CodeLink } from '@/features/scan/CodeLink';
 import { NotFound } from '@/features/shell/NotFound';
 import { Screen } from '@/features/shell/Screen';
@@ -14,19 +11,17 @@ import { useGoBack } from '@/features/shell/useGoBack';
 import { RefusalNotice } from '@/features/sync/RefusalNotice';
 import { TutorialsNeeding } from '@/features/tutorials/TutorialsNeeding';
 import { useCatalogue } from '@/hooks/useCatalogue';
-import { useNow } from '@/hooks/useNow';
 import { common } from '@/i18n/common';
 import { detailText as text } from '@/i18n/itemDetail';
 import { itemFieldNames } from '@/i18n/itemEditor';
 import { deletedItemsText } from '@/i18n/itemList';
 import { itemText } from '@/i18n/items';
-import { Badge, Button, Card, Column, Empty, Inline, SectionHeading, Text } from '@/ui';
-import { itemBadges } from '../itemBadges';
+import { Button, Card, Column, Empty, Inline, SectionHeading, Text } from '@/ui';
 import { MoveItemsPicker } from '../MoveItemsPicker';
 import { useItemDeletion } from '../useItemDeletion';
 import { ConditionHistory } from './ConditionHistory';
 import { ItemFacts } from './ItemFacts';
-import { StockFigures } from './StockFigures';
+import { ItemSummary } from './ItemSummary';
 
 export function ItemScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -51,7 +46,6 @@ export function ItemScreen(): ReactElement {
 function ItemDetail({ db, item }: { db: Catalogue; item: Item }): ReactElement {
   const router = useRouter();
   const goBack = useGoBack();
-  const now = useNow();
   const { remove } = useItemDeletion();
   const [moving, setMoving] = useState(false);
   const { id } = item;
@@ -91,19 +85,7 @@ function ItemDetail({ db, item }: { db: Catalogue; item: Item }): ReactElement {
       }
     >
       <RefusalNotice recordId={id} />
-      <PhotoView photoIds={item.photoIds} label={item.title} />
-      <Column gap="sm">
-        <Text variant="title" role="heading" aria-level={2} selectable>
-          {item.title}
-        </Text>
-        <Inline wrap gap="xs">
-          {itemBadges(db, item, now).map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </Inline>
-        <PlacePath placement={item} />
-      </Column>
-      <StockFigures stock={stockOf(db, item)} />
+      <ItemSummary db={db} item={item} onMove={() => setMoving(true)} />
       {item.notes.trim() !== '' && (
         <Column gap="sm">
           <SectionHeading title={itemFieldNames.notes} />

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Stock } from '@/core/stock/stock';
 import { formatCount } from '@/i18n/common';
 import { detailText } from '@/i18n/itemDetail';
 import { itemFieldNames } from '@/i18n/itemEditor';
-import { Card, Column, Inline, Text } from '@/ui';
+import { Column, Inline, space, Text } from '@/ui';
 
 export function StockFigures({ stock }: { stock: Stock }): ReactElement {
   const figures = [
@@ -12,25 +13,30 @@ export function StockFigures({ stock }: { stock: Stock }): ReactElement {
     [detailText.out, stock.out],
   ] as const;
   return (
-    <Card>
-      <Inline wrap>
-        {figures.map(([label, count]) => (
-          <Column
-            key={label}
-            gap="none"
-            align="center"
-            style={{ flexGrow: 1, minWidth: '30%' }}
-            accessible
-            role="group"
-            aria-label={`${label} ${formatCount(count)}`}
-          >
-            <Text variant="title" tabular>
-              {formatCount(count)}
-            </Text>
-            <Text variant="meta">{label}</Text>
-          </Column>
-        ))}
-      </Inline>
-    </Card>
+    <Inline wrap style={styles.figures}>
+      {figures.map(([label, count]) => (
+        <Column
+          key={label}
+          gap="none"
+          align="center"
+          style={styles.figure}
+          accessible
+          role="group"
+          aria-label={`${label} ${formatCount(count)}`}
+        >
+          <Text variant="title" tabular>
+            {formatCount(count)}
+          </Text>
+          <Text variant="meta" maxFontSizeMultiplier={1.5}>
+            {label}
+          </Text>
+        </Column>
+      ))}
+    </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { padding: space.md },
+  figure: { flexGrow: 1 },
+});

@@ -12,6 +12,7 @@ import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { editorText as text, itemFieldNames as names, rentalUnitNames } from '@/i18n/itemEditor';
 import { conditionNames } from '@/i18n/items';
 import {
+  Abreast,
   ChoiceField,
   CountField,
   DateField,
@@ -53,10 +54,14 @@ export function DetailFields({ form, highlighted }: Props): ReactElement {
   const currency = useCatalogueValue((db) => settingsOf(db).currency);
   return (
     <>
-      <Place label={names.place} {...form.field('place')} />
-      <Category {...form.field('category')} highlighted={highlighted.includes('category')} />
-      <Tags {...form.field('tags')} />
-      <Choice label={names.condition} options={conditions} {...form.field('condition')} />
+      <Abreast>
+        <Place label={names.place} {...form.field('place')} />
+        <Category {...form.field('category')} highlighted={highlighted.includes('category')} />
+      </Abreast>
+      <Abreast>
+        <Tags {...form.field('tags')} />
+        <Choice label={names.condition} options={conditions} {...form.field('condition')} />
+      </Abreast>
       <Notes
         label={names.notes}
         multiline
@@ -67,8 +72,10 @@ export function DetailFields({ form, highlighted }: Props): ReactElement {
       <Manuals {...form.field('manualIds')} />
 
       <Heading title={text.pricing} />
-      <Money label={names.rentalPrice} currency={currency} {...form.field('rentalPrice')} />
-      <Choice label={names.rentalUnit} options={rentalUnits} {...form.field('rentalUnit')} />
+      <Abreast>
+        <Money label={names.rentalPrice} currency={currency} {...form.field('rentalPrice')} />
+        <Choice label={names.rentalUnit} options={rentalUnits} {...form.field('rentalUnit')} />
+      </Abreast>
       <Money
         label={names.unitCost}
         hint={text.unitCostHint}
@@ -77,8 +84,10 @@ export function DetailFields({ form, highlighted }: Props): ReactElement {
       />
 
       <Heading title={text.warnings} />
-      <Day label={names.expiryDate} {...form.field('expiryDate')} />
-      <Count label={names.parLevel} hint={text.parHint} {...form.field('parLevel')} />
+      <Abreast>
+        <Day label={names.expiryDate} {...form.field('expiryDate')} />
+        <Count label={names.parLevel} hint={text.parHint} {...form.field('parLevel')} />
+      </Abreast>
     </>
   );
 }

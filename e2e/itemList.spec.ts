@@ -189,7 +189,7 @@ test('deletes with undo, and keeps what is on an open session', async ({ page, t
 test('shelves the items that have no place yet', async ({ page }) => {
   await page.goto('/unplaced');
   await expectItems(page, ['Łódź banner', 'USB-C hub']);
-  await button(page, 'Choose items to move').click();
+  await button(page, 'Move items').click();
   await button(page, 'Select all').click();
   await button(page, 'Move: selected items').click();
   await pickPlace(page, 'Crate');

@@ -56,7 +56,7 @@ export const joinText = {
   invitedAs: { admin: 'You are invited as an admin.', member: 'You are invited as a member.' },
   accept: 'Accept invite',
   yours: 'Your organisations',
-  current: 'Open now',
+  current: 'Current',
   another: 'New organisation',
   create: 'Create organisation',
   switchNote:

@@ -34,6 +34,7 @@ export const expiryText = {
 };
 
 export const restockText = {
+  heading: 'Below par · tap to enter a new count',
   shortfall: (count: number): string => `Short by ${formatCount(count)}`,
   level: (available: number, parLevel: number): string =>
     `${formatCount(available)} available, par level ${formatCount(parLevel)}`,

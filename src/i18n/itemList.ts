@@ -66,8 +66,8 @@ export const selectionText = {
 
 export const unplacedText = {
   title: 'No place yet',
-  putAway: 'Put away by scanning',
-  choose: 'Choose items to move',
+  putAway: 'Put away',
+  choose: 'Move items',
   emptyTitle: 'Everything has a place',
   emptyMessage: 'Items that are saved without a location or container wait here.',
   toStorage: 'Go to Storage',

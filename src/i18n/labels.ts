@@ -16,8 +16,9 @@ export const labelText = {
 };
 
 export const sheetText = {
-  title: 'Labels',
+  title: 'Label sheets',
   what: 'What to label',
+  whatExample: 'Items, places or blank codes',
   sources: {
     chosen: 'Chosen items',
     place: 'A place and all in it',

@@ -5,9 +5,9 @@ export const moreText = {
   catalogue: 'Catalogue',
   organisation: 'Organisation',
   links: {
-    packing: { title: 'Packing lists', meta: 'Tick off what goes to each event' },
-    tutorials: { title: 'Tutorials', meta: 'Step-by-step guides for the crew' },
-    putAway: { title: 'Put away', meta: 'Scan things onto a shelf or into a box' },
+    packing: { title: 'Packing lists', meta: 'What goes to each event' },
+    tutorials: { title: 'Tutorials', meta: 'Step-by-step crew guides' },
+    putAway: { title: 'Put away', meta: 'Scan things into their places' },
     categories: { title: 'Categories' },
     tags: { title: 'Tags' },
     labels: { title: 'Label sheets' },
@@ -16,7 +16,7 @@ export const moreText = {
     export: { title: 'Export spreadsheet' },
     team: { title: 'Team', meta: 'Invite people and set their roles' },
     warnings: { title: 'Warnings', meta: 'Expiry and low stock' },
-    business: { title: 'Business settings', meta: 'Details, currency, time zone and tax' },
+    business: { title: 'Business settings', meta: 'Address, currency and tax' },
   },
   version: (version = ''): string => `${common.appName} ${version}`,
 };

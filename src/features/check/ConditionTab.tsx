@@ -10,7 +10,7 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useNow } from '@/hooks/useNow';
 import { conditionCheckText as text } from '@/i18n/check';
 import { itemText } from '@/i18n/items';
-import { Chip, Chips, Column, contentColumn, Empty, List, SearchField, space } from '@/ui';
+import { Chip, Chips, Column, contentColumn, Empty, List, Scroll, SearchField, space } from '@/ui';
 import { ConditionCard } from './ConditionCard';
 
 const FAULTS = ['damaged', 'broken', 'missing'] as const;
@@ -37,6 +37,18 @@ export function ConditionTab(): ReactElement {
   );
   const list = useScrollToTop<Item>([typed, placeId, faultsOnly].join());
 
+  if (items.length === 0 && !typed && !place && !faultsOnly) {
+    return (
+      <Scroll>
+        <Empty
+          {...text.noItems}
+          icon="clipboard-check-outline"
+          actions={[{ label: text.addItem, onPress: () => router.push('/item/new') }]}
+        />
+      </Scroll>
+    );
+  }
+
   return (
     <>
       <Column gap="xs" style={styles.scope}>
@@ -45,7 +57,7 @@ export function ConditionTab(): ReactElement {
           value={scope.typed}
           onChange={(value) => setScope({ ...scope, typed: value })}
         />
-        <Chips>
+        <Chips scroll>
           <Chip
             label={place?.name ?? text.anyPlace}
             icon="map-marker-outline"
@@ -67,20 +79,12 @@ export function ConditionTab(): ReactElement {
         keyOf={({ id }) => id}
         renderRow={(item) => <ConditionCard item={item} />}
         empty={
-          typed || place || faultsOnly ? (
-            <Empty
-              {...text.noMatches}
-              icon="magnify"
-              tone="neutral"
-              actions={[{ label: text.showAll, onPress: () => setScope(EVERYTHING) }]}
-            />
-          ) : (
-            <Empty
-              {...text.noItems}
-              icon="clipboard-check-outline"
-              actions={[{ label: text.addItem, onPress: () => router.push('/item/new') }]}
-            />
-          )
+          <Empty
+            {...text.noMatches}
+            icon="magnify"
+            tone="neutral"
+            actions={[{ label: text.showAll, onPress: () => setScope(EVERYTHING) }]}
+          />
         }
       />
       {picking && (

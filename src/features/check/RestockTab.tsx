@@ -5,14 +5,13 @@ import type { Item } from '@/core/records/registry';
 import { Thumbnail } from '@/features/photos/Thumbnail';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { restockText as text } from '@/i18n/check';
-import { Badge, Empty, List, Notice, Row, Text } from '@/ui';
+import { Badge, Empty, List, Notice, Row, SectionHeading, Text } from '@/ui';
 import { CountSheet } from './CountSheet';
 
 export function RestockTab(): ReactElement {
   const db = useCatalogue();
   const rows = useMemo(() => shortages(db), [db]);
   const [counting, setCounting] = useState<Item>();
-  const uncounted = rows.length > 0 && !settingsOf(db).lowStockWarn;
 
   function renderShortage({ item, shortfall, available, out, toBuy }: Shortage): ReactElement {
     const level = text.level(available, item.parLevel ?? 0);
@@ -37,7 +36,14 @@ export function RestockTab(): ReactElement {
         data={rows}
         keyOf={({ item }) => item.id}
         renderRow={renderShortage}
-        header={uncounted && <Notice tone="neutral" message={text.warningsOff} />}
+        header={
+          rows.length > 0 && (
+            <>
+              {!settingsOf(db).lowStockWarn && <Notice tone="neutral" message={text.warningsOff} />}
+              <SectionHeading title={text.heading} />
+            </>
+          )
+        }
         empty={<Empty {...text.none} icon="cart-check" tone="green" />}
       />
       {counting && <CountSheet item={counting} onClose={() => setCounting(undefined)} />}

@@ -93,6 +93,7 @@ export function LabelsScreen({ selection, placeId }: Props): ReactElement {
     >
       <SelectField
         label={text.what}
+        placeholder={text.whatExample}
         text={batch && (batch.name ?? text.sources[batch.source])}
         icon={batch && icons[batch.source]}
         hint={uncoded > 0 ? text.willMint(uncoded) : undefined}

@@ -46,10 +46,10 @@ export function StockFields({ stock, count }: Props): ReactElement {
         onChange={(size) => change({ size })}
       />
       <Card>
-        <Inline gap="lg" align="flex-start">
+        <Inline gap="lg">
           <SheetMap stock={stock} count={count} />
           <Column grow>
-            <Field label={text.start} hint={text.startHelp}>
+            <Field label={text.start}>
               <Stepper
                 label={text.start}
                 value={start}
@@ -60,6 +60,7 @@ export function StockFields({ stock, count }: Props): ReactElement {
             </Field>
           </Column>
         </Inline>
+        <Text variant="meta">{text.startHelp}</Text>
         {count > 0 && (
           <Text variant="metaStrong">
             {text.summary(count, sheetsNeeded(layout, count, start))}

@@ -10,7 +10,11 @@ export function UnplacedCard({ count }: { count: number }): ReactElement {
   const { accent, accentWash, card } = useColors();
   const waiting = text.unplaced(count);
   return (
-    <Inline style={[styles.card, { borderColor: accent, backgroundColor: accentWash }]}>
+    <Inline
+      gap="none"
+      wrap
+      style={[styles.card, { borderColor: accent, backgroundColor: accentWash }]}
+    >
       <Touchable
         label={`${placeText.none}, ${waiting}`}
         onPress={() => router.push('/unplaced')}
@@ -32,7 +36,7 @@ export function UnplacedCard({ count }: { count: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingRight: space.md, borderRadius: radii.card, borderWidth: 1, borderStyle: 'dashed' },
-  count: { flex: 1, padding: space.lg, borderRadius: radii.card },
-  button: { maxWidth: '50%' },
+  card: { borderRadius: radii.card, borderWidth: 1, borderStyle: 'dashed' },
+  count: { flexGrow: 1, padding: space.lg, borderRadius: radii.card },
+  button: { margin: space.md },
 });

@@ -8,7 +8,7 @@ import { dateText } from '@/i18n/common';
 import { IconButton } from '../Button';
 import { Inline } from '../layout';
 import { Text } from '../Text';
-import { radii, sizes, useColors } from '../theme';
+import { radii, sizes, space, useColors } from '../theme';
 import { Touchable } from '../Touchable';
 
 interface Props {
@@ -24,7 +24,7 @@ export function MonthGrid({ value, min, onChange }: Props): ReactElement {
   const move = (months: number) => (): void => setMonth(month.clone().add(months, 'months'));
   const first = month.format('YYYY-MM-DD');
   return (
-    <View>
+    <View style={styles.month}>
       <Inline gap="none">
         <IconButton icon="chevron-double-left" label={dateText.previousYear} onPress={move(-12)} />
         <IconButton icon="chevron-left" label={dateText.previousMonth} onPress={move(-1)} />
@@ -109,6 +109,8 @@ function Day({ date, state, marking, onPress }: DayProps): ReactElement | null {
 const WEEKDAYS_HEIGHT = 28;
 
 const styles = StyleSheet.create({
+  // Seven days of a full target each need part of a small phone's gutters.
+  month: { marginHorizontal: -space.sm },
   // Room for six weeks, so the arrows stay under the thumb from month to month.
   grid: { paddingLeft: 0, paddingRight: 0, minHeight: WEEKDAYS_HEIGHT + sizes.target * 6 },
   weekdays: { height: WEEKDAYS_HEIGHT },

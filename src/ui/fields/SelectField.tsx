@@ -42,7 +42,7 @@ export function SelectField({
           style={styles.choice}
         >
           {icon && <Icon name={icon} />}
-          <Text variant="input" color={text ? 'ink' : 'quiet'} numberOfLines={2} grow>
+          <Text variant="input" color={text ? 'ink' : 'quiet'} grow>
             {text || placeholder}
           </Text>
           {!clear && <Icon name="chevron-down" />}
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: sizes.target,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
 });

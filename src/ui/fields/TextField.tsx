@@ -1,6 +1,15 @@
-import { useEffect, useId, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { Inline } from '../layout';
 import { Text } from '../Text';
 import { radii, sizes, space, useColors } from '../theme';
 import { Field, type FieldProps } from './Field';
@@ -31,6 +40,8 @@ export interface TextFieldProps extends FieldProps, InputProps {
   onSubmit?(): void;
   /** A unit or a currency, at the end of the field. */
   suffix?: string;
+  /** Buttons on the same line. */
+  beside?: ReactNode;
   /** Marks a value that was proposed and is not yet accepted. */
   highlighted?: boolean;
   /** The field takes the focus whenever this changes to a number. */
@@ -46,6 +57,7 @@ export function TextField({
   onChange,
   onSubmit,
   suffix,
+  beside,
   highlighted,
   focusRequest,
   selectTextOnFocus,
@@ -62,39 +74,42 @@ export function TextField({
 
   return (
     <Field label={label} hint={hint} error={error} grow={grow} noteId={noteId}>
-      <View>
-        <TextInput
-          {...rest}
-          {...(selectTextOnFocus && selectOnFocus(rest.onFocus))}
-          ref={input}
-          mode="outlined"
-          accessibilityLabel={label}
-          accessibilityHint={error ?? hint}
-          aria-describedby={error || hint ? noteId : undefined}
-          aria-invalid={!!error}
-          error={!!error}
-          onChangeText={onChange}
-          onSubmitEditing={onSubmit && (() => onSubmit())}
-          outlineColor={highlighted ? colors.accent : colors.control}
-          outlineStyle={styles.outline}
-          style={[
-            !rest.multiline && styles.line,
-            { backgroundColor: highlighted ? colors.accentWash : colors.card },
-          ]}
-          contentStyle={[
-            styles.content,
-            rest.multiline && styles.lines,
-            !!suffix && styles.beforeSuffix,
-          ]}
-        />
-        {suffix ? (
-          <View style={styles.suffix}>
-            <Text variant="meta" maxFontSizeMultiplier={1.3}>
-              {suffix}
-            </Text>
-          </View>
-        ) : null}
-      </View>
+      <Inline>
+        <View style={styles.box}>
+          <TextInput
+            {...rest}
+            {...(selectTextOnFocus && selectOnFocus(rest.onFocus))}
+            ref={input}
+            mode="outlined"
+            accessibilityLabel={label}
+            accessibilityHint={error ?? hint}
+            aria-describedby={error || hint ? noteId : undefined}
+            aria-invalid={!!error}
+            error={!!error}
+            onChangeText={onChange}
+            onSubmitEditing={onSubmit && (() => onSubmit())}
+            outlineColor={highlighted ? colors.accent : colors.control}
+            outlineStyle={styles.outline}
+            style={[
+              !rest.multiline && styles.line,
+              { backgroundColor: highlighted ? colors.accentWash : colors.card },
+            ]}
+            contentStyle={[
+              styles.content,
+              rest.multiline && styles.lines,
+              !!suffix && styles.beforeSuffix,
+            ]}
+          />
+          {suffix ? (
+            <View style={styles.suffix}>
+              <Text variant="meta" maxFontSizeMultiplier={1.3}>
+                {suffix}
+              </Text>
+            </View>
+          ) : null}
+        </View>
+        {beside}
+      </Inline>
     </Field>
   );
 }
@@ -125,6 +140,7 @@ export function PercentField(props: TextFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  box: { flex: 1 },
   outline: { borderRadius: radii.control },
   line: { height: sizes.target },
   content: { paddingLeft: space.md, paddingRight: space.md, minWidth: 0 },

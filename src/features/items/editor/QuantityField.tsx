@@ -13,7 +13,6 @@ import {
   radii,
   space,
   Text,
-  typeScale,
   useColors,
 } from '@/ui';
 
@@ -82,19 +81,20 @@ export function QuantityField({
       collapsable={false}
       style={asking && [styles.picker, { backgroundColor: colors.accentWash }]}
     >
-      <Inline align="flex-start">
-        <CountField
-          {...field}
-          grow
-          label={label}
-          hint={out > 0 ? text.includingOut(out) : undefined}
-          value={shown}
-          onChange={onChoose}
-          onSubmit={() => onChoose(shown)}
-        />
-        {stepper(-1)}
-        {stepper(1)}
-      </Inline>
+      <CountField
+        {...field}
+        label={label}
+        hint={out > 0 ? text.includingOut(out) : undefined}
+        value={shown}
+        onChange={onChoose}
+        onSubmit={() => onChoose(shown)}
+        beside={
+          <>
+            {stepper(-1)}
+            {stepper(1)}
+          </>
+        }
+      />
       {asking && (
         <>
           <Text role="status">{text.question}</Text>
@@ -112,9 +112,5 @@ export function QuantityField({
 
 const styles = StyleSheet.create({
   picker: { padding: space.md, borderRadius: radii.card },
-  step: {
-    marginTop: typeScale.label.lineHeight + space.xs,
-    borderRadius: radii.control,
-    borderWidth: 1,
-  },
+  step: { borderRadius: radii.control, borderWidth: 1 },
 });

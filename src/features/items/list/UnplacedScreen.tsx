@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NOWHERE } from '@/core/catalogue/places';
 import { unplacedText as text } from '@/i18n/itemList';
-import { Button, Empty } from '@/ui';
+import { Button, Empty, Inline } from '@/ui';
 import { ItemBrowser } from './ItemBrowser';
 
 const UNPLACED = { placeId: NOWHERE };
@@ -15,15 +15,16 @@ export function UnplacedScreen(): ReactElement {
       back="/storage"
       scope={UNPLACED}
       footer={(selection) => (
-        <>
-          <Button label={text.choose} icon="dolly" onPress={() => selection.select([])} />
+        <Inline wrap>
           <Button
+            grow
             label={text.putAway}
             icon="line-scan"
             variant="secondary"
             onPress={() => router.push('/put-away')}
           />
-        </>
+          <Button grow label={text.choose} icon="dolly" onPress={() => selection.select([])} />
+        </Inline>
       )}
       empty={
         <Empty

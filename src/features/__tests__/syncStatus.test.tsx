@@ -41,3 +41,21 @@ test('a failed upload gives its reason, and giving up on it clears the red light
   await press('Stop trying');
   expect(await screen.findByRole('button', { name: 'Synced' })).toBeOnTheScreen();
 });
+
+test('an edit that is waiting says what it changed', async () => {
+  const { host } = await renderApp();
+  await press('Add item');
+  await type('Title', 'Brass lantern');
+  await press('Save');
+  await press(/^Brass lantern/);
+  await screen.findAllByRole('button', { name: 'Synced' });
+
+  await act(async () => host.setOnline(false));
+  await press('Edit');
+  await type('Notes', 'Polish before use');
+  await press('Choose photo');
+  await screen.findByRole('button', { name: 'Photo 1' });
+  await press('Save');
+  await press('Waiting to sync');
+  expect(await screen.findByText('Item changed: notes, photos')).toBeOnTheScreen();
+});

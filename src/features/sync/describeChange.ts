@@ -8,5 +8,5 @@ export function describeChange({ type, create, fields }: Change): string {
   if (create) return changeText.added(record);
   if (fields.deleted === false) return changeText.restored(record);
   const parts = Object.keys(fields).flatMap((key) => changeText.parts[splitKey(key)[0]] ?? []);
-  return changeText.edited(record, [...new Set(parts)]);
+  return changeText.edited(record, [...new Set(parts)].sort());
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useWorkspace } from './useWorkspace';
 
@@ -9,7 +9,8 @@ export function useNow(): number {
   const { device } = useWorkspace();
   const [now, setNow] = useState(device.now);
   useEffect(() => {
-    const renew = (): void => setNow(device.now());
+    // Every open screen is drawn again, which must not hold up a scan.
+    const renew = (): void => startTransition(() => setNow(device.now()));
     const timer = setTimeout(renew, MINUTE_MS - (now % MINUTE_MS) + 50);
     const foreground = AppState.addEventListener('change', renew);
     return () => {

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type FlexStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { useFill } from './paint';
 import { Text } from './Text';
-import { radii, space, tones, usePaint, type Tint, type Tone } from './theme';
+import { radii, space, tones, type Tint, type Tone } from './theme';
 
 interface Props {
   label: string;
@@ -12,37 +13,48 @@ interface Props {
   icon?: IconName;
   /** The pill that ends a row with its quantity. */
   large?: boolean;
+  style?: Pick<FlexStyle, 'alignSelf'>;
 }
 
-export function Badge({ label, tone = 'neutral', tint, icon, large }: Props): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  tint,
+  icon,
+  large,
+  style,
+}: Props): ReactElement {
   const ink = tint?.ink ?? (large && tone === 'neutral' ? 'ink' : tones[tone].ink);
-  const backgroundColor = usePaint(tint?.fill ?? tones[tone].wash);
+  const pill = [styles.pill, large && styles.large, useFill(tint?.fill ?? tones[tone].wash), style];
+  const words = (
+    <Text
+      variant={large ? 'metaStrong' : 'badge'}
+      color={ink}
+      numberOfLines={1}
+      style={icon ? styles.label : pill}
+    >
+      {label}
+    </Text>
+  );
+  if (!icon) return words;
   return (
-    <View style={[styles.badge, large && styles.large, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={14} color={ink} />}
-      <Text
-        variant={large ? 'metaStrong' : 'badge'}
-        color={ink}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+    <View style={[pill, styles.withIcon]}>
+      <Icon name={icon} size={14} color={ink} />
+      {words}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  pill: {
     alignSelf: 'flex-start',
-    gap: space.xs,
+    overflow: 'hidden',
     maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radii.round,
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   large: { paddingHorizontal: space.md },
   label: { flexShrink: 1 },
 });

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memoControl';
+import { useEdge, useFill } from './paint';
 import { Text } from './Text';
 import { radii, sizes, space, usePaint, type Paint } from './theme';
 import { Touchable } from './Touchable';
@@ -35,7 +37,7 @@ interface Props extends Action {
 }
 
 /** Paper's own button cuts its label to one line, which large text cannot afford. */
-export function Button({
+export const Button = memoControl(function Button({
   label,
   onPress,
   icon,
@@ -50,7 +52,7 @@ export function Button({
 }: Props): ReactElement {
   const look = variants[variant];
   const ink = usePaint(danger && look.ink !== 'onFill' ? 'red' : look.ink);
-  const paint = { backgroundColor: usePaint(look.fill), borderColor: usePaint(look.edge) };
+  const paint = [useFill(look.fill), useEdge(look.edge)];
   return (
     <Touchable
       label={accessibilityLabel}
@@ -71,7 +73,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 interface IconButtonProps extends Action {
   icon: IconName;
@@ -80,7 +82,7 @@ interface IconButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({
+export const IconButton = memoControl(function IconButton({
   label,
   onPress,
   icon,
@@ -95,12 +97,12 @@ export function IconButton({
       label={label}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.icon, { backgroundColor: usePaint(fill) }, style]}
+      style={[styles.icon, useFill(fill), style]}
     >
       <Icon name={icon} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

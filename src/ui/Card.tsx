@@ -10,17 +10,24 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Button, type Action } from './Button';
 import { Column, Inline } from './layout';
+import { stylePer } from './paint';
 import { Text } from './Text';
-import { radii, space, useColors } from './theme';
+import { radii, space, useColors, type Colors } from './theme';
 import { Touchable } from './Touchable';
 
 type CardProps = { children: ReactNode; style?: StyleProp<ViewStyle> } & (
   { onPress(): void; label: string } | { onPress?: undefined; label?: undefined }
 );
 
+const surface = stylePer(({ card, outline }: Colors) => ({
+  backgroundColor: card,
+  borderColor: outline,
+  borderWidth: 1,
+  borderRadius: radii.card,
+}));
+
 export function useCardSurface(): ViewStyle {
-  const { card, outline } = useColors();
-  return { backgroundColor: card, borderColor: outline, borderWidth: 1, borderRadius: radii.card };
+  return surface(useColors());
 }
 
 export function Card({ children, style, onPress, label }: CardProps): ReactElement {

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memoControl';
+import { useEdge, useFill } from './paint';
 import { Text } from './Text';
-import { radii, sizes, space, useColors } from './theme';
+import { radii, sizes, space } from './theme';
 
 interface Props {
   label: string;
@@ -17,7 +19,7 @@ interface Props {
 }
 
 /** The pill is drawn smaller than the area that takes the tap. */
-export function Chip({
+export const Chip = memoControl(function Chip({
   label,
   onPress,
   selected = false,
@@ -26,11 +28,8 @@ export function Chip({
   role = 'button',
   accessibilityLabel = label,
 }: Props): ReactElement {
-  const colors = useColors();
   const ink = selected ? 'onFill' : 'ink';
-  const paint = selected
-    ? { backgroundColor: colors.accent, borderColor: colors.accent }
-    : { backgroundColor: colors.card, borderColor: colors.outline };
+  const paint = [useFill(selected ? 'accent' : 'card'), useEdge(selected ? 'accent' : 'outline')];
   return (
     <Pressable
       role={role}
@@ -48,7 +47,7 @@ export function Chip({
       </View>
     </Pressable>
   );
-}
+});
 
 /** Chips that wrap or, with `scroll`, run sideways through the gutters on one line. */
 export function Chips({

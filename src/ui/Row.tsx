@@ -2,6 +2,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlatRows, useCardSurface } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
+import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { sizes, space, type Tone } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -24,7 +25,7 @@ export interface RowProps extends Partial<
 }
 
 /** An outlined card when alone, and a plain line inside a `Group`. It reads as one phrase. */
-export function Row({
+export const Row = memoControl(function Row({
   title,
   meta,
   icon,
@@ -71,7 +72,7 @@ export function Row({
       {controls ? <View style={styles.controls}>{controls}</View> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', overflow: 'hidden' },

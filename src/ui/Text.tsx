@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
-import { typeScale, usePaint, type Paint } from './theme';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { I18nManager, Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useInk } from './paint';
+import { typeScale, type Paint } from './theme';
 
 interface Props extends TextProps {
   children: ReactNode;
@@ -14,7 +14,7 @@ interface Props extends TextProps {
   grow?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = variant === 'meta' || variant === 'label' ? 'quiet' : 'ink',
   align,
@@ -24,18 +24,27 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   return (
-    <PaperText
+    <NativeText
       {...rest}
       style={[
+        styles.plain,
         variants[variant],
-        { color: usePaint(color) },
-        align && { textAlign: align },
-        tabular && { fontVariant: ['tabular-nums'] },
-        grow && { flex: 1 },
+        useInk(color),
+        align && styles[align],
+        tabular && styles.tabular,
+        grow && styles.grow,
         style,
       ]}
     />
   );
-}
+});
 
 const variants = StyleSheet.create(typeScale);
+
+const styles = StyleSheet.create({
+  plain: { textAlign: 'left', writingDirection: I18nManager.isRTL ? 'rtl' : 'ltr' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+  grow: { flex: 1 },
+});

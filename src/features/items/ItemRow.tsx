@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import isEqual from 'fast-deep-equal';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { placeTrail } from '@/core/catalogue/places';
 import type { Item } from '@/core/records/registry';
 import { stockOf } from '@/core/stock/stock';
@@ -56,15 +56,9 @@ export function ItemRow({
   const sound = item.condition === 'ok' && badges[0];
   const warnings = badges.slice(sound ? 1 : 0);
   const figures = (
-    <Column gap="xs" align="flex-end">
-      <View>
-        <Badge large label={itemText.quantityPill(stock.quantity)} />
-      </View>
-      {sound && (
-        <View>
-          <Badge {...sound} />
-        </View>
-      )}
+    <Column gap="xs">
+      <Badge large label={itemText.quantityPill(stock.quantity)} style={styles.figure} />
+      {sound && <Badge {...sound} style={styles.figure} />}
     </Column>
   );
 
@@ -75,7 +69,7 @@ export function ItemRow({
     label: [...phrases, ...badges.map(({ label }) => label)].filter(Boolean).join(', '),
     leading: <Thumbnail photoId={item.photoIds[0]} />,
     children: (warnings.length > 0 || place !== undefined) && (
-      <Inline wrap gap="xs" style={{ marginTop: space.xs }}>
+      <Inline wrap gap="xs" style={styles.badges}>
         {warnings.map((badge, index) => (
           <Badge key={index} {...badge} />
         ))}
@@ -89,3 +83,8 @@ export function ItemRow({
     <CheckRow {...row} trailing={trailing ?? <View />} value={selected} onChange={press} />
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { alignSelf: 'flex-end' },
+  badges: { marginTop: space.xs },
+});

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { limits } from '@/core/limits';
-import { useLatest } from '@/hooks/useLatest';
+import { useLatest } from '@/ui/useLatest';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { manualsText as text } from '@/i18n/manuals';
 import { Button, Column, Field, Group, Inline } from '@/ui';

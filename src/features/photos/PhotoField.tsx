@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { limits } from '@/core/limits';
-import { useLatest } from '@/hooks/useLatest';
+import { useLatest } from '@/ui/useLatest';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { photoText as text } from '@/i18n/photos';
 import type { ShrunkPhoto } from '@/services/photos/photos';

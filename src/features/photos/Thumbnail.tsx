@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Icon, radii, sizes, useColors, type IconName } from '@/ui';
+import { Icon, radii, sizes, stylePer, useFill, type IconName } from '@/ui';
 import { usePhotoUri } from './usePhotoUri';
 
 interface Props {
@@ -11,26 +11,25 @@ interface Props {
 }
 
 /** Decoration: the row beside it carries the name. */
-export function Thumbnail({
+export const Thumbnail = memo(function Thumbnail({
   photoId,
   icon = 'cube-outline',
   size = sizes.thumbnail,
 }: Props): ReactElement {
   const uri = usePhotoUri(photoId, 'thumb');
-  const { inset } = useColors();
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size, backgroundColor: inset }]}>
+    <View aria-hidden style={[frame(size), useFill('inset')]}>
       {uri ? <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} /> : null}
       {uri === null && <Icon name={photoId ? 'image-outline' : icon} size={size * 0.46} />}
     </View>
   );
-}
-
-const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.control,
-  },
 });
+
+const frame = stylePer((size: number) => ({
+  width: size,
+  height: size,
+  alignItems: 'center',
+  justifyContent: 'center',
+  overflow: 'hidden',
+  borderRadius: radii.control,
+}));

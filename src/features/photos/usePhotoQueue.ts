@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useLatest } from '@/hooks/useLatest';
+import { useLatest } from '@/ui/useLatest';
 import type { photoText } from '@/i18n/photos';
 import { choosePhotos, shrinkPhoto, type ShrunkPhoto } from '@/services/photos/photos';
 

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Icon,
+  memoControl,
   radii,
   sizes,
   space,
   Text,
   Touchable,
-  useColors,
+  useFill,
   useIsWide,
   type IconName,
 } from '@/ui';
@@ -22,12 +23,17 @@ interface Props {
 }
 
 /** A round header button, which spells out its label where there is room. */
-export function HeaderPill({ label, icon, ink, fill, onPress }: Props): ReactElement {
+export const HeaderPill = memoControl(function HeaderPill({
+  label,
+  icon,
+  ink,
+  fill,
+  onPress,
+}: Props): ReactElement {
   const wide = useIsWide();
-  const backgroundColor = useColors()[fill];
   return (
     <Touchable label={label} onPress={onPress} style={styles.target}>
-      <View style={[styles.pill, wide && styles.wide, { backgroundColor }]}>
+      <View style={[styles.pill, wide && styles.wide, useFill(fill)]}>
         <Icon name={icon} color={ink} />
         {wide && (
           <Text variant="metaStrong" color={ink}>
@@ -37,7 +43,7 @@ export function HeaderPill({ label, icon, ink, fill, onPress }: Props): ReactEle
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {

@@ -8,15 +8,20 @@ import { AboveKeyboard } from '@/ui/keyboard';
 
 /** The ground of every route: clear of the keyboard and of a notch at the side, and named in a browser's tab. */
 export function Page({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  const focused = useIsFocused();
   const { left, right } = useSafeAreaInsets();
   const { page } = useColors();
-  useEffect(() => {
-    if (Platform.OS === 'web' && focused) document.title = `${title} · ${common.appName}`;
-  }, [focused, title]);
   return (
     <AboveKeyboard style={{ backgroundColor: page, paddingLeft: left, paddingRight: right }}>
+      {Platform.OS === 'web' && <BrowserTitle title={title} />}
       {children}
     </AboveKeyboard>
   );
+}
+
+function BrowserTitle({ title }: { title: string }): null {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) document.title = `${title} · ${common.appName}`;
+  }, [focused, title]);
+  return null;
 }

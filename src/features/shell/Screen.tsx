@@ -31,24 +31,36 @@ export function Screen({
 }: Props): ReactElement {
   const isTab = use(InTabs);
   const wide = useIsWide();
-  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab && !wide ? 0 : insets.bottom;
   return (
     <Page title={header.title}>
-      {focused && header.tint && <StatusBar style="dark" />}
+      {header.tint && (
+        <WhileFocused>
+          <StatusBar style="dark" />
+        </WhileFocused>
+      )}
       <Header {...header} isTab={isTab} />
       <View role="main" style={styles.fill}>
-        {focused && <DeviceNotices />}
+        <WhileFocused>
+          <DeviceNotices />
+        </WhileFocused>
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
           {scroll ? <Scroll>{children}</Scroll> : children}
-          {focused && <MessageOutlet />}
+          <WhileFocused>
+            <MessageOutlet />
+          </WhileFocused>
         </View>
         {footer ? <ActionBar bottomInset={bottomInset}>{footer}</ActionBar> : null}
       </View>
     </Page>
   );
+}
+
+/** A part of its own, so that coming and going does not draw the whole frame again. */
+function WhileFocused({ children }: { children: ReactNode }): ReactNode {
+  return useIsFocused() && children;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon';
+import { memoControl } from '../memoControl';
 import { Row, type RowProps } from '../Row';
 import { radii, space, useColors } from '../theme';
 
@@ -34,14 +35,21 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactElement {
   );
 }
 
-export function CheckRow({ value, onChange, leading, ...row }: Props): ReactElement {
+export function CheckRow({ onChange, ...row }: Props): ReactElement {
+  return <Ticked {...row} onPress={() => onChange(!row.value)} />;
+}
+
+const Ticked = memoControl(function Ticked({
+  value,
+  leading,
+  ...row
+}: RowProps & { value: boolean }): ReactElement {
   return (
     <Row
       trailing={<View />}
       {...row}
       role="checkbox"
       aria-checked={value}
-      onPress={() => onChange(!value)}
       leading={
         <>
           <Icon
@@ -54,7 +62,7 @@ export function CheckRow({ value, onChange, leading, ...row }: Props): ReactElem
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: { width: 50, padding: 3, borderRadius: radii.round },

@@ -50,7 +50,9 @@ export function ItemBrowser({ scope, empty, footer, ...header }: Props): ReactEl
   const [asked, setAsked] = useState<Query>({ text: '', filters: {}, sort: 'title' });
   const ask = (patch: Partial<Query>): void => setAsked((current) => ({ ...current, ...patch }));
   // The field shows each key at once, and the rows follow.
-  const query = useDeferredValue(asked);
+  const text = useDeferredValue(asked.text);
+  const { filters, sort } = asked;
+  const query = useMemo(() => ({ text, filters, sort }), [text, filters, sort]);
   const list = useScrollToTop<Item>(query);
 
   const all = useMemo(

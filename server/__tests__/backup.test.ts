@@ -69,6 +69,20 @@ describe.each(databaseKinds)('a backup of %s', (kind) => {
     expect(await again.records('item')).toMatchObject([{ id: lost.id, createdBy: bo.userId }]);
   });
 
+  it('lets only its founder bring back an organisation that it lacks, and only once', async () => {
+    await backUp(readSettings(data), folder);
+    const { orgId: id } = await founder(server, 'bo@example.com', 'Stages');
+    await restore(readSettings(data), folder, { replace: true });
+    const bringBack = async (email, name) =>
+      (await signIn(server, email)).send('POST /orgs', { lostId: id, name });
+
+    expect((await bringBack('ada@example.com', 'Mine')).code).toBe('forbidden');
+    expect((await bringBack('bo@example.com', 'Stages')).body.orgId).toBe(id);
+    expect((await bringBack('bo@example.com', 'Again')).code).toBe('forbidden');
+    const bo = await signIn(server, 'bo@example.com');
+    expect(await bo.records()).toMatchObject([{ name: 'Stages' }, { role: 'admin' }]);
+  });
+
   it('overwrites nothing by mistake', async () => {
     const [settings, file] = [readSettings(data), join(folder, 'catalogue.db')];
     const replaceFrom = (from) => restore(settings, from, { replace: true });

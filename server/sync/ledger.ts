@@ -1,5 +1,3 @@
-import { ZERO_STAMP } from '@/core/clock';
-import type { Database } from '../db/tables';
 import type { Services } from '../services';
 import { createDraft } from './draft';
 import type { Turn } from './turn';
@@ -29,17 +27,17 @@ interface Write {
 export interface Ledger {
   /** Settles once the work is durable or rolled back. `reads` is only a hint, for speed. */
   write<Value>(orgId: string, work: Work<Value>, reads?: () => Reads): Promise<Value>;
-  /** The same, in an organisation made for the purpose. */
-  found<Value>(work: Work<Value>): Promise<Value>;
 }
 
-export function createLedger({ db: database, now, random }: Services, watcher: Watcher): Ledger {
-  async function commit<Value>(
-    lock: (db: Database) => Promise<Turn['org']>,
-    work: Work<Value>,
-  ): Promise<Value> {
+export function createLedger({ db: database, now }: Services, watcher: Watcher): Ledger {
+  async function commit<Value>(orgId: string, work: Work<Value>): Promise<Value> {
     const { head, value } = await database.transaction().execute(async (db) => {
-      const org = await lock(db);
+      const org = await db
+        .updateTable('organisations')
+        .set(({ ref }) => ({ seq: ref('seq') }))
+        .where('id', '=', orgId)
+        .returningAll()
+        .executeTakeFirstOrThrow();
       const draft = createDraft(db, org);
       const outcome = await work({ db, org, draft, now: now() });
       await draft.flush();
@@ -51,18 +49,10 @@ export function createLedger({ db: database, now, random }: Services, watcher: W
     return value;
   }
 
-  const lockOf = (orgId: string) => (db: Database) =>
-    db
-      .updateTable('organisations')
-      .set(({ ref }) => ({ seq: ref('seq') }))
-      .where('id', '=', orgId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-
   /** Writes that waited together share a commit. If it fails, each gets one of its own. */
   async function settle(orgId: string, writes: Write[]): Promise<void> {
     try {
-      const values = await commit(lockOf(orgId), async (turn) => {
+      const values = await commit(orgId, async (turn) => {
         if (writes.length > 1) await readAhead(turn, writes);
         const done: unknown[] = [];
         for (const { work } of writes) done.push(await work(turn));
@@ -94,22 +84,6 @@ export function createLedger({ db: database, now, random }: Services, watcher: W
         if (queue) queue.push(write);
         else void drain(orgId, [write]);
       }),
-    found: (work) =>
-      commit(
-        (db) =>
-          db
-            .insertInto('organisations')
-            .values({
-              id: random.uuid(),
-              seq: 0,
-              clock: ZERO_STAMP,
-              epoch: random.uuid(),
-              restored_at: 0,
-            })
-            .returningAll()
-            .executeTakeFirstOrThrow(),
-        work,
-      ),
   };
 }
 

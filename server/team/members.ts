@@ -1,4 +1,3 @@
-import type { NewOrganisation } from '@/core/account/wire';
 import type { Role } from '@/core/records/registry';
 import { asMember, userIdOf, type Member, type User } from '../auth/callers';
 import { actIn } from '../auth/tokens';
@@ -11,25 +10,13 @@ type Row = Tables['memberships'];
 
 const isAdmin = ({ role, status }: Row): boolean => role === 'admin' && status === 'active';
 
-/** Gives the id of the new organisation, in which the user's token now acts. */
-export function createOrganisation(
-  { ledger, random }: Backend,
-  user: User,
-  settings: NewOrganisation,
-): Promise<string> {
-  return ledger.found(async (turn) => {
-    const { id } = turn.org;
-    await writeAsServer(turn, { type: 'organisation', id, fields: settings }, userIdOf(user.email));
-    await save(turn, user, {
-      id: random.uuid(),
-      org_id: id,
-      email: user.email,
-      role: 'admin',
-      status: 'active',
-    });
-    await actIn(turn.db, user, id);
-    return id;
-  });
+export async function seatFounder(turn: Turn, user: User, id: string): Promise<void> {
+  if ((await teamOf(turn)).length > 0) {
+    throw new Refusal('forbidden', 'The server has this organisation. Ask an admin for an invite.');
+  }
+  const { email } = user;
+  await save(turn, user, { id, org_id: turn.org.id, email, role: 'admin', status: 'active' });
+  await actIn(turn.db, user, turn.org.id);
 }
 
 /** Gives the membership's id. Inviting again changes the role of an open invite. */

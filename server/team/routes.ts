@@ -13,8 +13,8 @@ import { spend } from '../auth/allowances';
 import { Refusal } from '../http/refusal';
 import { DONE, route } from '../http/route';
 import { wasSent } from '../mail';
-import { acceptInvite, changeMember, createOrganisation, invite, noInvite } from './members';
-import { admitFounder } from './organisations';
+import { acceptInvite, changeMember, invite, noInvite } from './members';
+import { createOrganisation } from './organisations';
 import { accountOf, listSeats } from './seats';
 
 const membershipParams = z.object({ id: field.id });
@@ -28,7 +28,6 @@ export const teamRoutes = [
     body: createOrgRequest,
     reply: accountReply,
     async handle(backend, { caller, body }) {
-      await admitFounder(backend, caller);
       const orgId = await createOrganisation(backend, caller, body);
       return accountOf(backend.db, { ...caller, orgId });
     },

@@ -44,6 +44,8 @@ export const signInText = {
 
 export const joinText = {
   screen: 'Organisations',
+  lost: 'The server no longer lists you here. If it was restored from an older backup, this device can put the catalogue back.',
+  bringBack: 'Bring it back',
   first: {
     title: 'Name your organisation',
     message: (email: string): string =>

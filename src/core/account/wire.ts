@@ -28,6 +28,8 @@ export const codeRequest = z.object({ email: field.email });
 export const verifyRequest = z.object({ email: field.email, code: z.string().max(32) });
 export const chooseOrgRequest = z.object({ orgId: field.id });
 export const createOrgRequest = z.object({
+  /** Brings back an organisation of the caller's that a restore has lost. */
+  lostId: field.id.optional(),
   name: field.name,
   currency: field.currency.optional(),
   timeZone: field.timeZone.optional(),
@@ -38,4 +40,5 @@ export const inviteRequest = z.object({ email: field.email, role: field.role });
 export const roleRequest = z.object({ role: field.role });
 
 export type Account = z.infer<typeof accountReply>;
+export type Seat = z.infer<typeof seat>;
 export type NewOrganisation = z.input<typeof createOrgRequest>;

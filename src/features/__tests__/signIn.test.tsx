@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { restoreDatabase } from '@server/backup/database';
+import { openSqlite } from '@server/db/sqlite';
 import { press, renderApp } from '@/testing/renderApp';
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -26,5 +28,21 @@ test('an invitee who first has no signal keeps what they typed, and then joins',
   await type('Code', '123 456');
   await press('Sign in');
   await press('Accept invite, Willow Events');
+  expect(await screen.findByRole('button', { name: 'Synced' })).toBeOnTheScreen();
+});
+
+test('a founder is offered the organisation that a restore lost', async () => {
+  const { server, team } = await renderApp();
+  await act(async () => {
+    const older = await openSqlite(':memory:');
+    await restoreDatabase(server.services, older);
+    await older.destroy();
+    server.restart();
+  });
+  await type('E-mail', team.admin.account.user.email);
+  await press('Send code');
+  await type('Code', '123456');
+  await press('Sign in');
+  await press('Bring it back, Willow Events');
   expect(await screen.findByRole('button', { name: 'Synced' })).toBeOnTheScreen();
 });

@@ -30,7 +30,7 @@ export function AccountGate({ children }: { children: ReactElement }): ReactElem
     case 'signedOut':
       return <SignInScreen last={state} />;
     case 'joining':
-      return <JoinScreen account={state.account} />;
+      return <JoinScreen account={state.account} lost={state.lost} />;
     case 'active':
       return (
         <WorkspaceProvider key={state.account.orgId} workspace={state.workspace}>

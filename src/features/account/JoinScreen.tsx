@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Account } from '@/core/account/wire';
+import type { Account, Seat } from '@/core/account/wire';
 import { useAccount } from '@/hooks/useAccount';
 import { accountText, joinText as text } from '@/i18n/account';
 import { Button } from '@/ui';
@@ -7,9 +7,9 @@ import { NewOrganisationForm } from './NewOrganisationForm';
 import { OrganisationChoices } from './OrganisationChoices';
 import { Welcome } from './Welcome';
 
-export function JoinScreen({ account }: { account: Account }): ReactElement {
+export function JoinScreen({ account, lost }: { account: Account; lost: Seat[] }): ReactElement {
   const { manager } = useAccount();
-  const isNew = account.invites.length + account.memberships.length === 0;
+  const isNew = account.invites.length + account.memberships.length + lost.length === 0;
   const { title, message } = isNew ? text.first : text.choose;
   return (
     <Welcome title={title} message={message(account.user.email)}>

@@ -19,21 +19,35 @@ export function OrganisationChoices(): ReactElement | null {
   }, [manager]);
   if (!('account' in state)) return null;
   const { invites, memberships, orgId } = state.account;
+  const offers = [
+    ...state.lost.map((seat) => ({
+      ...seat,
+      message: text.lost,
+      label: text.bringBack,
+      take: () => manager.createOrganisation({ lostId: seat.orgId, name: seat.orgName }),
+    })),
+    ...invites.map((seat) => ({
+      ...seat,
+      message: text.invitedAs[seat.role],
+      label: text.accept,
+      take: () => manager.acceptInvite(seat.id),
+    })),
+  ];
 
   return (
     <>
       {call.error && <Notice tone="red" message={call.error} />}
-      {invites.map(({ id, orgName, role }) => (
+      {offers.map(({ id, orgName, message, label, take }) => (
         <Card key={id}>
           <Column gap="xs">
             <Text variant="heading">{orgName}</Text>
-            <Text color="quiet">{text.invitedAs[role]}</Text>
+            <Text color="quiet">{message}</Text>
           </Column>
           <Button
-            label={text.accept}
-            accessibilityLabel={`${text.accept}, ${orgName}`}
+            label={label}
+            accessibilityLabel={`${label}, ${orgName}`}
             disabled={call.busy}
-            onPress={() => call.send(() => manager.acceptInvite(id))}
+            onPress={() => call.send(take)}
           />
         </Card>
       ))}

@@ -2,6 +2,7 @@ import { allRecords } from '@/core/data/catalogue';
 import { lend } from '@/core/lending/lend';
 import { startSession } from '@/core/lending/lifecycle';
 import { deletePlace } from '@/core/storage/places';
+import { unwrap } from '@/testing/crew';
 import { MINUTE, openRig, pass, skip } from './rig';
 
 const recordsOf = (phone) =>
@@ -81,4 +82,40 @@ test('stickers that were moved or swapped since the backup end where they were p
   await ana.signIn('ana@example.com');
   const codes = [vase, urn, bowl, dish].map((item) => ana.read(item).qrCode);
   expect([codes, ana.light()]).toEqual([['2', '1', null, '3'], 'green']);
+});
+
+test('a founder brings back an organisation newer than the backup, and the crew its work', async () => {
+  const { server, newPhone } = await openRig();
+  const restore = await backUp(server);
+  const [cy, di] = [await newPhone('cy@example.com'), await newPhone('di@example.com')];
+  const inviteDi = async () => {
+    await cy.call('POST', '/members/invite', { email: 'di@example.com', role: 'member' });
+    await di.acceptInvite();
+  };
+  unwrap(await cy.manager.createOrganisation({ name: 'Stages', currency: 'EUR' }));
+  const photoId = await cy.stage('deck');
+  cy.addItem('Deck', { photoIds: [photoId] });
+  await inviteDi();
+  await di.setOnline(false);
+  di.addItem('Truss');
+  await restore();
+  await di.setOnline(true);
+  await di.signIn('di@example.com');
+  await cy.signIn('cy@example.com');
+  await cy.restart();
+  expect([cy.state.lost, di.state.lost]).toMatchObject([[{ orgName: 'Stages' }], []]);
+
+  unwrap(await cy.manager.createOrganisation({ lostId: cy.state.lost[0].orgId, name: 'Stages' }));
+  await inviteDi();
+  const fresh = await newPhone('cy@example.com');
+  expect(fresh.titles().sort()).toEqual(['Deck', 'Truss']);
+  expect(fresh.list('organisation')).toMatchObject([{ currency: 'EUR' }]);
+  expect(await fresh.workspace.downloads.fetch(photoId, 'full')).toBe(true);
+  for (const phone of [cy, di]) {
+    expect([recordsOf(phone), phone.light(), phone.state.lost]).toEqual([
+      recordsOf(fresh),
+      'green',
+      [],
+    ]);
+  }
 });

@@ -4,6 +4,7 @@ import {
   verifyReply,
   type Account,
   type NewOrganisation,
+  type Seat,
 } from '@/core/account/wire';
 import { derivedId } from '@/core/ids';
 import { fail, ok } from '@/core/result';
@@ -11,6 +12,7 @@ import type { ApiResult } from '@/services/api/client';
 import type { Host } from '@/services/device/types';
 import type { LoadFailure } from '../persistence/openStore';
 import { connectWorkspace, openLocalCopy, type LocalCopy, type Workspace } from '../workspace';
+import { lostAmong } from './lost';
 import { createRevoker, type Revoker } from './revoker';
 import { openVault, type SignIn } from './vault';
 
@@ -20,8 +22,8 @@ export type AccountState =
   /** `expired` is set when the server, not the user, ended the sign-in. */
   | { phase: 'signedOut'; serverUrl: string | null; email: string | null; expired: boolean }
   /** Signed in, with an organisation still to create, join or choose. */
-  | { phase: 'joining'; serverUrl: string; account: Account }
-  | { phase: 'active'; serverUrl: string; account: Account; workspace: Workspace };
+  | { phase: 'joining'; serverUrl: string; account: Account; lost: Seat[] }
+  | { phase: 'active'; serverUrl: string; account: Account; lost: Seat[]; workspace: Workspace };
 
 type Outcome = Promise<ApiResult<unknown>>;
 
@@ -68,15 +70,15 @@ export function createAccountManager(host: Host): AccountManager {
       const serverUrl = host.homeServer ?? signIn?.serverUrl ?? null;
       return { phase: 'signedOut', serverUrl, email: signIn?.account.user.email ?? null, expired };
     }
-    const { serverUrl, account, token } = signIn;
-    if (!account.orgId) return { phase: 'joining', serverUrl, account };
+    const { serverUrl, account, token, lost = [] } = signIn;
+    if (!account.orgId) return { phase: 'joining', serverUrl, account, lost };
     if (
       state.phase === 'active' &&
       token === current?.token &&
       account.orgId === state.account.orgId
     ) {
       void state.workspace.syncNow();
-      return { ...state, account };
+      return { ...state, account, lost };
     }
 
     const name = derivedId('copy', serverUrl, account.orgId, account.user.id);
@@ -91,7 +93,7 @@ export function createAccountManager(host: Host): AccountManager {
       api,
       () => void expire(workspace),
     );
-    return { phase: 'active', serverUrl, account, workspace };
+    return { phase: 'active', serverUrl, account, lost, workspace };
   }
 
   /** Changes of sign-in happen one after another. */
@@ -146,7 +148,8 @@ export function createAccountManager(host: Host): AccountManager {
     if (result.ok) {
       // A removed member stays with the locked copy, where their unsent work is.
       const orgId = result.value.orgId ?? signIn.account.orgId;
-      await change({ ...signIn, account: { ...result.value, orgId } });
+      const lost = lostAmong(signIn.lost ?? [], result.value);
+      await change({ ...signIn, account: { ...result.value, orgId }, lost });
     } else if (result.failure.kind === 'signedOut') {
       await change({ ...signIn, token: null }, true);
     }
@@ -178,7 +181,10 @@ export function createAccountManager(host: Host): AccountManager {
         .call({ method: 'POST', path: '/auth/verify', body: { email, code }, reply: verifyReply });
       if (result.ok) {
         const { token, ...account } = result.value;
-        await change({ serverUrl, token, account });
+        // A restore ends every sign-in, so this is where a loss shows.
+        const last = current?.serverUrl === serverUrl ? current : null;
+        const earlier = last?.account.memberships.concat(last.lost ?? []) ?? [];
+        await change({ serverUrl, token, account, lost: lostAmong(earlier, account) });
       }
       return result;
     },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { accountReply, type Account } from '@/core/account/wire';
+import { accountReply, type Account, type Seat } from '@/core/account/wire';
 import type { Host } from '@/services/device/types';
 
 const PROFILE_KEY = 'profile';
@@ -7,7 +7,11 @@ const PROFILE_KEY = 'profile';
 const MOST_RETIRED = 8;
 
 const retiredToken = z.object({ serverUrl: z.string(), token: z.string() });
-const storedProfile = z.object({ serverUrl: z.string(), account: accountReply });
+const storedProfile = z.object({
+  serverUrl: z.string(),
+  account: accountReply,
+  lost: accountReply.shape.memberships.optional(),
+});
 const storedSecret = z.object({
   serverUrl: z.string(),
   userId: z.string(),
@@ -25,6 +29,8 @@ export interface SignIn {
   serverUrl: string;
   account: Account;
   token: string | null;
+  /** Organisations that the user founded, and that the server seems to have lost in a restore. */
+  lost?: Seat[];
 }
 
 export interface Vault {
@@ -63,7 +69,7 @@ export function openVault(host: Host): Vault {
         secret?.serverUrl === profile.serverUrl && secret.userId === profile.account.user.id;
       return { ...profile, token: matches ? secret.token : null };
     },
-    async write({ serverUrl, account, token }) {
+    async write({ serverUrl, account, token, lost }) {
       await changeSecret((old) => {
         const retired = old?.retired ?? [];
         if (old?.token && old.token !== token) {
@@ -71,7 +77,7 @@ export function openVault(host: Host): Vault {
         }
         return { serverUrl, userId: account.user.id, token, retired: retired.slice(-MOST_RETIRED) };
       });
-      await storage.setMany({ [PROFILE_KEY]: JSON.stringify({ serverUrl, account }) });
+      await storage.setMany({ [PROFILE_KEY]: JSON.stringify({ serverUrl, account, lost }) });
     },
     retired: async () => (await readSecret())?.retired ?? [],
     forget: (revoked) =>

@@ -1,4 +1,5 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LensProps } from './types';
@@ -9,6 +10,8 @@ const BARCODES: BarcodeSettings = {
 };
 
 export function Lens({ lit, onReady, onBroken, onSight, ref }: LensProps): ReactElement {
+  // A van is scanned without a touch, so the phone would lock part of the way through.
+  useKeepAwake();
   const camera = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     takePicture: async () => (await camera.current?.takePictureAsync({ quality: 0.9 }))?.uri,

@@ -3,10 +3,11 @@ import { Modal, Platform } from 'react-native';
 import { press, renderApp } from '@/testing/renderApp';
 
 test('a picker over a sheet closes with it, and on iOS is no second modal', async () => {
-  await renderApp({
-    path: '/scan?code=S-101',
+  const { showCode } = await renderApp({
+    path: '/scan',
     seed: (team) => team.create('item', { title: 'Chair', quantity: 10 }),
   });
+  await showCode('S-101');
   await press('Assign to an item');
   await screen.findByRole('button', { name: /^Chair/ });
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);

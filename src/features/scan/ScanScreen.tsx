@@ -2,6 +2,7 @@ import { Redirect, useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { cleanCode } from '@/core/catalogue/codeKey';
 import { findByCode, nameOf, type Coded } from '@/core/catalogue/codes';
+import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { putAwayText, scanText as text } from '@/i18n/scan';
 import { Button, useToast } from '@/ui';
@@ -17,7 +18,9 @@ export function ScanScreen({ linked = '' }: { linked?: string }): ReactElement {
   const { device } = useWorkspace();
   const find = (code: string): Coded | undefined => findByCode(device.data().db, code);
   const [unknown, setUnknown] = useState(cleanCode(linked));
-  const [linkedRecord] = useState(() => unknown && find(unknown));
+  // A link often starts the app, whose first sync may yet bring what it names.
+  const awaited = unknown === cleanCode(linked) && unknown;
+  const linkedRecord = useCatalogueValue((db) => awaited && findByCode(db, awaited));
   if (linkedRecord) return <Redirect href={codedHref(linkedRecord)} />;
 
   // Every screen has a scan button, so scanners would otherwise pile up behind each other.

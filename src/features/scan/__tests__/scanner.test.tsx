@@ -25,6 +25,14 @@ test('the camera starts once it is allowed, opens a label and is released', asyn
   expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
 });
 
+test('an app link opens its item as soon as sync brings it', async () => {
+  const { team } = await renderApp({ path: '/scan?code=S-100' });
+  expect(screen.getByText('Unknown code')).toBeOnTheScreen();
+  await team.create('item', chair);
+  expect(await screen.findByRole('heading', { name: 'Chair' })).toBeVisible();
+  expect(screen.queryByText('Unknown code')).toBeNull();
+});
+
 test('a hardware scanner puts an item into a box, and an unknown code is felt as an error', async () => {
   await renderApp({
     path: '/put-away',

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { getLive, listLive } from '@/core/data/catalogue';
 import { press, renderApp } from '@/testing/renderApp';
 
@@ -11,7 +12,9 @@ test('check 3: an item with a photo appears at once offline, and reaches a secon
   await screen.findByRole('button', { name: 'Photo 1' });
   await press('Save');
 
-  expect(await screen.findByRole('button', { name: /^Brass lantern/ })).toBeOnTheScreen();
+  const row = await screen.findByRole('button', { name: /^Brass lantern/ });
+  const thumbnail = await waitFor(() => within(row).UNSAFE_getByType(Image));
+  expect(host.disk.has(thumbnail.props.source.uri)).toBe(true);
   expect(screen.getByRole('button', { name: 'Waiting to sync' })).toBeOnTheScreen();
   expect(listLive(await team.read(), 'item')).toEqual([]);
 

@@ -26,12 +26,15 @@ test.each([
     fireEvent.changeText(screen.getByLabelText('Title'), 'Brass lantern');
     fireEvent.press(screen.getByRole('button', { name: 'Choose photo' }));
     await screen.findByRole('button', { name: 'Photo 1' });
+    const category = () => screen.getByRole('button', { name: /^Category/ });
+    const { accessibilityLabel } = category().props;
 
     fireEvent.press(screen.getByRole('button', { name: 'Suggest from photo' }));
 
     expect(await screen.findByText('No suggestions — fill in manually')).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Brass lantern');
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
+    expect(category()).toHaveAccessibleName(accessibilityLabel);
     expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
   },
 );

@@ -5,7 +5,7 @@ import { memberOf, settingsOf } from '@/core/catalogue/organisation';
 import { useSignOut } from '@/features/account/useSignOut';
 import { useReceiptsToReview } from '@/features/receipts/useReceiptsToReview';
 import { Screen } from '@/features/shell/Screen';
-import { lightIcons } from '@/features/shell/SyncIndicator';
+import { useSyncLight } from '@/features/shell/SyncIndicator';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { useRole, useStoreSelector } from '@/hooks/useWorkspace';
 import { accountText } from '@/i18n/account';
@@ -14,7 +14,6 @@ import { receiptText } from '@/i18n/receipts';
 import { shellText, tabText } from '@/i18n/shell';
 import { syncText } from '@/i18n/sync';
 import { roleNames } from '@/i18n/team';
-import { selectSyncLight } from '@/store/selectors';
 import { Group, Row, Text, type IconName } from '@/ui';
 
 type Link = [name: keyof typeof text.links, icon: IconName, href: Href];
@@ -56,7 +55,7 @@ export function MoreScreen(): ReactElement {
   const signOut = useSignOut();
   const organisation = useCatalogueValue((db) => settingsOf(db).name);
   const email = useStoreSelector(({ data }) => memberOf(data.db, data.meta.userId)?.email);
-  const light = useStoreSelector(selectSyncLight);
+  const sync = useSyncLight();
   const receipts = useReceiptsToReview();
   const toReview =
     receipts > 0 && ({ meta: receiptText.toReview(receipts), tone: 'accent' } as const);
@@ -71,10 +70,10 @@ export function MoreScreen(): ReactElement {
           onPress={() => router.push('/organisations')}
         />
         <Row
-          icon={lightIcons[light]}
-          tone={light}
+          icon={sync.icon}
+          tone={sync.light}
           title={syncText.title}
-          meta={shellText.light[light]}
+          meta={shellText.light[sync.light]}
           label={syncText.title}
           onPress={() => router.push('/sync')}
         />

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { settingsOf } from '@/core/catalogue/organisation';
 import { formatInstant } from '@/core/dates';
-import { lightIcons } from '@/features/shell/SyncIndicator';
+import { useSyncLight } from '@/features/shell/SyncIndicator';
 import { useAccount } from '@/hooks/useAccount';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { useStoreSelector } from '@/hooks/useWorkspace';
 import { formatCount } from '@/i18n/common';
 import { syncText as text } from '@/i18n/sync';
-import { selectSyncLight, selectUploads } from '@/store/selectors';
+import { selectUploads } from '@/store/selectors';
 import { Fact, Group, Row } from '@/ui';
 
 export function SyncSummary(): ReactElement {
   const { state: account } = useAccount();
-  const light = useStoreSelector(selectSyncLight);
+  const { light, icon } = useSyncLight();
   const link = useStoreSelector((state) => state.status.link);
   const lastSyncAt = useStoreSelector((state) => state.data.meta.lastSyncAt);
   const changes = useStoreSelector((state) => state.data.queue.size);
@@ -20,11 +20,7 @@ export function SyncSummary(): ReactElement {
   const timeZone = useCatalogueValue((db) => settingsOf(db).timeZone);
   return (
     <Group>
-      <Row
-        icon={lightIcons[light]}
-        tone={light}
-        {...text.state[light === 'amber' ? link : light]}
-      />
+      <Row icon={icon} tone={light} {...text.state[light === 'amber' ? link : light]} />
       <Fact
         label={text.lastSync}
         value={lastSyncAt === null ? text.never : formatInstant(lastSyncAt, timeZone)}

@@ -91,6 +91,11 @@ export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+/** Keeps a number on one line with what it counts. */
+export function unbroken(phrase: string): string {
+  return phrase.replace(' ', '\u00A0');
+}
+
 /** `1 item`, `1,200 items` */
 export function plural(count: number, one: string, many = `${one}s`): string {
   return `${formatCount(count)} ${count === 1 ? one : many}`;

@@ -3,7 +3,7 @@ import { StyleSheet, View, type FlexStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { useFill } from './paint';
 import { Text } from './Text';
-import { radii, space, tones, type Tint, type Tone } from './theme';
+import { radii, space, textGrowth, tones, type Paint, type Tint, type Tone } from './theme';
 
 interface Props {
   label: string;
@@ -11,6 +11,7 @@ interface Props {
   /** A place's colour, in place of a tone. */
   tint?: Tint;
   icon?: IconName;
+  iconColor?: Paint;
   /** The pill that ends a row with its quantity. */
   large?: boolean;
   style?: Pick<FlexStyle, 'alignSelf'>;
@@ -21,6 +22,7 @@ export const Badge = memo(function Badge({
   tone = 'neutral',
   tint,
   icon,
+  iconColor,
   large,
   style,
 }: Props): ReactElement {
@@ -31,6 +33,7 @@ export const Badge = memo(function Badge({
       variant={large ? 'metaStrong' : 'badge'}
       color={ink}
       numberOfLines={1}
+      maxFontSizeMultiplier={textGrowth.control}
       style={icon ? styles.label : pill}
     >
       {label}
@@ -39,7 +42,7 @@ export const Badge = memo(function Badge({
   if (!icon) return words;
   return (
     <View style={[pill, styles.withIcon]}>
-      <Icon name={icon} size={14} color={ink} />
+      <Icon name={icon} size={14} color={iconColor ?? ink} />
       {words}
     </View>
   );

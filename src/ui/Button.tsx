@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { memoControl } from './memoControl';
 import { useEdge, useFill } from './paint';
 import { Text } from './Text';
-import { radii, sizes, space, usePaint, type Paint } from './theme';
+import { radii, sizes, space, textGrowth, usePaint, type Paint } from './theme';
 import { Touchable } from './Touchable';
 
 /** Something the user can do, wherever it is offered: a header, a menu, a notice or a state. */
@@ -67,6 +67,7 @@ export const Button = memoControl(function Button({
         variant={compact ? 'metaStrong' : 'strong'}
         color={ink}
         align="center"
+        maxFontSizeMultiplier={textGrowth.control}
         style={styles.label}
       >
         {label}

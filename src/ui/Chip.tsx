@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { memoControl } from './memoControl';
 import { useEdge, useFill } from './paint';
 import { Text } from './Text';
-import { radii, sizes, space } from './theme';
+import { radii, sizes, space, textGrowth } from './theme';
 
 interface Props {
   label: string;
@@ -40,7 +40,13 @@ export const Chip = memoControl(function Chip({
     >
       <View style={[styles.pill, paint]}>
         {icon && <Icon name={icon} size={sizes.smallIcon} color={ink} />}
-        <Text variant="metaStrong" color={ink} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="metaStrong"
+          color={ink}
+          numberOfLines={1}
+          maxFontSizeMultiplier={textGrowth.control}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={sizes.smallIcon} color={ink} />}

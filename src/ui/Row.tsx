@@ -2,6 +2,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlatRows, useCardSurface } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
+import { useLargeText } from './largeText';
 import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { sizes, space, type Tone } from './theme';
@@ -41,17 +42,25 @@ export const Row = memoControl(function Row({
 }: RowProps): ReactElement {
   const flat = use(FlatRows);
   const surface = useCardSurface();
-  const style = [styles.body, flat && styles.flat, !!controls && styles.beforeControls];
+  const largeText = useLargeText();
+  // Words are cut short only where a tap leads to the rest.
+  const brief = !!onPress && !largeText;
+  const style = [
+    styles.body,
+    flat && styles.flat,
+    largeText && styles.wrapping,
+    !!controls && styles.beforeControls,
+  ];
   const content = (
     <>
       {leading}
-      {icon && <IconTile name={icon} tone={tone} size={flat ? 36 : 44} />}
-      <View style={styles.text}>
-        <Text variant="strong" color={danger ? 'red' : 'ink'} numberOfLines={2}>
+      {icon && !largeText && <IconTile name={icon} tone={tone} size={flat ? 36 : 44} />}
+      <View style={largeText ? styles.wideText : styles.text}>
+        <Text variant="strong" color={danger ? 'red' : 'ink'} numberOfLines={brief ? 2 : undefined}>
           {title}
         </Text>
         {meta ? (
-          <Text variant="meta" numberOfLines={3}>
+          <Text variant="meta" numberOfLines={brief ? 3 : undefined}>
             {meta}
           </Text>
         ) : null}
@@ -87,5 +96,13 @@ const styles = StyleSheet.create({
   flat: { paddingHorizontal: space.lg },
   beforeControls: { paddingRight: space.xs },
   text: { flex: 1, gap: 2 },
+  // What trails drops to a line of its own before it squeezes the words.
+  wrapping: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+    rowGap: space.xs,
+  },
+  wideText: { flexBasis: '55%', flexGrow: 1, gap: 2 },
   controls: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
 });

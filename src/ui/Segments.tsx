@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@/i18n/common';
 import { Text } from './Text';
-import { radii, sizes, space, useColors } from './theme';
+import { radii, sizes, space, textGrowth, useColors } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
@@ -41,11 +41,16 @@ export function Segments<Value extends string>({
               selected && { backgroundColor: colors.card, borderColor: colors.accent },
             ]}
           >
-            <Text variant="metaStrong" color={ink} align="center">
+            <Text
+              variant="metaStrong"
+              color={ink}
+              align="center"
+              maxFontSizeMultiplier={textGrowth.bar}
+            >
               {option.label}
             </Text>
             {option.count ? (
-              <Text variant="meta" color={ink}>
+              <Text variant="meta" color={ink} maxFontSizeMultiplier={textGrowth.bar}>
                 {formatCount(option.count)}
               </Text>
             ) : null}

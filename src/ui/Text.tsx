@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { I18nManager, Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useInk } from './paint';
-import { typeScale, type Paint } from './theme';
+import { textGrowth, typeScale, type Paint } from './theme';
 
 interface Props extends TextProps {
   children: ReactNode;
@@ -25,6 +25,7 @@ export const Text = memo(function Text({
 }: Props): ReactElement {
   return (
     <NativeText
+      maxFontSizeMultiplier={textGrowth[variant === 'title' ? 'control' : 'content']}
       {...rest}
       style={[
         styles.plain,

@@ -16,6 +16,7 @@ export { CheckRow, SwitchRow } from './fields/toggles';
 export { rules, type Rule } from './forms/rules';
 export { useForm, type Binding, type Form } from './forms/useForm';
 export { Icon, IconTile, type IconName } from './Icon';
+export { LargeTextProvider, useLargeText } from './largeText';
 export { Column, Inline, useIsWide } from './layout';
 export { List, Scroll } from './List';
 export { memoControl } from './memoControl';
@@ -37,6 +38,7 @@ export {
   radii,
   sizes,
   space,
+  textGrowth,
   tones,
   typeScale,
   useColors,

@@ -129,6 +129,9 @@ export const typeScale = {
   badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/** How far text follows the system's size. Controls and bars stop sooner, to leave room for content. */
+export const textGrowth = { content: 2, control: 1.5, bar: 1.3 } as const;
+
 export const ColorsContext = createContext(light);
 
 export function useColors(): Colors {

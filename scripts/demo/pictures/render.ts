@@ -46,12 +46,12 @@ export function renderPicture(picture: Picture): Promise<Buffer> {
   const backdrop = BACKDROPS[colour] ?? tint(paint[colour], 0.76);
   const floor = `<rect y="196" width="360" height="60" fill="${tint(backdrop, -0.05)}" opacity=".7"/>
     <ellipse cx="180" cy="209" rx="84" ry="7" opacity=".2" filter="url(#soft)"/>`;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1080" height="768" viewBox="0 0 360 256">
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1080" height="810" viewBox="0 -14 360 270">
     <radialGradient id="wall" r=".75">
       <stop stop-color="${tint(backdrop, 0.35)}"/><stop offset="1" stop-color="${backdrop}"/>
     </radialGradient>
     <filter id="soft" x="-1" y="-2" width="3" height="5"><feGaussianBlur stdDeviation="5"/></filter>
-    <rect width="360" height="256" fill="url(#wall)"/>
+    <rect y="-14" width="360" height="270" fill="url(#wall)"/>
     ${FLOORLESS.has(subject) ? '' : floor}
     ${moved('translate(80 27)', ...drawings[subject](paint[colour]))}
   </svg>`;

@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { cameraText } from '@/i18n/camera';
-import { fixedColors, IconButton, radii, space, Text, type Action, type IconName } from '@/ui';
+import {
+  fixedColors,
+  IconButton,
+  radii,
+  space,
+  Text,
+  textGrowth,
+  type Action,
+  type IconName,
+} from '@/ui';
 
 interface Placed {
   style?: StyleProp<ViewStyle>;
@@ -15,7 +24,13 @@ export function VeiledButton(props: Action & Placed & { icon: IconName }): React
 export function VeiledText({ children, style }: Placed & { children: string }): ReactElement {
   return (
     <View style={[styles.pill, style]}>
-      <Text variant="metaStrong" color={fixedColors.white} align="center" numberOfLines={2}>
+      <Text
+        variant="metaStrong"
+        color={fixedColors.white}
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={textGrowth.control}
+      >
         {children}
       </Text>
     </View>

@@ -17,9 +17,11 @@ import {
   sizes,
   space,
   Text,
+  textGrowth,
   tones,
   Touchable,
   useColors,
+  useLargeText,
   useToast,
 } from '@/ui';
 
@@ -29,6 +31,7 @@ export function ConditionCard({ item }: { item: Item }): ReactElement {
   const run = useRun();
   const toast = useToast();
   const colors = useColors();
+  const largeText = useLargeText();
 
   function mark(condition: Condition): void {
     run(setCondition, { itemId: item.id, condition });
@@ -63,10 +66,15 @@ export function ConditionCard({ item }: { item: Item }): ReactElement {
               onPress={() => mark(condition)}
               style={[
                 styles.choice,
+                largeText && styles.half,
                 chosen && { backgroundColor: colors[wash], borderColor: colors[ink] },
               ]}
             >
-              <Text variant={chosen ? 'metaStrong' : 'meta'} color={chosen ? ink : 'quiet'}>
+              <Text
+                variant={chosen ? 'metaStrong' : 'meta'}
+                color={chosen ? ink : 'quiet'}
+                maxFontSizeMultiplier={textGrowth.control}
+              >
                 {conditionNames[condition]}
               </Text>
             </Touchable>
@@ -89,4 +97,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 2,
     borderColor: 'transparent',
   },
+  half: { minWidth: '50%' },
 });

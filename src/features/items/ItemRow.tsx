@@ -9,7 +9,7 @@ import { Thumbnail } from '@/features/photos/Thumbnail';
 import { PlacePill } from '@/features/places/PlacePill';
 import { useStoreSelector, useWorkspace } from '@/hooks/useWorkspace';
 import { itemText } from '@/i18n/items';
-import { Badge, CheckRow, Column, Inline, Row, space } from '@/ui';
+import { Badge, CheckRow, Column, Inline, Row, space, useLargeText } from '@/ui';
 import { itemBadges } from './itemBadges';
 
 interface Props {
@@ -40,6 +40,7 @@ export function ItemRow({
 }: Props): ReactElement {
   const router = useRouter();
   const { device } = useWorkspace();
+  const largeText = useLargeText();
   const { stock, badges, place } = useStoreSelector(
     ({ data: { db } }) => ({
       stock: stockOf(db, item),
@@ -56,7 +57,7 @@ export function ItemRow({
   const sound = item.condition === 'ok' && badges[0];
   const warnings = badges.slice(sound ? 1 : 0);
   const figures = (
-    <Column gap="xs">
+    <Column gap="xs" style={largeText && styles.inLine}>
       <Badge large label={itemText.quantityPill(stock.quantity)} style={styles.figure} />
       {sound && <Badge {...sound} style={styles.figure} />}
     </Column>
@@ -86,5 +87,6 @@ export function ItemRow({
 
 const styles = StyleSheet.create({
   figure: { alignSelf: 'flex-end' },
+  inLine: { flexDirection: 'row' },
   badges: { marginTop: space.xs },
 });

@@ -15,6 +15,7 @@ import {
   Sheet,
   space,
   Text,
+  textGrowth,
   Touchable,
   useColors,
   type Action,
@@ -153,7 +154,12 @@ function AddTile({ icon, label, onPress }: Action & { icon: IconName }): ReactEl
       style={[styles.tile, styles.add, { backgroundColor: card, borderColor: control }]}
     >
       <Icon name={icon} color="accent" />
-      <Text variant="badge" color="accent" align="center">
+      <Text
+        variant="badge"
+        color="accent"
+        align="center"
+        maxFontSizeMultiplier={textGrowth.control}
+      >
         {label}
       </Text>
     </Touchable>
@@ -163,12 +169,12 @@ function AddTile({ icon, label, onPress }: Action & { icon: IconName }): ReactEl
 const styles = StyleSheet.create({
   photo: { borderRadius: radii.control },
   tile: {
-    width: TILE,
+    minWidth: TILE,
     minHeight: TILE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  add: { gap: space.xs, padding: space.xs, borderWidth: 1, borderStyle: 'dashed' },
+  add: { gap: space.xs, padding: space.sm, minWidth: 104, borderWidth: 1, borderStyle: 'dashed' },
   preview: { height: 320 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStoreSelector, useWorkspace } from '@/hooks/useWorkspace';
 import { common } from '@/i18n/common';
 import { selectUploads } from '@/store/selectors';
-import { Button, Column, radii, useColors } from '@/ui';
+import { Button, Column, radii, sizes, useColors } from '@/ui';
 import { FullScreen } from './FullScreen';
 import { Gallery } from './Gallery';
 
@@ -45,5 +45,12 @@ export function PhotoView({ photoIds, label }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 260, overflow: 'hidden', borderRadius: radii.card },
+  frame: {
+    width: '100%',
+    maxWidth: sizes.sheet,
+    aspectRatio: 4 / 3,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+  },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { placeTrail, type Placement } from '@/core/catalogue/places';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { placeText } from '@/i18n/places';
-import { Icon, Inline, radii, sizes, space, Text, Touchable } from '@/ui';
+import { Icon, Inline, radii, sizes, space, Text, textGrowth, Touchable } from '@/ui';
 import { placeHref } from './links';
 
 /** Every step from the unit down. Each opens its place. */
@@ -29,7 +29,13 @@ export function PlacePath({ placement }: { placement: Partial<Placement> }): Rea
           onPress={() => router.push(placeHref(place))}
           style={styles.step}
         >
-          <Text variant="metaStrong" color="accent" numberOfLines={2} style={styles.name}>
+          <Text
+            variant="metaStrong"
+            color="accent"
+            numberOfLines={2}
+            maxFontSizeMultiplier={textGrowth.control}
+            style={styles.name}
+          >
             {place.name}
           </Text>
           <Icon name="chevron-right" size={sizes.smallIcon} />

@@ -6,8 +6,3 @@ import { placeTints, type Tint } from '@/ui';
 export function unitTint(db: Catalogue, unitId: string): Tint {
   return placeTints[(seniorityOf(db, unitId) ?? 0) % placeTints.length] as Tint;
 }
-
-/** The same colour at a fifth of its strength, for a pill that must not outshout a warning. */
-export function washOf({ fill }: Tint): Tint {
-  return { fill: `${fill}33`, ink: 'ink' };
-}

@@ -5,7 +5,7 @@ import { countedKinds, type PlaceCounts } from '@/core/storage/counts';
 import { kindsInside, type PlaceKind } from '@/core/storage/hierarchy';
 import type { PlaceFailure } from '@/core/storage/places';
 import { describeCodeFailure } from '@/features/scan/describeCodeFailure';
-import { describeFailure, fieldText, plural } from '@/i18n/common';
+import { describeFailure, fieldText, plural, unbroken } from '@/i18n/common';
 import { placeFailures, placeKinds, placeText } from '@/i18n/places';
 import type { Option } from '@/ui';
 import { placeIcons } from './icons';
@@ -23,7 +23,8 @@ export function countPhrases(counts: PlaceCounts, kinds = countedKinds): string[
       kind === 'item'
         ? plural(counts.item, kind)
         : plural(counts[kind], placeKinds[kind].one, placeKinds[kind].many),
-    );
+    )
+    .map(unbroken);
 }
 
 /** `3 shelves · 2 boxes · 14 items`, or `Empty`. */

@@ -9,6 +9,7 @@ import {
   radii,
   sizes,
   space,
+  textGrowth,
   typeScale,
   useColors,
 } from '@/ui';
@@ -28,6 +29,7 @@ export function TypedCode({ onCode }: { onCode(code: string): void }): ReactElem
       <Inline style={styles.line}>
         <Icon name="keyboard-outline" />
         <TextInput
+          maxFontSizeMultiplier={textGrowth.control}
           aria-label={text.type}
           placeholder={text.type}
           placeholderTextColor={colors.quiet}

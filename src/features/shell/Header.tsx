@@ -8,6 +8,7 @@ import {
   Menu,
   space,
   Text,
+  textGrowth,
   useColors,
   type Action,
   type IconName,
@@ -58,12 +59,17 @@ export function Header({
           role="heading"
           color={ink}
           numberOfLines={subtitle ? 1 : 2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={textGrowth.bar}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="meta" color={tint?.ink} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="meta"
+            color={tint?.ink}
+            numberOfLines={1}
+            maxFontSizeMultiplier={textGrowth.bar}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -79,8 +85,8 @@ export function Header({
         <HeaderPill
           label={common.scan}
           icon="line-scan"
-          ink="onFill"
-          fill="accent"
+          ink={tint ? 'accent' : 'onFill'}
+          fill={tint ? 'card' : 'accent'}
           onPress={onScan ?? (() => router.navigate('/scan'))}
         />
       )}

@@ -7,6 +7,7 @@ import {
   sizes,
   space,
   Text,
+  textGrowth,
   Touchable,
   useFill,
   useIsWide,
@@ -36,7 +37,7 @@ export const HeaderPill = memoControl(function HeaderPill({
       <View style={[styles.pill, wide && styles.wide, useFill(fill)]}>
         <Icon name={icon} color={ink} />
         {wide && (
-          <Text variant="metaStrong" color={ink}>
+          <Text variant="metaStrong" maxFontSizeMultiplier={textGrowth.bar} color={ink}>
             {label}
           </Text>
         )}

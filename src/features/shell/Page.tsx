@@ -3,7 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/i18n/common';
-import { useColors } from '@/ui';
+import { LargeTextProvider, useColors } from '@/ui';
 import { AboveKeyboard } from '@/ui/keyboard';
 
 /** The ground of every route: clear of the keyboard and of a notch at the side, and named in a browser's tab. */
@@ -13,7 +13,7 @@ export function Page({ title, children }: { title: string; children: ReactNode }
   return (
     <AboveKeyboard style={{ backgroundColor: page, paddingLeft: left, paddingRight: right }}>
       {Platform.OS === 'web' && <BrowserTitle title={title} />}
-      {children}
+      <LargeTextProvider>{children}</LargeTextProvider>
     </AboveKeyboard>
   );
 }

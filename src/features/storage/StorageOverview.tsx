@@ -7,16 +7,23 @@ import { placeIcons } from '@/features/places/icons';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { placeText } from '@/i18n/places';
 import { storageText as text } from '@/i18n/storage';
-import { Column, contentColumn, Empty, Inline, List, SectionHeading, sizes, space } from '@/ui';
+import {
+  Column,
+  contentColumn,
+  Empty,
+  Inline,
+  List,
+  SectionHeading,
+  sizes,
+  space,
+  useLargeText,
+} from '@/ui';
 import { overviewOf, type OverviewEntry } from './overview';
 import { Branch, TreeEnd, TreeTop } from './tree';
 import { UnitPresets } from './UnitPresets';
 import { UnitTile } from './UnitTile';
 import { UnplacedCard } from './UnplacedCard';
 import type { PlaceActions } from './usePlaceActions';
-
-/** From this text size a tile needs a phone's whole width. */
-const LARGE_TEXT = 1.5;
 
 interface Props {
   open: ReadonlySet<string>;
@@ -26,8 +33,8 @@ interface Props {
 
 export function StorageOverview({ open, actions, onToggle }: Props): ReactElement {
   const db = useCatalogue();
-  const { width, fontScale } = useWindowDimensions();
-  const columns = (width >= sizes.sheet ? 3 : 2) - (fontScale >= LARGE_TEXT ? 1 : 0);
+  const { width } = useWindowDimensions();
+  const columns = (width >= sizes.sheet ? 3 : 2) - (useLargeText() ? 1 : 0);
   const entries = useMemo(() => overviewOf(db, open, columns), [db, open, columns]);
   const unplaced = countsIn(db, NOWHERE).item;
   const settingUp = !unitsOf(db).some(({ id }) => holdsAnything(countsIn(db, id)));

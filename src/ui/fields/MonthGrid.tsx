@@ -8,7 +8,7 @@ import { dateText } from '@/i18n/common';
 import { IconButton } from '../Button';
 import { Inline } from '../layout';
 import { Text } from '../Text';
-import { radii, sizes, space, useColors } from '../theme';
+import { radii, sizes, space, textGrowth, useColors } from '../theme';
 import { Touchable } from '../Touchable';
 
 interface Props {
@@ -28,7 +28,13 @@ export function MonthGrid({ value, min, onChange }: Props): ReactElement {
       <Inline gap="none">
         <IconButton icon="chevron-double-left" label={dateText.previousYear} onPress={move(-12)} />
         <IconButton icon="chevron-left" label={dateText.previousMonth} onPress={move(-1)} />
-        <Text variant="strong" align="center" aria-live="polite" grow>
+        <Text
+          variant="strong"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={textGrowth.control}
+          grow
+        >
           {month.format('MMMM YYYY')}
         </Text>
         <IconButton icon="chevron-right" label={dateText.nextMonth} onPress={move(1)} />
@@ -60,7 +66,7 @@ function Weekdays(): ReactElement {
           variant="badge"
           color="quiet"
           align="center"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={textGrowth.control}
           grow
         >
           {moment.weekdaysShort(day)}
@@ -98,7 +104,7 @@ function Day({ date, state, marking, onPress }: DayProps): ReactElement | null {
       <Text
         variant={selected ? 'strong' : 'body'}
         color={selected ? 'onFill' : 'ink'}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={textGrowth.control}
       >
         {date.day}
       </Text>

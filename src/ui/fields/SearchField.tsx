@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { common } from '@/i18n/common';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
-import { radii, sizes, space, typeScale, useColors } from '../theme';
+import { radii, sizes, space, textGrowth, typeScale, useColors } from '../theme';
 import type { TextFieldProps } from './TextField';
 
 type Props = Pick<
@@ -42,6 +42,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={textGrowth.control}
         onChangeText={onChange}
         onSubmitEditing={() => onSubmit?.()}
         onFocus={() => {

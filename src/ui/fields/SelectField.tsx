@@ -4,7 +4,7 @@ import { common } from '@/i18n/common';
 import { IconButton } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { radii, sizes, space, useColors } from '../theme';
+import { radii, sizes, space, textGrowth, useColors } from '../theme';
 import { Touchable } from '../Touchable';
 import { Field, type FieldProps } from './Field';
 
@@ -42,7 +42,12 @@ export function SelectField({
           style={styles.choice}
         >
           {icon && <Icon name={icon} />}
-          <Text variant="input" color={text ? 'ink' : 'quiet'} grow>
+          <Text
+            variant="input"
+            maxFontSizeMultiplier={textGrowth.control}
+            color={text ? 'ink' : 'quiet'}
+            grow
+          >
             {text || placeholder}
           </Text>
           {!clear && <Icon name="chevron-down" />}

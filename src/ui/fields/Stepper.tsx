@@ -4,7 +4,7 @@ import { limits } from '@/core/limits';
 import { parseCount } from '@/core/numbers';
 import { common } from '@/i18n/common';
 import { IconButton } from '../Button';
-import { fonts, radii, sizes, typeScale, useColors } from '../theme';
+import { fonts, radii, sizes, textGrowth, typeScale, useColors } from '../theme';
 import { selectOnFocus } from './selectOnFocus';
 
 interface Props {
@@ -54,7 +54,7 @@ export function Stepper({
         value={(value === min ? unfinished : null) ?? String(value)}
         inputMode="numeric"
         {...selectOnFocus()}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={textGrowth.control}
         onChangeText={type}
         onBlur={() => setUnfinished(null)}
         onSubmitEditing={() => onSubmit?.()}

@@ -6,7 +6,7 @@ import { IconButton } from '../Button';
 import { Inline, useIsWide } from '../layout';
 import { Scroll } from '../List';
 import { Text } from '../Text';
-import { sizes, space } from '../theme';
+import { sizes, space, textGrowth } from '../theme';
 import { MessageOutlet } from './MessageOutlet';
 import { useConfirm } from './messages';
 import { Overlay } from './Overlay';
@@ -45,7 +45,14 @@ export function Sheet({
   return (
     <Overlay label={title} onClose={close} centred={wide} maxWidth={sizes.sheet} tall={!scroll}>
       <Inline style={styles.header}>
-        <Text variant="heading" role="heading" aria-level={2} numberOfLines={2} grow>
+        <Text
+          variant="heading"
+          role="heading"
+          aria-level={2}
+          numberOfLines={2}
+          maxFontSizeMultiplier={textGrowth.control}
+          grow
+        >
           {title}
         </Text>
         <IconButton icon="close" color="quiet" label={common.close} onPress={close} />

@@ -16,6 +16,7 @@ import {
   radii,
   sizes,
   Text,
+  textGrowth,
   Touchable,
   useConfirm,
   type Action,
@@ -79,7 +80,7 @@ export function SelectionBar({ db, selection, items, shown }: Props): ReactEleme
   return (
     <>
       <Inline gap="xs" wrap>
-        <Text variant="strong" role="status" grow>
+        <Text variant="strong" role="status" maxFontSizeMultiplier={textGrowth.control} grow>
           {text.count(count)}
         </Text>
         <Button

@@ -1,7 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { indexTable } from '@/core/data/indexes';
 import { rowsOf } from '@/core/data/table';
-import type { Change } from '@/core/sync/change';
 import { jobState } from './media/job';
 import type { RootState } from './state';
 
@@ -24,22 +22,6 @@ export const selectUploads = createSelector(selectJobs, (jobs) => {
     failed: uploads.filter((job) => jobState(job) === 'failed'),
   };
 });
-
-const selectRefusedIds = createSelector(
-  selectRefusals,
-  (refusals) => new Set(refusals.map(({ change }) => change.id)),
-);
-
-const unsentCounts = indexTable<Change, Map<string, number>>({
-  start: () => new Map(),
-  add: (counts, { id }) => counts.set(id, (counts.get(id) ?? 0) + 1),
-  remove: (counts, { id }) => counts.set(id, (counts.get(id) ?? 0) - 1),
-});
-
-export function selectRecordSync(state: RootState, id: string): 'refused' | 'unsent' | 'synced' {
-  if (selectRefusedIds(state).has(id)) return 'refused';
-  return unsentCounts(state.data.queue).get(id) ? 'unsent' : 'synced';
-}
 
 /** Red needs a person, amber needs only time or a signal, and green means all is on the server. */
 export function selectSyncLight(state: RootState): SyncLight {

@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
+import { MINUTE_MS } from '@/core/dates';
 import { digest } from '../digest';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-
-const MINUTE_MS = 60_000;
 
 /** Counted in the database, so that every server process shares them. */
 const allowances = {

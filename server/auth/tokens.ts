@@ -1,10 +1,10 @@
+import { DAY_MS } from '@/core/dates';
 import type { Database } from '../db/tables';
 import { digest } from '../digest';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import type { User } from './callers';
 
-const DAY_MS = 24 * 60 * 60_000;
 /** Long enough for a phone to sit out the off season. */
 const IDLE_TOKEN_MS = 365 * DAY_MS;
 

@@ -3,6 +3,10 @@ import moment from 'moment-timezone';
 /** `YYYY-MM-DD`: a day on the calendar, the same in every time zone. */
 export type CalendarDate = string;
 
+export const MINUTE_MS = 60_000;
+/** A day on the calendar may be an hour more or less. */
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
 const CALENDAR = 'YYYY-MM-DD';
 
 export function isTimeZone(name: string): boolean {

@@ -12,6 +12,8 @@ export const limits = {
   quantity: 1_000_000,
   /** In hundredths. */
   amount: 10_000_000_000,
+  /** A unit, a bay and a shelf. */
+  locationLevels: 3,
   tagsPerItem: 100,
   photosPerRecord: 30,
   manualsPerRecord: 50,

@@ -1,5 +1,6 @@
 import { getLive, type Catalogue } from '../data/catalogue';
 import { groupBy } from '../data/indexes';
+import { limits } from '../limits';
 import type { Container, Location } from '../records/registry';
 
 /** Where an item is. In a container, it is wherever that container is. */
@@ -12,9 +13,6 @@ export type Place = Location | Container;
 
 /** The key under which the indexes below list what has no place. */
 export const NOWHERE = '';
-
-/** Unit, bay, then shelf or zone. */
-const LOCATION_LEVELS = 3;
 
 export const locationsIn = groupBy('location', ({ parentId }) => parentId ?? NOWHERE);
 export const containersIn = groupBy('container', ({ locationId }) => locationId ?? NOWHERE);
@@ -33,7 +31,7 @@ export function placeTrail(db: Catalogue, placement: Partial<Placement>): Place[
   const container = getLive(db, 'container', placement.containerId);
   const trail: Place[] = container ? [container] : [];
   let location = getLive(db, 'location', (container ?? placement).locationId);
-  for (let level = 0; location && level < LOCATION_LEVELS; level++) {
+  for (let level = 0; location && level < limits.locationLevels; level++) {
     trail.unshift(location);
     location = getLive(db, 'location', location.parentId);
   }

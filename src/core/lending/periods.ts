@@ -1,9 +1,7 @@
 import moment from 'moment-timezone';
-import { addDays, calendarDate, daysBetween, type CalendarDate } from '../dates';
+import { addDays, calendarDate, DAY_MS, daysBetween, MINUTE_MS, type CalendarDate } from '../dates';
 import { instantAt, timeOfDay } from '../timeOfDay';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const DAY_END = '23:59';
 
 function offsetAt(instant: number, timeZone: string): number {

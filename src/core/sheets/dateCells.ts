@@ -1,10 +1,9 @@
-import type { CalendarDate } from '../dates';
+import { DAY_MS, type CalendarDate } from '../dates';
 import { fail, ok, type Result } from '../result';
 import { textOf, type Cell } from './grid';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-const DAY_MS = 86_400_000;
 /** The day from which spreadsheets count. */
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const MONTHS =

@@ -1,3 +1,4 @@
+import { limits } from '../limits';
 import type { Container, RentalUnit } from '../records/registry';
 import { fail, ok, type Result } from '../result';
 import * as cells from './cells';
@@ -38,7 +39,6 @@ interface Source extends ColumnChoice {
 type Reader<Value> = (cell: Cell, source: Source) => Result<Value, CellFailure>;
 type SingleField = Exclude<Field, 'tags' | 'path' | 'notes'>;
 
-const LOCATION_LEVELS = 3;
 const UNIT_OF: Partial<Record<Target, RentalUnit>> = { dayPrice: 'day', eventPrice: 'event' };
 
 const readName: Reader<string> = (cell) => ok(textOf(cell));
@@ -143,8 +143,8 @@ export function rowReader(
       const path = each(levels, (cell, { target }) =>
         target === 'location' ? cells.readPath(cell) : textOf(cell),
       ).flat();
-      read.values.path = orNull(path.slice(0, LOCATION_LEVELS));
-      if (path.length > LOCATION_LEVELS) {
+      read.values.path = orNull(path.slice(0, limits.locationLevels));
+      if (path.length > limits.locationLevels) {
         read.extras.push(noteOf({ heading: 'Location' }, path.join(' / ')));
       }
     }

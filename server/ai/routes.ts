@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
+import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
 import { receiptReply, suggestReply } from '@/core/assist/wire';
 import { limits } from '@/core/limits';
 import { expandRecord } from '@/core/sync/compact';
 import type { Database } from '../db/tables';
-import { collect } from '../http/input';
 import { filePart } from '../http/multipart';
 import { Refusal } from '../http/refusal';
 import { route, type Route } from '../http/route';
@@ -59,7 +59,7 @@ function photoRoute(
 }
 
 async function photoIn(request: Request): Promise<Buffer> {
-  const photo = await collect((await filePart(request, limits.assistPhotoBytes)).chunks);
+  const photo = await buffer((await filePart(request, limits.assistPhotoBytes)).chunks);
   if (fileTypeOf(photo).kind !== 'photo') throw new Refusal('unsupported_file', 'Send a photo.');
   return photo;
 }

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import type { z } from 'zod';
 import { Refusal, tooLarge } from './refusal';
 
@@ -27,14 +28,8 @@ export async function* bodyWithin(
   }
 }
 
-export async function collect(chunks: AsyncIterable<Uint8Array>): Promise<Buffer> {
-  const all: Uint8Array[] = [];
-  for await (const chunk of chunks) all.push(chunk);
-  return Buffer.concat(all);
-}
-
 export function readBody(request: Request, limit: number = BODY_BYTES): Promise<Buffer> {
-  return collect(bodyWithin(request, limit, () => tooLarge('This request', limit)));
+  return buffer(bodyWithin(request, limit, () => tooLarge('This request', limit)));
 }
 
 export function parseJson(bytes: Buffer): unknown {

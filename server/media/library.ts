@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
 import { derivedId } from '@/core/ids';
 import * as field from '@/core/records/fields';
-import { checked, collect } from '../http/input';
+import { checked } from '../http/input';
 import type { FilePart } from '../http/multipart';
 import type { Backend } from '../http/route';
 import { failure } from '../log';
@@ -54,7 +55,7 @@ export async function findFile(
 ): Promise<(StoredFile & FileType) | undefined> {
   const find = async (wanted: Size): Promise<(StoredFile & FileType) | undefined> => {
     const file = await media.find(keyOf(wanted, orgId, id));
-    return file && { ...file, ...fileTypeOf(await collect(file.read(SIGNATURE_BYTES))) };
+    return file && { ...file, ...fileTypeOf(await buffer(file.read(SIGNATURE_BYTES))) };
   };
   const ready = await find(size);
   if (ready || size === ORIGINALS) return ready;
@@ -62,7 +63,7 @@ export async function findFile(
   const original = await find(ORIGINALS);
   if (original?.kind !== 'photo') return original;
   try {
-    const small = await thumbnail(await collect(original.read()));
+    const small = await thumbnail(await buffer(original.read()));
     await media.put(Readable.from([small]), () => keyOf(size, orgId, id));
   } catch (error) {
     log(failure('thumbnail', error));

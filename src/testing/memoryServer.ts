@@ -1,10 +1,10 @@
 import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { createAssistant } from '@server/ai';
 import { createApp, type AppOptions } from '@server/app';
 import { backUpDatabase, restoreDatabase } from '@server/backup/database';
 import { openSqlite } from '@server/db/sqlite';
 import type { Database } from '@server/db/tables';
-import { collect } from '@server/http/input';
 import type { Invitation } from '@server/mail';
 import type { MediaStore } from '@server/media/store';
 import type { Services } from '@server/services';
@@ -86,7 +86,7 @@ export async function createMemoryServer(
 function memoryMedia(files: Map<string, Buffer>): MediaStore {
   return {
     async put(chunks, keyOf) {
-      const bytes = await collect(chunks);
+      const bytes = await buffer(chunks);
       const key = keyOf();
       if (!files.has(key)) files.set(key, bytes);
     },

@@ -5,7 +5,7 @@ import type { Catalogue } from './data/catalogue';
 import { readAhead } from './data/derived';
 import { itemsUnder } from './items/taxonomy';
 import { movementsOf, paymentsOf } from './lending/entries';
-import { linesBySession, linesOfItem } from './lending/lines';
+import { linesBySession, linesOfItem, movementsByLine } from './lending/lines';
 import { isClosed } from './lending/sessions';
 import { prepareSearch } from './search/search';
 import { lossLedgerOf } from './stock/losses';
@@ -21,6 +21,7 @@ const readings: ((db: Catalogue, key: string) => unknown)[] = [
   itemTally,
   linesBySession,
   movementsOf,
+  movementsByLine,
   isClosed,
   lossLedgerOf,
   conditionHistory,

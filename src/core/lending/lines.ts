@@ -5,7 +5,7 @@ import { derivedId } from '../ids';
 import type { BorrowLine, DraftOf, Item, Movement } from '../records/registry';
 import { stockOf } from '../stock/stock';
 import { lineTally, qtyReturned, stillOut } from '../stock/tally';
-import { byAge, CORRECTION_MS, movementsOf, seenOf } from './entries';
+import { byAge, CORRECTION_MS, seenOf } from './entries';
 import { sumOf } from './lists';
 
 export interface LineCounts {
@@ -21,6 +21,7 @@ export interface LineCounts {
 }
 
 export const linesBySession = groupBy('borrowLine', ({ sessionId }) => sessionId);
+export const movementsByLine = groupBy('movement', ({ lineId }) => lineId);
 const linesByItem = groupBy('borrowLine', ({ itemId }) => itemId);
 
 export function countsOf(db: Catalogue, line: Pick<BorrowLine, 'id' | 'qtyPlanned'>): LineCounts {
@@ -102,8 +103,8 @@ export function ensureLine(
   return tx.create('borrowLine', draft, lineId(sessionId, item.id));
 }
 
-export function movementsOn(db: Catalogue, line: BorrowLine): Movement[] {
-  return movementsOf(db, line.sessionId).filter((movement) => movement.lineId === line.id);
+export function movementsOn(db: Catalogue, line: BorrowLine): readonly Movement[] {
+  return movementsByLine(db, line.id);
 }
 
 type MovementDetails = Pick<DraftOf<'movement'>, 'kind' | 'qty'> & Partial<DraftOf<'movement'>>;

@@ -55,7 +55,7 @@ test('a return and an extension recorded twice block closing until they are sett
   const ben = await openDevice({ user: await team.addMember('ben@example.com'), path });
   await eachOffline([ana, ben], async (page) => {
     await press(page, /^Chair · 180 out/, 'Return or mark missing');
-    await fill(page, { OK: '100' });
+    await fill(page, { 'Returned OK': '100' });
     await press(page, 'Record return', 'Extend', 'Extend session');
   });
 

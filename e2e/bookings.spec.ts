@@ -55,6 +55,9 @@ test('a booking warns of a clash by name, and is lent against its plan on the da
 
   await openTab(page, 'Bill');
   await expect(button(page, 'Chair · 30 × 4.50 × 1 day · 135.00')).toBeVisible();
+  await expect((await printed(page, 'quote')).locator('tr').last()).toHaveText(
+    /Left to pay\s*265\.00/,
+  );
 
   await press(page, 'Back');
   await expect(button(page, /Short of stock/)).toHaveAccessibleName(/^Garden party/);

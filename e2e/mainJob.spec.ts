@@ -88,7 +88,7 @@ test('the main job: catalogue offline, lend, return, and sync to a second device
     await phone.showCode(CODE);
     await press(page, /^1 × Lantern/);
     await phone.showCode(null);
-    await fill(page, { OK: '5' });
+    await fill(page, { 'Returned OK': '5' });
     await press(page, 'Record return', 'Done');
     await expect(button(page, /^Lantern · 3 out/)).toBeVisible();
     await expect(button(page, 'Waiting to sync')).toBeVisible();

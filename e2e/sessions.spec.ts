@@ -102,12 +102,12 @@ test('the scanner counts a resting label once, warns, offers a near code and und
   for (const typed of ['154', '27']) {
     await typeCode(page, 'CHAIR');
     await press(page, /^1 × Chair/);
-    await fill(page, { OK: typed });
+    await fill(page, { 'Returned OK': typed });
     await page.keyboard.press('Enter');
   }
   await expectShown(page, 'Only 26 still out');
 
-  await fill(page, { OK: '20' });
+  await fill(page, { 'Returned OK': '20' });
   await press(page, 'Record return', 'Find item');
   await page.getByRole('dialog').getByText('Chair').click();
   await press(page, 'Record return');
@@ -124,7 +124,7 @@ test('a plain loan shows no money, and its lost units come back from the item', 
   await fill(page, { 'Quantity of Chair': '12', Borrower: 'School play' });
   await press(page, 'Start session', /^Chair · 12 out/, 'Return or mark missing');
   await fill(page, { Damaged: '1', Missing: '2', Note: 'Torn seat' });
-  await expect(page.getByLabel('OK', { exact: true })).toHaveValue('9');
+  await expect(page.getByLabel('Returned OK', { exact: true })).toHaveValue('9');
   await press(page, 'Take photo');
   await press(page, 'Take the picture');
   await expect(button(page, 'Photo 1')).toBeVisible();

@@ -76,10 +76,15 @@ test('wedding week', async ({ team, openDevice }) => {
       await typeCode(page, 'CHAIR');
       await press(page, /^1 × Chair/);
     }
-    await fill(ana.page, { OK: '100' });
+    await fill(ana.page, { 'Returned OK': '100' });
     await press(ana.page, 'Record return', 'Done');
 
-    await fill(ben.page, { OK: '50', Broken: '4', Missing: '2', Note: 'Fell off the dolly' });
+    await fill(ben.page, {
+      'Returned OK': '50',
+      Broken: '4',
+      Missing: '2',
+      Note: 'Fell off the dolly',
+    });
     await expectAccessible(ben.page);
     await press(ben.page, 'Record return');
     await typeCode(ben.page, 'ARCH');
@@ -87,8 +92,8 @@ test('wedding week', async ({ team, openDevice }) => {
     await fill(ben.page, { Missing: '1' });
     await press(ben.page, 'Record return');
     await press(ben.page, 'Done');
-    await expectShown(ana.page, '98 of 198 still out');
-    await expectShown(ben.page, '124 of 198 still out');
+    await expectShown(ana.page, '100 of 198 checked in · 98 still out');
+    await expectShown(ben.page, '74 of 198 checked in · 124 still out');
   });
 
   await test.step('they sync, and the last 24 chairs stay until Wednesday', async () => {
@@ -105,10 +110,9 @@ test('wedding week', async ({ team, openDevice }) => {
   await test.step('Wednesday: the rest comes back, and the bill is settled', async () => {
     await setClocks(both, '2026-11-04 09:30');
     const { page } = ana;
-    await press(page, 'Return all');
-    await openTab(page, /^Bill/);
+    await press(page, 'Return all', /^3 proposals for the bill/);
     await expectAccessible(page);
-    await press(page, 'Accept all', 'Apply deposit');
+    await press(page, 'Add 276.00 to the bill', 'Apply deposit');
     await press(page, 'More actions');
     await press(page, 'Close session');
   });

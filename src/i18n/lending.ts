@@ -34,6 +34,8 @@ export const countText = {
   damaged: (qty: number): string => `${formatCount(qty)} damaged`,
   broken: (qty: number): string => `${formatCount(qty)} broken`,
   missing: (qty: number): string => `${formatCount(qty)} missing`,
+  found: (qty: number): string => `${formatCount(qty)} found`,
+  repaired: (qty: number): string => `${formatCount(qty)} repaired`,
   short: (qty: number): string => `${formatCount(qty)} short`,
   excess: (qty: number): string => `${formatCount(qty)} too many`,
   resolved: 'Done',
@@ -94,7 +96,7 @@ export const sessionText = {
   from: (when: string): string => `From ${when}`,
   progress: (out: number, lent: number): string =>
     out > 0
-      ? `${formatCount(out)} of ${formatCount(lent)} still out`
+      ? `${formatCount(lent - out)} of ${formatCount(lent)} checked in · ${countText.stillOut(out)}`
       : `All accounted for (${formatCount(lent)} lent)`,
   excess: (qty: number): string => `${formatCount(qty)} more came back than went out`,
   scanToLend: 'Scan to lend',
@@ -143,11 +145,13 @@ export const planText = {
 export const extendText = {
   title: 'Extend',
   newDue: 'New due date',
-  now: (when: string): string => `Now due ${when}`,
+  now: (when: string): string => `Currently due ${when}`,
   moreDays: (days: number): string => (days === 7 ? '+1 week' : `+${plural(days, 'day')}`),
   fee: 'Extension fee',
   feeHint: (days: number, amount: string): string =>
     `The rent on what is still out for ${plural(days, 'more day')} is ${amount}.`,
+  lateFeeCharged:
+    'A late fee is already on the bill. If this extension covers its days, a credit will be proposed.',
   confirm: 'Extend session',
   done: (when: string): string => `Extended to ${when}`,
 };
@@ -168,6 +172,7 @@ export const lossText = {
   howMany: { missing: 'Units found', broken: 'Units repaired' },
   confirm: 'Put back in stock',
   done: (units: string): string => `${units} back in stock`,
+  creditDue: (name: string): string => `${name} has a credit waiting on their bill`,
 };
 
 export const lendingFailures = {

@@ -1,11 +1,16 @@
 import { formatCount } from './common';
 
 export const documentText = {
-  titles: { handOver: 'Hand-over note', statement: 'Statement' },
-  print: { handOver: 'Print hand-over note', statement: 'Print statement' },
-  share: { handOver: 'Share hand-over note as PDF', statement: 'Share statement as PDF' },
+  titles: { handOver: 'Hand-over note', statement: 'Statement', quote: 'Quote' },
+  print: { handOver: 'Print hand-over note', statement: 'Print statement', quote: 'Print quote' },
+  share: {
+    handOver: 'Share hand-over note as PDF',
+    statement: 'Share statement as PDF',
+    quote: 'Share quote as PDF',
+  },
   failed: 'The document could not be made. Check that there is free space, and try again.',
   reference: (code: string): string => `Ref. ${code}`,
+  provisional: 'Provisional. Some entries may have been recorded twice, and are being checked.',
   status: 'Status',
   found: (qty: number): string => `${formatCount(qty)} found since`,
   extendedTo: 'Extended to',
@@ -23,7 +28,7 @@ export const documentText = {
   checked: 'Checked',
   tickBox: '☐',
   allUnits: 'All units',
-  exceptions: 'Not back in good order',
+  exceptions: 'Still out, lost or damaged',
   received: 'The borrower has received these items, and will return them by the due date.',
   signatures: ['Handed over by (name, signature, date)', 'Received by (name, signature, date)'],
 };

@@ -14,6 +14,7 @@ export const historyText = {
   withFee: (extended: string, fee: string): string => `${extended}, for ${fee}`,
   lentMany: (units: number): string => `Lent ${plural(units, 'unit')}`,
   checkedInMany: (units: number): string => `Checked in ${plural(units, 'unit')}`,
+  paidMany: (count: number): string => `${plural(count, 'payment')} recorded`,
   created: 'Session created',
   closed: 'Session closed',
   someone: 'A team member',

@@ -44,7 +44,7 @@ export const scanText = {
 export const lendText = { quantity: 'Quantity', confirm: 'Lend' };
 
 export const returnText = {
-  states: { ok: 'OK', damaged: 'Damaged', broken: 'Broken', missing: 'Missing' },
+  states: { ok: 'Returned OK', damaged: 'Damaged', broken: 'Broken', missing: 'Missing' },
   left: (out: number, left: number): string =>
     left < 0
       ? `That is more than the ${formatCount(out)} out.`

@@ -6,6 +6,7 @@ export const packingText = {
   newList: 'New packing list',
   editList: 'Edit list',
   lend: 'Lend or book these items',
+  lendPacked: 'Lend or book',
   deleteList: 'Delete list',
   create: 'Create list',
   name: 'Name',

@@ -8,7 +8,7 @@ import { isClosed } from './sessions';
 
 const TAX_SCALE = 100_000;
 
-interface BillLine {
+export interface BillLine {
   line: BorrowLine;
   qty: number;
   amount: number;
@@ -23,6 +23,8 @@ export interface Deposit {
 
 /** Amounts are whole hundredths. */
 export interface Bill {
+  /** It prices a plan of which nothing has been lent, so none of it is owed yet. */
+  isQuote: boolean;
   days: number;
   lines: BillLine[];
   /** What is planned and not lent yet. Its rent is no part of any total. */
@@ -67,15 +69,17 @@ export function depositOf(db: Catalogue, sessionId: string): Deposit {
   return { taken, applied, refunded, held: kept - applied };
 }
 
-export function billOf(db: Catalogue, session: BorrowSession): Bill {
+function drawUp(db: Catalogue, session: BorrowSession, mayQuote: boolean): Bill {
   const days = rentalDays(session.startAt, session.dueAt, session.timeZone);
   const rentOn = (units: 'qtyOut' | 'toLend'): BillLine[] =>
     linesOf(db, session.id).flatMap((line) => {
       const qty = countsOf(db, line)[units];
       return qty > 0 ? { line, qty, amount: rentFor(line, qty, days) } : [];
     });
-  const lines = rentOn('qtyOut');
-  const planned = isClosed(db, session.id) ? [] : rentOn('toLend');
+  const lent = rentOn('qtyOut');
+  const unlent = isClosed(db, session.id) ? [] : rentOn('toLend');
+  const isQuote = mayQuote && lent.length === 0 && unlent.length > 0;
+  const [lines, planned] = isQuote ? [unlent, []] : [lent, unlent];
   const extensions = standing(extensionsOf(db, session.id)).sort(byAge);
   const rentalTotal = sumOf(lines, ({ amount }) => amount) + sumOf(extensions, ({ fee }) => fee);
 
@@ -92,6 +96,7 @@ export function billOf(db: Catalogue, session: BorrowSession): Bill {
     .sort(byAge);
   const deposit = depositOf(db, session.id);
   return {
+    isQuote,
     days,
     lines,
     planned,
@@ -106,4 +111,13 @@ export function billOf(db: Catalogue, session: BorrowSession): Bill {
     deposit,
     balance: total + sumOf(payments, effectOf) - deposit.applied,
   };
+}
+
+export function billOf(db: Catalogue, session: BorrowSession): Bill {
+  return drawUp(db, session, false);
+}
+
+/** Until something is lent, what the bill will come to once the whole plan has been. */
+export function billOrQuoteOf(db: Catalogue, session: BorrowSession): Bill {
+  return drawUp(db, session, true);
 }

@@ -20,6 +20,7 @@ export interface SessionDocument {
   issuer: { name: string; details: string };
   borrower: { label: string; name: string; details: string };
   facts: readonly { label: string; value: string }[];
+  caveat?: string;
   tables: readonly DocumentTable[];
   signatures?: { statement: string; labels: readonly string[] };
 }
@@ -49,7 +50,8 @@ tbody span{margin-right:2mm}
 small{display:inline-block;font-size:8.5pt;font-weight:400}
 .total{break-before:avoid}
 .total>*{border-bottom:1pt solid #12161c;font-size:11pt;font-weight:700}
-footer{margin-top:8mm}
+.caveat{margin-top:6mm;padding:2mm 3mm;border:1pt solid;font-weight:700}
+footer{margin-top:8mm;break-before:avoid}
 .lines p{flex:1;margin-top:16mm;padding-top:1.5mm;border-top:.5pt solid;font-size:8.5pt}
 `;
 
@@ -74,7 +76,7 @@ function renderTable({ headings, rows }: DocumentTable): Html {
 }
 
 export function renderDocument(document: SessionDocument): string {
-  const { title, reference, issuer, borrower, facts, tables, signatures } = document;
+  const { title, reference, issuer, borrower, facts, caveat, tables, signatures } = document;
   const footer =
     signatures &&
     html`<footer>
@@ -101,6 +103,7 @@ export function renderDocument(document: SessionDocument): string {
         ${facts.map(({ label, value }) => [html`<dt>${label}</dt>`, html`<dd>${value}</dd>`])}
       </dl>
     </section>
+    ${caveat && html`<p class="caveat">${caveat}</p>`}
     ${tables.filter(({ rows }) => rows.length > 0).map(renderTable)} ${footer}`;
   return htmlPage({ title: documentName(document), css, body });
 }

@@ -1,9 +1,9 @@
 /** The rent on units that stay out past their due date, for late fees and extension fees alike. */
 import { getRecord, type Catalogue } from '../data/catalogue';
 import { createdAt, type BorrowLine, type BorrowSession, type Movement } from '../records/registry';
-import { extraRent } from './bill';
+import { extraRent, type BillLine } from './bill';
 import { byAge, CORRECTION_MS, movementsOf, standing } from './entries';
-import { gather, sumOf } from './lists';
+import { gather, sumOf, unitsIn } from './lists';
 import { daysOn, rentalDays } from './periods';
 import { dueOf } from './sessions';
 
@@ -77,26 +77,40 @@ function leftOverdue(db: Catalogue, session: BorrowSession, leftAt: number): boo
  * An extension's fee is for what was still out, so it does not excuse what had come back late.
  * Units that left after the due date are billed the session's days too, so they have those first.
  */
-function rentPastDue(db: Catalogue, session: BorrowSession, trip: Trip, until: number): number {
+function daysPastDue(db: Catalogue, session: BorrowSession, trip: Trip, until: number): number {
   const { startAt, dueAt, timeZone } = session;
-  const { line, qty, leftAt, backAt } = trip;
+  const { leftAt, backAt } = trip;
   if (until <= dueAt) return 0;
   const days = rentalDays(startAt, dueAt, timeZone);
   const paidTo = leftOverdue(db, session, leftAt) ? daysOn(leftAt, days, timeZone) : 0;
   const due = Math.max(paidTo, dueOf(db, session, backAt));
-  return until > due ? extraRent(line, qty, rentalDays(due, until, timeZone)) : 0;
+  return until > due ? rentalDays(due, until, timeZone) : 0;
 }
 
-export function lateRent(db: Catalogue, session: BorrowSession, now: number): number {
+/** The working of the late fee: each line's late units, by how many days they were late. */
+export function lateLines(
+  db: Catalogue,
+  session: BorrowSession,
+  now: number,
+): (BillLine & { days: number })[] {
   const isPastDue = (at: number): boolean => at > session.dueAt;
-  if (!isPastDue(now) && !movementsOf(db, session.id).some(({ at }) => isPastDue(at))) return 0;
-  return sumOf(tripsOf(db, session.id), (trip) =>
-    rentPastDue(db, session, trip, trip.backAt ?? now),
-  );
+  if (!isPastDue(now) && !movementsOf(db, session.id).some(({ at }) => isPastDue(at))) return [];
+  const trips = tripsOf(db, session.id).map((trip) => ({
+    ...trip,
+    days: daysPastDue(db, session, trip, trip.backAt ?? now),
+  }));
+  return gather(trips, ({ line, days }) => `${line.id} ${days}`).flatMap((alike) => {
+    const [{ line, days }] = alike;
+    const qty = unitsIn(alike);
+    const amount = extraRent(line, qty, days);
+    return amount > 0 ? { line, qty, days, amount } : [];
+  });
 }
 
 /** What it costs to keep all that is still out until then. */
 export function rentToKeep(db: Catalogue, session: BorrowSession, until: number): number {
   const stillOut = tripsOf(db, session.id).filter(({ backAt }) => backAt === undefined);
-  return sumOf(stillOut, (trip) => rentPastDue(db, session, trip, until));
+  return sumOf(stillOut, (trip) =>
+    extraRent(trip.line, trip.qty, daysPastDue(db, session, trip, until)),
+  );
 }

@@ -10,7 +10,7 @@ import { byAge, chargesOf, movementsOf, reverse, standing } from './entries';
 import type { OnSession, SessionClosed } from './lifecycle';
 import { sumOf } from './lists';
 import type { NoAmount } from './money';
-import { lateRent } from './overtime';
+import { lateLines } from './overtime';
 import { isClosed } from './sessions';
 
 export interface Proposal {
@@ -57,7 +57,8 @@ export function proposalsFor(db: Catalogue, session: BorrowSession, now: number)
   if (!session.isRental) return [];
   const charges = chargesOf(db, session.id);
   const stands = new Set(standing(charges));
-  const late: Source = { id: session.id, kind: 'late', owed: lateRent(db, session, now), rate: 1 };
+  const lateRent = sumOf(lateLines(db, session, now), ({ amount }) => amount);
+  const late: Source = { id: session.id, kind: 'late', owed: lateRent, rate: 1 };
   const lateByHand = sumOf([...stands], ({ kind, sourceId, amount }) =>
     kind === 'late' && sourceId === null ? amount : 0,
   );

@@ -24,9 +24,10 @@ export function timelineOf(db: Catalogue, session: BorrowSession): Deed[] {
   const shown = all
     .filter((entry) => {
       const undo = undos.get(entry.id);
-      const isMoney = entry.type === 'charge' || entry.type === 'payment';
+      // A payment shows even on a plain loan, which another phone may have made of a rental.
+      const isVoid = entry.type === 'charge' && !session.isRental;
       const retyped = undo?.type === 'movement' && undo.retyped;
-      return entry.reverses === null && !retyped && (session.isRental || !isMoney);
+      return entry.reverses === null && !retyped && !isVoid;
     })
     .sort((a, b) => a.at - b.at || byAge(a, b));
 

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { getRecord, type Catalogue } from '@/core/data/catalogue';
 import { doubtOn } from '@/core/lending/attention';
+import { hasCreditDue } from '@/core/lending/proposals';
 import { recover } from '@/core/lending/takeBack';
 import type { Movement } from '@/core/records/registry';
 import { stillLost } from '@/core/stock/tally';
@@ -92,9 +93,14 @@ function RecoverSheet({
     if (!result.ok) return form.setError('qty', explain(result.failure));
     onClose();
     const item = getRecord(db, 'item', loss.itemId);
-    if (item && doubtOn(device.data().db, item))
-      return router.push(attentionHref({ itemId: item.id }));
-    announce(lossText.done(unitsOf(values.qty, title)), [result.value]);
+    const after = device.data().db;
+    if (item && doubtOn(after, item)) return router.push(attentionHref({ itemId: item.id }));
+    const session = getRecord(db, 'borrowSession', loss.sessionId);
+    const credit =
+      session &&
+      hasCreditDue(after, session, result.value.at) &&
+      lossText.creditDue(session.borrowerName);
+    announce(joinParts(lossText.done(unitsOf(values.qty, title)), credit), [result.value]);
   }
 
   return (

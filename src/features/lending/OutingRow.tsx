@@ -9,7 +9,7 @@ import { joinParts, statusNames } from '@/i18n/lending';
 import { Badge, Inline, Row } from '@/ui';
 import { sessionHref } from './links';
 import { StatusBadge } from './StatusBadge';
-import { describeCounts, describeHarm, describeOutstanding, keyDateOf } from './wording';
+import { describeCounts, describeHarmLeft, describeOutstanding, keyDateOf } from './wording';
 
 /** One item's part in a session: who has it, how many and until when. */
 export function OutingRow({
@@ -24,7 +24,7 @@ export function OutingRow({
   const meta = joinParts(
     keyDateOf(db, session, status),
     !count && describeCounts(db, line),
-    ...describeHarm(lineTally(db, line.id)),
+    ...describeHarmLeft(lineTally(db, line.id)),
   );
   return (
     <Row

@@ -7,6 +7,7 @@ import { cautionsFor } from '@/core/lending/scan';
 import { dueOf, statusOf, type SessionStatus } from '@/core/lending/sessions';
 import { formatMoney } from '@/core/numbers';
 import type { BorrowLine, BorrowSession, Item, RentalUnit } from '@/core/records/registry';
+import type { LineTally } from '@/core/stock/tally';
 import { countText, joinParts, outText, planText, sessionText } from '@/i18n/lending';
 import { priceText } from '@/i18n/lendingBill';
 import { scanText } from '@/i18n/lendingScan';
@@ -50,6 +51,16 @@ export function describeHarm(units: Record<'damaged' | 'broken' | 'missing', num
   return (['damaged', 'broken', 'missing'] as const)
     .filter((state) => units[state] > 0)
     .map((state) => countText[state](units[state]));
+}
+
+/** A line's harm as it stands now, with what has since been made good. */
+export function describeHarmLeft(tally: LineTally): string[] {
+  const { damaged, broken, missing, found, repaired } = tally;
+  const madeGood = (['found', 'repaired'] as const).filter((kind) => tally[kind] > 0);
+  return [
+    ...describeHarm({ damaged, broken: broken - repaired, missing: missing - found }),
+    ...madeGood.map((kind) => countText[kind](tally[kind])),
+  ];
 }
 
 export function describeRate(price: number | null, unit: RentalUnit | null): string {

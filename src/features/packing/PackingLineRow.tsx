@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { placeTrail } from '@/core/catalogue/places';
 import type { PackingLine } from '@/core/packing/rows';
 import { stockOf } from '@/core/stock/stock';
 import { ConditionBadge } from '@/features/items/ConditionBadge';
 import { Thumbnail } from '@/features/photos/Thumbnail';
-import { PlacePill } from '@/features/places/PlacePill';
+import { pathText } from '@/features/places/wording';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { itemText } from '@/i18n/items';
 import { packingRowText as text } from '@/i18n/packing';
@@ -18,11 +19,14 @@ interface Props extends PackingLine {
 
 export function PackingLineRow({ row, item, onTick, onEdit }: Props): ReactElement {
   const available = useCatalogueValue((db) => stockOf(db, item).available);
+  // In words that wrap, since a pill would cut off the shelf.
+  const place = useCatalogueValue((db) => pathText(placeTrail(db, item).slice(-2)));
   const short = !row.packed && available < row.qtyNeeded && text.onlyAvailable(available);
   const quantity = itemText.quantityPill(row.qtyNeeded);
   return (
     <CheckRow
       title={item.title}
+      meta={place}
       label={[item.title, text.needed(row.qtyNeeded), short].filter(Boolean).join(', ')}
       leading={<Thumbnail photoId={item.photoIds[0]} size={sizes.glyph} />}
       value={row.packed}
@@ -42,7 +46,6 @@ export function PackingLineRow({ row, item, onTick, onEdit }: Props): ReactEleme
       }
     >
       <Inline gap="xs" wrap>
-        <PlacePill placement={item} />
         {item.condition !== 'ok' && <ConditionBadge item={item} />}
         {short && <Badge tone="amber" label={short} />}
       </Inline>

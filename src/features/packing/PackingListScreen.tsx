@@ -39,6 +39,7 @@ export function PackingListScreen(): ReactElement {
   const { id, name } = list;
   const close = (): void => setSheet(undefined);
   const scan = (): void => router.push(`/packing/${id}/scan`);
+  const lend = (): void => router.push(`/session/new?listId=${id}`);
   const waysToAdd: Action[] = [
     { label: text.addByFilter, icon: 'tag-multiple-outline', onPress: () => setSheet('filter') },
     { label: text.addByHand, icon: 'format-list-checks', onPress: () => setSheet('items') },
@@ -73,7 +74,7 @@ export function PackingListScreen(): ReactElement {
           label: text.lend,
           icon: 'account-arrow-right-outline',
           disabled: lines.length === 0,
-          onPress: () => router.push(`/session/new?listId=${id}`),
+          onPress: lend,
         },
         { label: text.deleteList, icon: 'trash-can-outline', danger: true, onPress: remove },
       ]}
@@ -87,7 +88,11 @@ export function PackingListScreen(): ReactElement {
               grow
               onPress={() => setSheet('add')}
             />
-            <Button label={packingScanText.title} icon="line-scan" grow onPress={scan} />
+            {progress.packed < progress.total ? (
+              <Button label={packingScanText.title} icon="line-scan" grow onPress={scan} />
+            ) : (
+              <Button label={text.lendPacked} grow onPress={lend} />
+            )}
           </Inline>
         )
       }

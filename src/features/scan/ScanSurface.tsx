@@ -7,7 +7,7 @@ import { watchSightings } from '@/core/scan/sightings';
 import { codeText, scanText } from '@/i18n/scan';
 import { buzz } from '@/services/device/haptics';
 import { KeyboardScanner } from '@/services/scanner/KeyboardScanner';
-import { contentColumn, fixedColors, space } from '@/ui';
+import { contentColumn, fixedColors, space, useColors } from '@/ui';
 import { CameraHelp } from '../camera/CameraHelp';
 import { useCamera } from '../camera/useCamera';
 import { ScanBanner, type ScanFeedback } from './ScanBanner';
@@ -37,6 +37,7 @@ interface Props {
 /** The camera, typed entry and hardware scanners as one source of codes. It fills its parent. */
 export function ScanSurface({ hint, onCode, paused = false, children }: Props): ReactElement {
   const camera = useCamera();
+  const { page } = useColors();
   const focused = useIsFocused();
   // Kept while the screen is covered, so a label still in view is not scanned again on return.
   const [sightings] = useState(watchSightings);
@@ -86,8 +87,10 @@ export function ScanSurface({ hint, onCode, paused = false, children }: Props): 
         )}
         <CameraHelp camera={camera} need={scanText.need} compact={shared} />
         {last.feedback && (
-          <View style={styles.feedback}>
-            <ScanBanner key={last.serial} {...last.feedback} />
+          <View style={[styles.over, shared && !live && { top: 0, backgroundColor: page }]}>
+            <View style={styles.feedback}>
+              <ScanBanner key={last.serial} {...last.feedback} />
+            </View>
           </View>
         )}
       </View>
@@ -104,6 +107,7 @@ const styles = StyleSheet.create({
   strip: { flex: 2, maxHeight: 300 },
   help: { maxHeight: '50%' },
   dark: { backgroundColor: fixedColors.black },
+  over: { position: 'absolute', left: 0, right: 0, bottom: 0, justifyContent: 'center' },
   feedback: { ...contentColumn, paddingHorizontal: space.lg, paddingBottom: space.sm },
   below: { flex: 3 },
 });

@@ -42,9 +42,9 @@ export function Viewfinder({ hint, paused, sightings, onCode, onBroken }: Props)
 }
 
 const styles = StyleSheet.create({
-  centred: { alignItems: 'center', justifyContent: 'center' },
+  centred: { alignItems: 'center', justifyContent: 'center', paddingTop: space.xxl },
   target: {
-    height: '50%',
+    height: '60%',
     maxHeight: 240,
     aspectRatio: 1,
     borderWidth: 3,

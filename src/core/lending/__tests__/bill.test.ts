@@ -3,6 +3,7 @@ import { unwrap } from '@/testing/crew';
 import { editOn } from '@/testing/items';
 import { wallTime } from '@/testing/lending';
 import { allFlags } from '../attention';
+import { billOrQuoteOf } from '../bill';
 import { movementsOf } from '../entries';
 import { extend, proposedDue, proposedFee } from '../extend';
 import { lend, lendPlanned } from '../lend';
@@ -265,4 +266,15 @@ test('a late charge added by hand is not proposed again', () => {
   ana.must(acceptProposals, { sessionId, proposals: proposed() });
   ana.must(addCharge, { sessionId, kind: 'late', amount: 20_00 });
   expect(proposed()).toEqual([]);
+});
+
+test('a booking is quoted at what its bill comes to once it is lent', () => {
+  const { ana, chair, start } = openDepot();
+  const { session, sessionId } = start({ isRental: true, taxRate: 8875, planned: [[chair, 10]] });
+  ana.must(addCharge, { sessionId, kind: 'discount', amount: 35_00 });
+  ana.must(addPayment, { sessionId, kind: 'payment', amount: 50_00 });
+  const figures = { total: 108_88, balance: 58_88 };
+  expect(billOrQuoteOf(ana.db, session)).toMatchObject({ isQuote: true, ...figures });
+  ana.must(lendPlanned, { sessionId });
+  expect(billOrQuoteOf(ana.db, session)).toMatchObject({ isQuote: false, ...figures });
 });

@@ -1,10 +1,23 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Catalogue } from '@/core/data/catalogue';
 import { sessionsIn, type Flag } from '@/core/lending/attention';
 import { settleFlag } from '@/core/lending/remedies';
 import { attentionText as text } from '@/i18n/lendingHistory';
-import { Button, Card, Chip, Chips, Column, IconTile, Inline, Text, useToast } from '@/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  Chips,
+  Column,
+  IconTile,
+  Inline,
+  space,
+  Text,
+  useColors,
+  useToast,
+} from '@/ui';
 import { sessionHref } from '../links';
 import { useLedger } from '../useLedger';
 import { describeFlag } from './describeFlag';
@@ -13,6 +26,7 @@ export function FlagCard({ db, flag }: { db: Catalogue; flag: Flag }): ReactElem
   const router = useRouter();
   const toast = useToast();
   const { attempt } = useLedger();
+  const { outline } = useColors();
   const wording = describeFlag(db, flag);
   return (
     <Card>
@@ -24,7 +38,7 @@ export function FlagCard({ db, flag }: { db: Catalogue; flag: Flag }): ReactElem
       </Inline>
       <Text>{wording.message}</Text>
       {wording.evidence.map(({ fact, detail }, index) => (
-        <Column key={index} gap="none">
+        <Column key={index} gap="none" style={[styles.evidence, { borderColor: outline }]}>
           <Text variant="metaStrong">{fact}</Text>
           {detail ? <Text variant="meta">{detail}</Text> : null}
         </Column>
@@ -65,3 +79,5 @@ export function FlagCard({ db, flag }: { db: Catalogue; flag: Flag }): ReactElem
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ evidence: { borderLeftWidth: 3, paddingLeft: space.md } });

@@ -8,19 +8,21 @@ interface Props {
   detail?: string;
   value: string;
   total?: boolean;
+  /** The value waits for a decision. */
+  proposed?: boolean;
   onPress?(): void;
 }
 
 /** A line of a bill. Only totals are bold, so that the eye finds them. */
-export function AmountRow({ label, detail, value, total, onPress }: Props): ReactElement {
+export function AmountRow({ label, detail, value, total, proposed, onPress }: Props): ReactElement {
   const { inset } = useColors();
   const content = (
     <>
-      <Column gap="none" grow>
+      <Column gap="none" style={styles.wording}>
         <Text variant={total ? 'strong' : 'body'}>{label}</Text>
         {detail ? <Text variant="meta">{detail}</Text> : null}
       </Column>
-      <Text variant={total ? 'heading' : 'body'} tabular>
+      <Text variant={total ? 'heading' : 'body'} color={proposed ? 'accent' : 'ink'} tabular>
         {value}
       </Text>
     </>
@@ -42,10 +44,15 @@ export function AmountRow({ label, detail, value, total, onPress }: Props): Reac
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.lg,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.lg,
     minHeight: sizes.target,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  // A value that would leave it less than this drops to a line of its own.
+  wording: { flexGrow: 1, flexBasis: '55%' },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { undoEntries } from '@/core/lending/undo';
+import { outlivesClosing, undoEntries } from '@/core/lending/undo';
 import { formatMoney } from '@/core/numbers';
 import { billText as text } from '@/i18n/lendingBill';
 import { historyText } from '@/i18n/lendingHistory';
@@ -43,7 +43,8 @@ export function BillGroup({
 
   function renderRow(row: BillRow): ReactElement {
     const { source, amount, ...wording } = row;
-    const changeable = source && (status !== 'closed' || source.type === 'payment');
+    const changeable =
+      source && (status !== 'closed' || (source.type !== 'borrowLine' && outlivesClosing(source)));
     return (
       <AmountRow
         key={source?.id ?? row.label}

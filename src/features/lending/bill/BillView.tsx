@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { billOf } from '@/core/lending/bill';
+import { billOrQuoteOf } from '@/core/lending/bill';
 import { billText as text } from '@/i18n/lendingBill';
 import { Button, Card, Scroll } from '@/ui';
 import { AttentionNotice } from '../attention/AttentionNotice';
@@ -16,7 +16,9 @@ import { Totals } from './Totals';
 
 export function BillView(): ReactElement {
   const { db, session, status } = useSession();
-  const bill = billOf(db, session);
+  const bill = billOrQuoteOf(db, session);
+  const rentNote = bill.lines.length > 0 ? text.rentNote : text.noRentNote;
+  const [title, note] = bill.isQuote ? [text.quote, text.quoteNote] : [text.rent, rentNote];
   return (
     <Scroll>
       <AttentionNotice db={db} sessionId={session.id} />
@@ -24,14 +26,14 @@ export function BillView(): ReactElement {
         <Totals />
       </Card>
       <Proposals />
-      <BillGroup title={text.planned} note={text.plannedNote} rows={plannedRows(db, bill)} />
       <BillGroup
-        title={text.rent}
-        note={status === 'closed' ? undefined : text.rentNote}
+        title={title}
+        note={status === 'closed' ? undefined : note}
         rows={rentRows(db, session, bill)}
       />
       <BillGroup title={text.charges} rows={balanceRows(db, session, bill)} />
       <DepositCard bill={bill} />
+      <BillGroup title={text.planned} note={text.plannedNote} rows={plannedRows(db, bill)} />
       <DocumentRows kind="statement" />
     </Scroll>
   );

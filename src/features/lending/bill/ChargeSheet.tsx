@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { billOf } from '@/core/lending/bill';
+import { billOrQuoteOf } from '@/core/lending/bill';
 import { addCharge } from '@/core/lending/money';
 import { formatMoney } from '@/core/numbers';
 import { billText as text, chargeNames, proposalText } from '@/i18n/lendingBill';
@@ -14,13 +14,14 @@ const DISCOUNT_PERCENTS = [5, 10, 15, 20];
 const options = KINDS.map((value) => ({ value, label: chargeNames[value] }));
 
 export function ChargeSheet(): ReactElement {
-  const { db, session, sessionId } = useSession();
+  const { db, session, sessionId, now } = useSession();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('other');
   const { form, save } = useSumForm(null, (run, sum) =>
     run(addCharge, { sessionId, kind, ...sum }),
   );
-  const { rentalTotal, plannedRent } = billOf(db, session);
-  const rent = rentalTotal || plannedRent;
+  const { rentalTotal, plannedRent } = billOrQuoteOf(db, session);
+  // Once a session has started, the rest of its plan may never go out.
+  const rent = rentalTotal + (session.startAt > now ? plannedRent : 0);
   const discount = kind === 'discount' && {
     hint: text.discountHint(formatMoney(rent)),
     offers: DISCOUNT_PERCENTS.map((percent) => ({

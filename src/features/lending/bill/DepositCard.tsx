@@ -10,7 +10,11 @@ import { useLedger } from '../useLedger';
 import { AmountRow } from './AmountRow';
 import { PaymentSheet } from './PaymentSheet';
 
-export function DepositCard({ bill: { deposit, balance } }: { bill: Bill }): ReactElement | null {
+export function DepositCard({
+  bill: { deposit, balance, isQuote },
+}: {
+  bill: Bill;
+}): ReactElement | null {
   const { db, session, sessionId, status, openSheet } = useSession();
   const { attempt, announce } = useLedger();
 
@@ -25,14 +29,14 @@ export function DepositCard({ bill: { deposit, balance } }: { bill: Bill }): Rea
     return <Button label={text.take} icon="safe" variant="text" onPress={take} />;
   }
   return (
-    <Group title={text.title}>
+    <Group title={text.title} note={deposit.held > 0 ? text.note : undefined}>
       {(['taken', 'applied', 'refunded'] as const)
         .filter((part) => deposit[part] > 0 && deposit.held < deposit.taken)
         .map((part) => (
           <AmountRow key={part} label={text[part]} value={formatMoney(deposit[part])} />
         ))}
       <AmountRow label={text.held} value={formatMoney(deposit.held)} total />
-      {deposit.held > 0 && balance > 0 && (
+      {deposit.held > 0 && balance > 0 && !isQuote && (
         <Button label={text.apply} variant="text" onPress={() => release(applyDeposit)} />
       )}
       {deposit.held > 0 && (

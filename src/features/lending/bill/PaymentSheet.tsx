@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { billOf } from '@/core/lending/bill';
+import { billOrQuoteOf } from '@/core/lending/bill';
 import { addPayment } from '@/core/lending/money';
 import { formatMoney } from '@/core/numbers';
 import { billText as text, paymentNames } from '@/i18n/lendingBill';
@@ -19,7 +19,7 @@ export function PaymentSheet({ kind: initial = 'payment' }: { kind?: Kind }): Re
   const { form, save } = useSumForm(null, (run, sum) =>
     run(addPayment, { sessionId, kind, ...sum }),
   );
-  const { balance } = billOf(db, session);
+  const { balance } = billOrQuoteOf(db, session);
   const amount = { payment: balance, refund: -balance, deposit: 0 }[kind];
   return (
     <FormSheet

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
+import { effectOf } from '@/core/lending/bill';
+import { sumOf } from '@/core/lending/lists';
 import { acceptProposals, canAccept, proposalsFor, type Proposal } from '@/core/lending/proposals';
 import { formatMoney } from '@/core/numbers';
+import { joinParts } from '@/i18n/lending';
 import { chargeNames, proposalText as text } from '@/i18n/lendingBill';
-import { Group, Text } from '@/ui';
+import { Button, Group, Row, Text } from '@/ui';
 import { useSession } from '../SessionScope';
 import { FormSheet } from '../sheets/FormSheet';
 import { useLedger } from '../useLedger';
 import { AmountRow } from './AmountRow';
+import { LateWorking } from './LateWorking';
 import { describeReason } from './rows';
 import { SumFields, useSumForm } from './sumForm';
 
@@ -23,19 +27,16 @@ export function Proposals(): ReactElement | null {
     if (result.ok) announce(text.accepted(priced.length), result.value);
   }
 
-  const label = priced.length < proposals.length ? text.acceptPriced : text.acceptAll;
+  const sum = sumOf(priced, ({ kind, amount }) => effectOf({ kind, amount: amount ?? 0 }));
   return (
-    <Group
-      title={text.title}
-      note={open.length < proposals.length ? text.closedNote : text.note}
-      action={priced.length > 0 ? { label, onPress: acceptPriced } : undefined}
-    >
+    <Group title={text.title} note={open.length < proposals.length ? text.closedNote : text.note}>
       {proposals.map((proposal) => (
         <AmountRow
           key={proposal.id}
           label={chargeNames[proposal.kind]}
           detail={describeReason(db, proposal)}
-          value={proposal.amount === null ? text.noAmount : formatMoney(proposal.amount)}
+          value={describeAmount(proposal)}
+          proposed={open.includes(proposal)}
           onPress={
             open.includes(proposal)
               ? () => openSheet(<ProposalSheet proposal={proposal} />)
@@ -43,7 +44,35 @@ export function Proposals(): ReactElement | null {
           }
         />
       ))}
+      {priced.length > 0 && (
+        <Button
+          label={(sum < 0 ? text.creditSum : text.addSum)(formatMoney(Math.abs(sum)))}
+          variant="text"
+          onPress={acceptPriced}
+        />
+      )}
     </Group>
+  );
+}
+
+function describeAmount({ kind, amount }: Proposal): string {
+  return amount === null ? text.noAmount : formatMoney(effectOf({ kind, amount }));
+}
+
+/** Says, away from the bill, that something waits on it. */
+export function ProposalsNotice({ onPress }: { onPress(): void }): ReactElement | null {
+  const { db, session, now } = useSession();
+  const waiting = proposalsFor(db, session, now).filter((one) => canAccept(db, session.id, one));
+  if (waiting.length === 0) return null;
+  const names = new Set(waiting.map(({ kind }) => chargeNames[kind]));
+  return (
+    <Row
+      title={text.waiting(waiting.length)}
+      meta={joinParts(...names)}
+      icon="receipt-text-outline"
+      tone="amber"
+      onPress={onPress}
+    />
   );
 }
 
@@ -61,6 +90,7 @@ function ProposalSheet({ proposal }: { proposal: Proposal }): ReactElement {
     >
       <Text>{describeReason(db, proposal)}</Text>
       <SumFields form={form} onSubmit={save} />
+      {proposal.kind === 'late' && <LateWorking proposed={proposal.covers} />}
     </FormSheet>
   );
 }

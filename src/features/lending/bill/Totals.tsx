@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
-import { billOf } from '@/core/lending/bill';
+import { billOrQuoteOf } from '@/core/lending/bill';
 import { formatMoney } from '@/core/numbers';
-import { billText as text } from '@/i18n/lendingBill';
 import { Column, Inline, Text } from '@/ui';
 import { useSession } from '../SessionScope';
+import { totalNames } from './rows';
 
 /** The figures that people ask for first. */
 export function Totals(): ReactElement {
   const { db, session } = useSession();
-  const { rentalTotal, plannedRent, balance } = billOf(db, session);
-  const onlyPlanned = rentalTotal === 0 && plannedRent > 0;
-  const figures = [
-    onlyPlanned
-      ? { label: text.plannedRent, amount: plannedRent }
-      : { label: text.rentalTotal, amount: rentalTotal },
-    { label: text.balance, amount: balance },
-  ];
+  const bill = billOrQuoteOf(db, session);
+  const figures = (['rentalTotal', 'balance'] as const).map((figure) => ({
+    label: totalNames(bill)[figure],
+    amount: bill[figure],
+  }));
   return (
     <Inline wrap gap="lg" justify="space-between">
       {figures.map(({ label, amount }) => (
@@ -28,7 +25,7 @@ export function Totals(): ReactElement {
         >
           <Text variant="meta">{label}</Text>
           <Inline gap="xs" align="baseline">
-            <Text variant="title" tabular>
+            <Text variant="title" tabular maxFontSizeMultiplier={1.3}>
               {formatMoney(amount)}
             </Text>
             <Text variant="meta">{session.currency}</Text>

@@ -56,10 +56,15 @@ function lineRows(db: Catalogue, { lines, days }: Bill): BillRow[] {
   }));
 }
 
-/** A quote for what has not gone out yet. */
+/** A quote's totals have other names, since nothing is owed yet. */
+export function totalNames({ isQuote }: Bill): typeof text.totals {
+  return isQuote ? text.quoteTotals : text.totals;
+}
+
+/** The rest of a plan that has partly gone out. */
 export function plannedRows(db: Catalogue, bill: Bill): BillRow[] {
   const rows = lineRows(db, { ...bill, lines: bill.planned });
-  const sum = { label: text.plannedRent, amount: bill.plannedRent, total: true };
+  const sum = { label: text.quoteTotals.rentalTotal, amount: bill.plannedRent, total: true };
   return rows.length > 0 ? [...rows, sum] : [];
 }
 
@@ -74,12 +79,13 @@ export function rentRows(db: Catalogue, { timeZone }: BorrowSession, bill: Bill)
   return [
     ...lineRows(db, bill),
     ...extensions,
-    { label: text.rentalTotal, amount: bill.rentalTotal, total: true },
+    { label: totalNames(bill).rentalTotal, amount: bill.rentalTotal, total: true },
   ];
 }
 
 /** From below the rental total down to the balance. */
 export function balanceRows(db: Catalogue, session: BorrowSession, bill: Bill): BillRow[] {
+  const names = totalNames(bill);
   const charges = bill.charges.map((source): BillRow => {
     const named = source.kind === 'other' && source.note;
     return {
@@ -93,7 +99,7 @@ export function balanceRows(db: Catalogue, session: BorrowSession, bill: Bill): 
     const detail = text.taxOn(formatMoney(bill.subtotal));
     charges.push({ label: text.tax(plainTaxRate(session.taxRate)), detail, amount: bill.tax });
   }
-  if (charges.length > 0) charges.push({ label: text.total, amount: bill.total, total: true });
+  if (charges.length > 0) charges.push({ label: names.total, amount: bill.total, total: true });
 
   const payments = bill.payments.map((source): BillRow => ({
     label: paymentNames[source.kind],
@@ -108,6 +114,6 @@ export function balanceRows(db: Catalogue, session: BorrowSession, bill: Bill): 
   return [
     ...charges,
     ...payments,
-    { label: text.balance, detail, amount: bill.balance, total: true },
+    { label: names.balance, detail, amount: bill.balance, total: true },
   ];
 }

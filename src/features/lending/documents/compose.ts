@@ -2,8 +2,9 @@
 import { settingsOf } from '@/core/catalogue/organisation';
 import { getRecord } from '@/core/data/catalogue';
 import { formatInstant } from '@/core/dates';
-import { billOf, depositOf } from '@/core/lending/bill';
+import { billOrQuoteOf, depositOf } from '@/core/lending/bill';
 import type { DocumentTable, SessionDocument } from '@/core/lending/document';
+import { sessionFlags } from '@/core/lending/flags';
 import { countsOf, linesOf, totalsOf, type LineCounts } from '@/core/lending/lines';
 import { gather } from '@/core/lending/lists';
 import { referenceOf } from '@/core/lending/overview';
@@ -15,7 +16,7 @@ import { formatCount } from '@/i18n/common';
 import { joinParts, statusNames, termsText } from '@/i18n/lending';
 import { billText } from '@/i18n/lendingBill';
 import { documentText as text } from '@/i18n/lendingDocuments';
-import { balanceRows, plannedRows, rentRows, type BillRow } from '../bill/rows';
+import { balanceRows, plannedRows, rentRows, totalNames, type BillRow } from '../bill/rows';
 import type { SessionView } from '../SessionScope';
 import { describeHarm, describeRate, titleOf } from '../wording';
 
@@ -41,6 +42,7 @@ function letterhead({ db, session, now }: SessionView): Omit<SessionDocument, 't
     issuer: { name, details: businessDetails },
     borrower: { label: termsText.borrower, name: borrowerName, details: contactNote },
     facts,
+    caveat: sessionFlags(db, session).length > 0 ? text.provisional : undefined,
   };
 }
 
@@ -114,16 +116,20 @@ function statement(view: SessionView): SessionDocument {
   if (!session.isRental) return { ...head, tables: [countsTable(view)] };
 
   const { id, currency } = session;
-  const bill = billOf(db, session);
+  const bill = billOrQuoteOf(db, session);
   const rows = [...rentRows(db, session, bill), ...balanceRows(db, session, bill)];
   const tables = [
-    amountsTable(billText.planned, currency, plannedRows(db, bill)),
     amountsTable(text.description, currency, rows),
+    amountsTable(billText.planned, currency, plannedRows(db, bill)),
   ];
   const { stillOut, qtyOut } = totalsOf(db, id);
   if (stillOut < qtyOut) tables.push(countsTable(view));
-  const balance = { label: billText.balance, value: `${formatMoney(bill.balance)} ${currency}` };
-  return { ...head, facts: [...head.facts, balance], tables };
+  const balance = {
+    label: totalNames(bill).balance,
+    value: `${formatMoney(bill.balance)} ${currency}`,
+  };
+  const title = bill.isQuote ? text.titles.quote : head.title;
+  return { ...head, title, facts: [...head.facts, balance], tables };
 }
 
 export const compose = { handOver, statement };

@@ -1,3 +1,4 @@
+import { billOrQuoteOf } from '@/core/lending/bill';
 import { documentName, renderDocument } from '@/core/lending/document';
 import { documentText as text } from '@/i18n/lendingDocuments';
 import { deviceLocale } from '@/services/device/locale';
@@ -11,8 +12,10 @@ const MARGIN_MM = 16;
 export function useDocumentActions(...kinds: DocumentKind[]): Action[] {
   const view = useSession();
   const toast = useToast();
+  const isQuote = view.session.isRental && billOrQuoteOf(view.db, view.session).isQuote;
 
   return kinds.flatMap((kind) => {
+    const name = kind === 'statement' && isQuote ? 'quote' : kind;
     const sendTo = (output: typeof printHtml) => (): void => {
       const document = compose[kind](view);
       output({
@@ -23,12 +26,12 @@ export function useDocumentActions(...kinds: DocumentKind[]): Action[] {
       }).catch(() => toast(text.failed, { error: true }));
     };
     const print: Action = {
-      label: text.print[kind],
+      label: text.print[name],
       icon: 'printer-outline',
       onPress: sendTo(printHtml),
     };
     const share: Action = {
-      label: text.share[kind],
+      label: text.share[name],
       icon: 'share-variant-outline',
       onPress: sendTo(sharePdf),
     };

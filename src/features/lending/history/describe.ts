@@ -35,23 +35,40 @@ function describeAlike(db: Catalogue, session: BorrowSession, alike: Group<Entry
   }
 }
 
+function sumUp(first: Entry, entries: readonly Entry[]): string {
+  if (first.type === 'movement') {
+    return (first.kind === 'lend' ? text.lentMany : text.checkedInMany)(unitsIn(entries));
+  }
+  const wordings = {
+    extension: sessionText.extended,
+    charge: proposalText.accepted,
+    payment: text.paidMany,
+  };
+  return wordings[first.type](entries.length);
+}
+
 /** What one tap recorded: a title and, if that has to sum up, the parts. */
 export function describeEntries(
   db: Catalogue,
   session: BorrowSession,
   entries: readonly Entry[],
 ): { title: string; parts: string[] } {
-  const parts = gather(entries, (entry) =>
+  const groups = gather(entries, (entry) =>
     entry.type === 'movement' ? entry.lineId + entry.kind : entry.id,
-  ).map((alike) => describeAlike(db, session, alike));
+  );
   const [first] = entries;
-  if (parts.length < 2) return { title: parts.join(), parts: [] };
-  if (first?.type !== 'movement') {
-    const sumUp = first?.type === 'extension' ? sessionText.extended : proposalText.accepted;
-    return { title: sumUp(parts.length), parts: firstFew(parts) };
+  if (!first || groups.length < 2) {
+    return { title: groups.map((alike) => describeAlike(db, session, alike)).join(), parts: [] };
   }
-  const sumUp = first.kind === 'lend' ? text.lentMany : text.checkedInMany;
-  return { title: sumUp(unitsIn(entries)), parts: firstFew(parts) };
+  const parts = groups.map((alike) => {
+    const [entry] = alike;
+    if (entry.type !== 'movement') return describeAlike(db, session, alike);
+    const units = unitsOf(unitsIn(alike), titleOf(db, entry));
+    return entry.kind === 'lend' || entry.kind === 'return'
+      ? units
+      : proposalText.harm(units, entry.kind);
+  });
+  return { title: sumUp(first, entries), parts: firstFew(parts) };
 }
 
 export function whoAndWhen(

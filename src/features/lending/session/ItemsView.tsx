@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { getRecord, type Catalogue } from '@/core/data/catalogue';
 import { clashesOf } from '@/core/lending/availability';
 import { lossesOn } from '@/core/lending/itemHistory';
-import { linesOf } from '@/core/lending/lines';
+import { countsOf, linesOf } from '@/core/lending/lines';
 import { gather } from '@/core/lending/lists';
 import type { BorrowLine } from '@/core/records/registry';
 import { RefusalNotice } from '@/features/sync/RefusalNotice';
 import { sessionText as text } from '@/i18n/lending';
 import { Chip, Chips, Empty, List, SectionHeading, type Action } from '@/ui';
 import { AttentionNotice } from '../attention/AttentionNotice';
+import { ProposalsNotice } from '../bill/Proposals';
 import { ClashNotice } from '../ClashNotice';
 import { DocumentRows } from '../documents/DocumentRows';
 import { Losses } from '../Losses';
@@ -20,9 +21,14 @@ import { useSessionActions } from './useSessionActions';
 
 type Listed = BorrowLine | { type: 'heading'; id: string; title: string };
 
-/** What went out in a box or kit stays together, under its name. */
+/** What went out in a box or kit stays together, under its name. Finished lines come last. */
 function underHeadings(db: Catalogue, lines: readonly BorrowLine[]): Listed[] {
-  const groups = gather(lines, ({ containerId }) => containerId);
+  const isDone = (line: BorrowLine): number => {
+    const { stillOut, toLend } = countsOf(db, line);
+    return Number(stillOut + toLend === 0);
+  };
+  const sorted = [...lines].sort((a, b) => isDone(a) - isDone(b));
+  const groups = gather(sorted, ({ containerId }) => containerId);
   return groups.flatMap((group): Listed[] => {
     const kit = getRecord(db, 'container', group[0].containerId);
     if (!kit && groups.length === 1) return group;
@@ -33,7 +39,7 @@ function underHeadings(db: Catalogue, lines: readonly BorrowLine[]): Listed[] {
   });
 }
 
-export function ItemsView(): ReactElement {
+export function ItemsView({ onShowBill }: { onShowBill(): void }): ReactElement {
   const { db, session, sessionId, now, status } = useSession();
   const lines = linesOf(db, sessionId);
   const clashes = clashesOf(db, { session, now });
@@ -55,6 +61,7 @@ export function ItemsView(): ReactElement {
           <RefusalNotice recordId={sessionId} />
           <AttentionNotice db={db} sessionId={sessionId} />
           <Summary />
+          <ProposalsNotice onPress={onShowBill} />
           <ClashNotice clashes={clashes} />
           {status !== 'closed' && <Shortcuts />}
         </>

@@ -11,7 +11,7 @@ import { PriceSheet } from '../bill/PriceSheet';
 import { useMoves } from '../scan/useMoves';
 import { useSession } from '../SessionScope';
 import { PlanSheet } from '../sheets/PlanSheet';
-import { describeCounts, describeHarm, describeOutstanding } from '../wording';
+import { describeCounts, describeHarmLeft, describeOutstanding } from '../wording';
 
 const text = sessionText.line;
 
@@ -25,7 +25,7 @@ export function LineRow({ line, short }: { line: BorrowLine; short: number }): R
   const counts = countsOf(db, line);
   const outstanding = describeOutstanding(counts, status);
   const meta = describeCounts(db, line);
-  const warnings = describeHarm(lineTally(db, line.id));
+  const warnings = describeHarmLeft(lineTally(db, line.id));
   if (counts.excess > 0) warnings.push(countText.excess(counts.excess));
   if (short > 0) warnings.push(countText.short(short));
 

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { proposalsFor } from '@/core/lending/proposals';
 import { Screen } from '@/features/shell/Screen';
 import { sessionText as text } from '@/i18n/lending';
 import { Segments } from '@/ui';
@@ -25,7 +24,7 @@ export function SessionScreen({ id }: { id: string }): ReactElement {
 
 function Session(): ReactElement {
   const router = useRouter();
-  const { db, session, now, status } = useSession();
+  const { session, status } = useSession();
   const actions = useSessionActions();
   const [chosen, setChosen] = useState<keyof typeof views>('items');
   const offered = viewNames.filter((name) => name !== 'bill' || session.isRental);
@@ -42,18 +41,14 @@ function Session(): ReactElement {
       toolbar={
         <Segments
           label={text.views.label}
-          options={offered.map((value) => ({
-            value,
-            label: text.views[value],
-            count: value === 'bill' ? proposalsFor(db, session, now).length : 0,
-          }))}
+          options={offered.map((value) => ({ value, label: text.views[value] }))}
           value={view}
           onChange={(next) => setChosen(next)}
         />
       }
       footer={view === 'bill' ? <BillButtons /> : <NextSteps />}
     >
-      <Body />
+      <Body onShowBill={() => setChosen('bill')} />
     </Screen>
   );
 }

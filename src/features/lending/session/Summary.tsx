@@ -1,30 +1,36 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatInstant } from '@/core/dates';
 import { extensionsOf, standing } from '@/core/lending/entries';
 import { dueOf } from '@/core/lending/sessions';
 import { outText, sessionText as text } from '@/i18n/lending';
-import { Badge, Button, Card, Column, Inline, ProgressBar, Text } from '@/ui';
+import { Badge, Button, Card, Column, Inline, ProgressBar, Text, useIsWide } from '@/ui';
 import { Totals } from '../bill/Totals';
 import { useSession } from '../SessionScope';
 import { StatusBadge } from '../StatusBadge';
+import { keyDateOf } from '../wording';
 import { useSessionActions } from './useSessionActions';
+
+/** About what a phone's header has room for. */
+const HEADER_NAME_LENGTH = 24;
 
 export function Summary(): ReactElement {
   const { db, session, status } = useSession();
   const { totals, extend } = useSessionActions();
-  const { startAt, timeZone, contactNote, isRental } = session;
+  const { borrowerName, startAt, timeZone, contactNote, isRental } = session;
   const extensions = standing(extensionsOf(db, session.id)).length;
   const resolved = totals.qtyOut - totals.stillOut;
   const due = outText.due(formatInstant(dueOf(db, session), timeZone));
-  const start = formatInstant(startAt, timeZone);
-  const [main, other] =
-    status === 'upcoming' ? [outText.starts(start), due] : [due, text.from(start)];
+  const from = text.from(formatInstant(startAt, timeZone));
+  const otherDates = { upcoming: due, open: from, overdue: from, closed: `${from}\n${due}` };
+  const nameIsCut = !useIsWide() && borrowerName.length > HEADER_NAME_LENGTH;
   const progress =
     totals.excess > 0 ? text.excess(totals.excess) : text.progress(totals.stillOut, totals.qtyOut);
   return (
     <Card>
-      <Inline>
-        <Inline wrap gap="xs" grow>
+      {nameIsCut && <Text variant="strong">{borrowerName}</Text>}
+      <Inline wrap justify="space-between">
+        <Inline wrap gap="xs" style={styles.badges}>
           <StatusBadge status={status} />
           <Badge label={text.kind(isRental)} />
           {extensions > 0 && <Badge label={text.extended(extensions)} />}
@@ -33,9 +39,9 @@ export function Summary(): ReactElement {
       </Inline>
       <Column gap="xs">
         <Text variant="heading" color={status === 'overdue' ? 'red' : 'ink'}>
-          {main}
+          {keyDateOf(db, session, status)}
         </Text>
-        <Text variant="meta">{other}</Text>
+        <Text variant="meta">{otherDates[status]}</Text>
       </Column>
       {contactNote !== '' && <Text selectable>{contactNote}</Text>}
       {totals.qtyOut > 0 && (
@@ -48,3 +54,5 @@ export function Summary(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ badges: { flexGrow: 1, flexBasis: '55%' } });

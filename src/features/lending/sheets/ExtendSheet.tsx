@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { formatInstant } from '@/core/dates';
 import { clashesOf } from '@/core/lending/availability';
+import { billOf } from '@/core/lending/bill';
 import { extend, proposedDue, proposedFee } from '@/core/lending/extend';
 import { daysOn, dueOn, rentalDays } from '@/core/lending/periods';
 import { dueOf } from '@/core/lending/sessions';
@@ -9,7 +10,17 @@ import * as field from '@/core/records/fields';
 import { useRun } from '@/hooks/useWorkspace';
 import { extendText as text } from '@/i18n/lending';
 import { billText } from '@/i18n/lendingBill';
-import { Chip, Chips, Column, DateTimeField, MoneyField, rules, TextField, useForm } from '@/ui';
+import {
+  Chip,
+  Chips,
+  Column,
+  DateTimeField,
+  MoneyField,
+  Notice,
+  rules,
+  TextField,
+  useForm,
+} from '@/ui';
 import { ClashNotice } from '../ClashNotice';
 import { explain } from '../failures';
 import { useSession } from '../SessionScope';
@@ -88,6 +99,9 @@ export function ExtendSheet(): ReactElement {
           }}
           onSubmit={save}
         />
+      )}
+      {billOf(db, session).charges.some(({ kind, covers }) => kind === 'late' && covers > 0) && (
+        <Notice message={text.lateFeeCharged} />
       )}
       <TextField label={billText.note} {...form.field('note')} onSubmit={save} />
     </FormSheet>

@@ -52,7 +52,7 @@ export const billText = {
   paymentPlaceholder: 'Cash, transfer, a reference',
   percent: (percent: number): string => `${percent}%`,
   discountHint: (rent: string): string => `An amount, or a share of the rent of ${rent}.`,
-  wholeBalance: (amount: string): string => `All ${amount}`,
+  wholeBalance: (amount: string): string => `In full: ${amount}`,
   depositHint: 'A deposit is held apart until you apply or refund it.',
   bookkeeping: 'This only keeps the books. No money is moved.',
 };
@@ -63,7 +63,7 @@ export const depositText = {
   applied: 'Applied',
   refunded: 'Refunded',
   held: 'Held',
-  note: 'It is no part of the balance. Apply it to pay the bill, or refund it to the borrower.',
+  note: 'It is kept apart from the balance until it is applied to the bill, or refunded.',
   take: 'Take a deposit',
   apply: 'Apply deposit',
   refund: 'Refund deposit',

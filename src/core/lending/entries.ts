@@ -16,9 +16,16 @@ const bySession = ({ sessionId }: { sessionId: string }): string => sessionId;
 
 export const movementsOf = groupBy('movement', bySession);
 export const extensionsOf = groupBy('extension', bySession);
-export const chargesOf = groupBy('charge', bySession);
+const chargesMade = groupBy('charge', bySession);
 export const paymentsOf = groupBy('payment', bySession);
 export const dismissalsOf = groupBy('dismissal', bySession);
+
+export function chargesOf(db: Catalogue, sessionId: string): readonly Charge[] {
+  const made = chargesMade(db, sessionId);
+  if (made.length < 2) return made;
+  const voided = new Set(made.map(({ supersedes }) => supersedes));
+  return made.filter(({ id }) => !voided.has(id));
+}
 
 export function entriesOf(db: Catalogue, sessionId: string): Entry[] {
   return [movementsOf, extensionsOf, chargesOf, paymentsOf].flatMap<Entry>((ledger) =>

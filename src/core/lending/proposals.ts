@@ -4,7 +4,7 @@ import type { Tx } from '../data/transaction';
 import { derivedId } from '../ids';
 import type { BorrowSession, Charge, Movement } from '../records/registry';
 import { fail, ok, type Result } from '../result';
-import { isLoss, stillLost } from '../stock/tally';
+import { isLoss, sessionTally, stillLost } from '../stock/tally';
 import { effectOf } from './bill';
 import { byAge, chargesOf, movementsOf, reverse, standing } from './entries';
 import type { OnSession, SessionClosed } from './lifecycle';
@@ -19,6 +19,7 @@ export interface Proposal {
   kind: 'late' | 'damage' | 'loss' | 'credit';
   sourceId: string;
   covers: number;
+  supersedes?: string;
   /** Null when there is nothing to go by, and a person has to name it. */
   amount: number | null;
 }
@@ -70,7 +71,11 @@ export function proposalsFor(db: Catalogue, session: BorrowSession, now: number)
     const open = owed - covered;
     const covers = kind === 'late' && open > 0 ? Math.max(0, open - lateByHand) : open;
     if (covers === 0) return [];
-    const target = { id: nextChargeId(id, made), sourceId: id, covers };
+    const next = nextChargeId(id, made);
+    // A late fee agreed with everything back beats one from a phone that thought it was still running.
+    const isFinal = kind === 'late' && sessionTally(db, session.id).out === 0;
+    const ids = isFinal ? { id: derivedId('final', next), supersedes: next } : { id: next };
+    const target = { ...ids, sourceId: id, covers };
     if (covers > 0) return [{ ...target, kind, amount: rate === null ? null : covers * rate }];
     const amount = Math.round((sumOf(inForce, effectOf) * -covers) / covered);
     return amount > 0 ? [{ ...target, kind: 'credit', amount }] : [];

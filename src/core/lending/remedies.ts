@@ -1,16 +1,17 @@
 /** What each answer to a flag writes. Two phones that give the same answer write the same records. */
 import type { Tx } from '../data/transaction';
 import { derivedId } from '../ids';
-import type { BorrowLine, Movement } from '../records/registry';
+import type { BorrowLine, BorrowSession, Movement } from '../records/registry';
 import { ok, type Result } from '../result';
 import { countStock, stockOf } from '../stock/stock';
 import { stillLost } from '../stock/tally';
 import { allFlags, newestOf, type OverLent } from './attention';
 import type { Duplicate } from './duplicates';
 import { byAge, type Entry } from './entries';
+import { reopenSession } from './lifecycle';
 import { countsOf, move, movementsOn } from './lines';
 import { acceptLoad, type Overload } from './overloads';
-import { moveCharges } from './proposals';
+import { moveCharges, proposalsFor } from './proposals';
 import { recover } from './takeBack';
 import { retract } from './undo';
 
@@ -77,6 +78,11 @@ function settleOverload(tx: Tx, { line, lends, by }: Overload, verdict: Verdict)
   acceptLoad(tx, line.id);
 }
 
+/** A closed session that a flag opened would close again, and hide what is now to be charged. */
+function keepOpenToBill(tx: Tx, session: BorrowSession): void {
+  if (proposalsFor(tx.db, session, tx.now).length > 0) reopenSession(tx, { sessionId: session.id });
+}
+
 function ownAllThatIsOut(tx: Tx, { item, qty, holdings }: OverLent): void {
   countStock(tx, item.id, qty);
   for (const { line } of holdings) acceptLoad(tx, line.id);
@@ -114,5 +120,6 @@ export function settleFlag(
     const { quantity } = stockOf(tx.db, flag.item);
     countStock(tx, flag.item.id, verdict === 'mistake' ? quantity : quantity + flag.by);
   }
+  if (flag && 'session' in flag) keepOpenToBill(tx, flag.session);
   return ok();
 }

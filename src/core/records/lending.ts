@@ -79,6 +79,8 @@ export const charge = defineRecord(
     sourceId: field.optional(field.id),
     /** How much of its source it settles, whatever was charged: units, or late rent. */
     covers: z.int().default(0),
+    /** A charge that another phone may have made on less knowledge, and that this one voids. */
+    supersedes: field.optional(field.id),
   },
   { appendOnly: true },
 );

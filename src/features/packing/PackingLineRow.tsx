@@ -9,7 +9,7 @@ import { pathText } from '@/features/places/wording';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { itemText } from '@/i18n/items';
 import { packingRowText as text } from '@/i18n/packing';
-import { Badge, Button, CheckRow, Inline, sizes, space } from '@/ui';
+import { Badge, Button, CheckRow, sizes, space, Text } from '@/ui';
 
 interface Props extends PackingLine {
   onTick(packed: boolean): void;
@@ -20,7 +20,9 @@ interface Props extends PackingLine {
 export function PackingLineRow({ row, item, onTick, onEdit }: Props): ReactElement {
   const available = useCatalogueValue((db) => stockOf(db, item).available);
   // In words that wrap, since a pill would cut off the shelf.
-  const place = useCatalogueValue((db) => pathText(placeTrail(db, item).slice(-2)));
+  const place = useCatalogueValue((db) =>
+    pathText(placeTrail(db, item).slice(item.containerId ? -3 : -2)),
+  );
   const short = !row.packed && available < row.qtyNeeded && text.onlyAvailable(available);
   const quantity = itemText.quantityPill(row.qtyNeeded);
   return (
@@ -45,10 +47,12 @@ export function PackingLineRow({ row, item, onTick, onEdit }: Props): ReactEleme
         )
       }
     >
-      <Inline gap="xs" wrap>
-        {item.condition !== 'ok' && <ConditionBadge item={item} />}
-        {short && <Badge tone="amber" label={short} />}
-      </Inline>
+      {short && (
+        <Text variant="metaStrong" color="amber">
+          {short}
+        </Text>
+      )}
+      {item.condition !== 'ok' && <ConditionBadge item={item} />}
     </CheckRow>
   );
 }

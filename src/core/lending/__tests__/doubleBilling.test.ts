@@ -11,6 +11,7 @@ import { addPayment, setPrice } from '../money';
 import { sessionSections } from '../overview';
 import { daysOn, rentalDays } from '../periods';
 import { acceptProposals, proposalsFor } from '../proposals';
+import { isClosed } from '../sessions';
 import { recover, returnAll, takeBack } from '../takeBack';
 import { undoEntries } from '../undo';
 import { billOn, openDepot, refusal, rentChairs, settleOnBoth } from './depot';
@@ -183,3 +184,48 @@ describe('charged units that are found', () => {
     expect(ana.run(undoEntries, { entries: charges })).toEqual(refusal('alreadyCredited'));
   });
 });
+
+test.each([
+  ['before', '2026-11-03 09:00'],
+  ['after', '2026-11-07 09:00'],
+])(
+  'the late fee agreed at the return holds over one that the office added %s it',
+  (order, when) => {
+    const { crew, ana, ben, session, sessionId } = rentChairs(10);
+    const acceptOn = (phone) =>
+      phone.must(acceptProposals, {
+        sessionId,
+        proposals: proposalsFor(phone.db, session, crew.now),
+      });
+    function atTheOffice() {
+      crew.now = wallTime(when);
+      acceptOn(ana);
+    }
+    if (order === 'before') atTheOffice();
+    crew.now = wallTime('2026-11-05 09:00');
+    ben.must(returnAll, { sessionId });
+    acceptOn(ben);
+    ben.must(addPayment, { sessionId, kind: 'payment', amount: 270_00 });
+    ben.must(closeSession, { sessionId });
+    if (order === 'after') atTheOffice();
+    crew.syncAll();
+    expect(billOn(ana, session).balance).toBe(0);
+    expect(proposalsFor(ana.db, session, crew.now)).toEqual([]);
+  },
+);
+
+test.each([
+  [{ ok: 8, broken: 2 }, false],
+  [{ ok: 8 }, true],
+])(
+  'a closed rental that a late report reopens closes again only with nothing to bill (%j)',
+  (units, closed) => {
+    const depot = rentChairs(10);
+    const { ana, ben, sessionId, chairs } = depot;
+    ana.must(returnAll, { sessionId });
+    ana.must(closeSession, { sessionId });
+    ben.must(takeBack, { ...chairs, units });
+    settleOnBoth(depot, { kind: 'overReturned' }, 'mistake');
+    expect(isClosed(ana.db, sessionId)).toBe(closed);
+  },
+);

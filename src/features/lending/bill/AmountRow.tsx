@@ -18,7 +18,7 @@ export function AmountRow({ label, detail, value, total, proposed, onPress }: Pr
   const { inset } = useColors();
   const content = (
     <>
-      <Column gap="none" style={styles.wording}>
+      <Column gap="none" style={[styles.wording, !total && styles.roomy]}>
         <Text variant={total ? 'strong' : 'body'}>{label}</Text>
         {detail ? <Text variant="meta">{detail}</Text> : null}
       </Column>
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  // A value that would leave it less than this drops to a line of its own.
-  wording: { flexGrow: 1, flexBasis: '55%' },
+  wording: { flexGrow: 1, flexShrink: 1 },
+  // A value that would leave the wording less than this drops to a line of its own.
+  roomy: { flexBasis: '55%' },
 });

@@ -26,6 +26,10 @@
         display: flex;
         flex: 1;
       }
+      /* A field of notes grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /*
        * The navigator takes a covered screen out of the layout. Its list would then measure each row
        * as zero high and draw thousands of them, so the screen keeps its size and is only hidden.

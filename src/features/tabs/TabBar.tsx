@@ -9,7 +9,7 @@ import { AppMark } from '@/features/shell/AppMark';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { receiptText } from '@/i18n/receipts';
 import { tabText } from '@/i18n/shell';
-import { Inline, space, Text, useColors, useIsWide } from '@/ui';
+import { Inline, space, Text, textGrowth, useColors, useIsWide } from '@/ui';
 import { TabButton, type Tab } from './TabButton';
 
 const RAIL_WIDTH = 232;
@@ -57,7 +57,7 @@ export function TabBar({ current, onPick }: Props): ReactElement {
       {wide && (
         <Inline gap="md" style={styles.brand}>
           <AppMark size={space.xxl} />
-          <Text variant="strong" numberOfLines={2} grow>
+          <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={textGrowth.bar} grow>
             {organisation}
           </Text>
         </Inline>

@@ -7,6 +7,7 @@ import {
   sizes,
   space,
   Text,
+  textGrowth,
   Touchable,
   useColors,
   useIsWide,
@@ -54,7 +55,7 @@ export function TabButton({ tab: { name, icons, badge }, selected, onPress }: Pr
         variant={wide ? 'strong' : 'badge'}
         color={ink}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={textGrowth.bar}
         grow={wide}
       >
         {title}

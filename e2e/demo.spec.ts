@@ -1,16 +1,8 @@
-import { join } from 'node:path';
-import { demo, seedDemo } from '../scripts/demo/seed';
+import { demo } from '../scripts/demo/seed';
 import { signInByCode } from './support/account';
+import { test } from './support/demo';
 import { button, itemRow } from './support/items';
-import { test as base, expect } from './support/test';
-
-const test = base.extend({
-  serverSettings: async ({ folder }, provide) => {
-    const DATA_DIR = join(folder, 'demo');
-    await seedDemo(DATA_DIR);
-    await provide({ DATA_DIR });
-  },
-});
+import { expect } from './support/test';
 
 test('the demo opens a stocked warehouse with work under way', async ({ server, openDevice }) => {
   const { page } = await openDevice();

@@ -7,6 +7,7 @@ export const LOOPBACK = '127.0.0.1';
 export interface Server {
   url: string;
   dataDir: string;
+  request(path: string, init?: RequestInit): Promise<Response>;
   /** Waits for a sign-in code on the server's console that has not been read yet. */
   codeFor(email: string): Promise<string>;
   /** Starts it again after `stop`, on the same port and data. */
@@ -25,6 +26,7 @@ export async function startServer(
   return {
     url,
     dataDir,
+    request: running.request,
     codeFor: (email) => running.codeFor(email),
     async start() {
       running = await spawnServer({ ...env, PORT: new URL(url).port });

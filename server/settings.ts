@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import * as field from '@/core/records/fields';
 
+const number = z.coerce.number('Must be a number');
 const path = z.string().transform((given) => resolve(given));
 
 const addressesOrDomains = z
@@ -16,7 +17,7 @@ const addressesOrDomains = z
 /** The descriptions are what `--help` prints. */
 export const settingsSchema = z
   .object({
-    PORT: z.coerce.number().int().min(0).max(65_535).default(8080).describe('Default 8080'),
+    PORT: number.int().min(0).max(65_535).default(8080).describe('Default 8080'),
     HOST: z.string().default('127.0.0.1').describe('Default 127.0.0.1; 0.0.0.0 lets others in'),
     DATA_DIR: path.prefault('data').describe('Holds the database and files; default ./data'),
     DATABASE_URL: z
@@ -37,15 +38,13 @@ export const settingsSchema = z
     FOUNDERS: addressesOrDomains
       .optional()
       .describe('The addresses and domains that may create organisations; default anyone'),
-    FILES_GB: z.coerce
-      .number()
+    FILES_GB: number
       .positive()
       .default(100)
       .describe('Room for the photos and manuals of each organisation; default 100'),
     TLS_CERT: path.optional().describe('A PEM certificate chain, to serve HTTPS'),
     TLS_KEY: path.optional().describe('Its PEM private key'),
-    TRUSTED_PROXIES: z.coerce
-      .number()
+    TRUSTED_PROXIES: number
       .int()
       .min(0)
       .default(0)

@@ -16,9 +16,12 @@ export const system: Pick<Services, 'now' | 'random'> = {
 
 export const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 
+export const DATABASE_FILE = 'catalogue.db';
+export const MEDIA_FOLDER = 'media';
+
 /** A data folder and a backup are laid out alike. */
 export function layoutOf(folder: string): { database: string; media: string } {
-  return { database: join(folder, 'catalogue.db'), media: join(folder, 'media') };
+  return { database: join(folder, DATABASE_FILE), media: join(folder, MEDIA_FOLDER) };
 }
 
 export async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings): Promise<Database> {

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { founder, newItem, recruit, signIn } from '@/testing/apiCaller';
 import { databaseKinds } from '@/testing/scratchData';
@@ -29,7 +29,7 @@ describe.each(databaseKinds)('a backup of %s', (kind) => {
     void runCommand(['backup', folder], data).then((ended) => (backup = ended));
     while (!backup) await ada.push(...times(3, () => newItem()));
     expect(backup).toEqual({ exitCode: 0, output: `Backed up to ${folder}\n` });
-    expect(readdirSync(folder).sort()).toEqual(['catalogue.db', 'media']);
+    expect(readdirSync(folder).sort()).toEqual(['SHA256SUMS', 'catalogue.db', 'media']);
 
     const newData = await emptyData(newKind);
     await restore(readSettings(newData), folder, { replace: false });
@@ -83,6 +83,21 @@ describe.each(databaseKinds)('a backup of %s', (kind) => {
     expect(await bo.records()).toMatchObject([{ name: 'Stages' }, { role: 'admin' }]);
   });
 
+  it('names its damaged and missing files, and leaves the good copies of them alone', async () => {
+    const contents = ['cut', 'gone'].map((name) => Buffer.concat([PDF, Buffer.from(name)]));
+    const sent = await Promise.all(contents.map((bytes) => ada.call('POST /media', upload(bytes))));
+    await backUp(readSettings(data), folder);
+    const [cut, gone] = sent.map(({ id }) => `media/full/${ada.orgId}/${id}`);
+    writeFileSync(join(folder, cut), '%PDF');
+    rmSync(join(folder, gone));
+
+    const { exitCode, output } = await runCommand(['restore', folder, '--replace'], data);
+    expect(exitCode).toBe(1);
+    for (const part of ['Restored.', cut, gone]) expect(output).toContain(part);
+    const again = await signIn(server, 'ada@example.com');
+    expect(await Promise.all(sent.map(({ url }) => bytesOf(again.request(url))))).toEqual(contents);
+  });
+
   it('overwrites nothing by mistake', async () => {
     const [settings, file] = [readSettings(data), join(folder, 'catalogue.db')];
     const replaceFrom = (from) => restore(settings, from, { replace: true });
@@ -95,7 +110,8 @@ describe.each(databaseKinds)('a backup of %s', (kind) => {
     await expect(restore(settings, folder, { replace: false })).rejects.toThrow('Add --replace');
     await expect(replaceFrom(data.DATA_DIR)).rejects.toThrow('not a backup');
     const whole = readFileSync(file);
-    for (const damaged of ['', 'Not a database', whole.subarray(0, whole.length / 2)]) {
+    const altered = Buffer.from(whole.toString('latin1').replace('Marquee', 'Marquis'), 'latin1');
+    for (const damaged of ['', altered, 'Not a database', whole.subarray(0, whole.length / 2)]) {
       writeFileSync(file, damaged);
       await expect(replaceFrom(folder)).rejects.toThrow(file);
     }

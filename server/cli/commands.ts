@@ -1,10 +1,9 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { version } from '../../package.json';
-import { backUp, restore } from '../backup/folder';
+import { backUp, restore, type Restored } from '../backup/folder';
 import { startServer } from '../listen';
 import { readSettings, type Environment } from '../settings';
-import type { Seat } from '../team/seats';
 import { help, UsageError } from './help';
 
 const options = {
@@ -55,7 +54,7 @@ async function serve(env: Environment): Promise<void> {
   await server.stop();
 }
 
-function reportRestore(seats: Seat[]): void {
+function reportRestore({ seats, damaged }: Restored): void {
   console.log('Restored. Everyone must sign in again; their devices then send what they hold.');
   console.log('Check these members: anyone removed since the backup has access again.');
   seats.forEach(({ orgId, orgName, email, role, status }, index) => {
@@ -63,4 +62,9 @@ function reportRestore(seats: Seat[]): void {
     if (orgId !== seats[index - 1]?.orgId) console.log(`\n${orgName.replace(/\p{Cc}/gu, ' ')}`);
     console.log(`  ${email} (${status === 'invited' ? `invited as ${role}` : role})`);
   });
+  if (damaged.length === 0) return;
+  throw new Error(
+    `\nLeft out, being damaged or missing in the backup:\n  ${damaged.join('\n  ')}\n` +
+      'All else is restored. Devices that hold these files will send them again.',
+  );
 }

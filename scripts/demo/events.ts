@@ -14,7 +14,7 @@ import { addPackingRows, setPacked } from '@/core/packing/rows';
 import type { BorrowSession } from '@/core/records/registry';
 import type { Stock } from './stock';
 
-export interface Desk {
+interface Desk {
   run<Input, Value, Failure>(command: Command<Input, Value, Failure>, input: Input): Value;
   db(): Catalogue;
   /** An hour of a day, which is counted from today. */

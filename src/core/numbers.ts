@@ -20,7 +20,7 @@ export function decimalMarkOf(digits: string): DecimalMark | null {
 }
 
 /** Reads a number as people type it, as a whole count of its smallest unit. */
-export function parseScaled(
+function parseScaled(
   text: string,
   { decimals, most, mark }: { decimals: number; most: number; mark?: DecimalMark },
 ): ParsedNumber {

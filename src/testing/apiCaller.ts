@@ -25,7 +25,7 @@ export interface Caller {
   records(type?: RecordType): Promise<CompactRecord[]>;
 }
 
-export type Teammate = Caller & { orgId: string; memberId: string; userId: string };
+type Teammate = Caller & { orgId: string; memberId: string; userId: string };
 
 export function callerOf(server: Pick<Reachable, 'request'>, token?: string): Caller {
   const bearer = token ? { Authorization: `Bearer ${token}` } : undefined;

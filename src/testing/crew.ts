@@ -20,7 +20,7 @@ export interface Phone {
   sync(): void;
 }
 
-export interface Crew {
+interface Crew {
   /** Shared by all phones. It moves on by a millisecond with each command. */
   now: number;
   /** Every change sent so far. */

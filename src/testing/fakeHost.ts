@@ -6,7 +6,7 @@ import type { FileStore } from '@/services/files/types';
 import { memoryStorage } from './memoryStorage';
 
 /** Hands a request to a server in this process, such as a Hono app's `request`. */
-export type Transport = (url: string, init: RequestInit) => Response | Promise<Response>;
+type Transport = (url: string, init: RequestInit) => Response | Promise<Response>;
 
 /** A phone in memory. What it stores outlives the app, so a test can restart one on it. */
 export interface FakeHost extends Host {

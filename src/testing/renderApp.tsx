@@ -24,7 +24,7 @@ interface Options {
   seed?(team: Team): Promise<unknown>;
 }
 
-export interface RenderedApp {
+interface RenderedApp {
   server: StandIn;
   team: Team;
   host: FakeHost;

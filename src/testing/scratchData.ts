@@ -13,7 +13,7 @@ export const databaseKinds: DatabaseKind[] = TEST_DATABASE_URL
   ? ['SQLite', 'PostgreSQL']
   : ['SQLite'];
 
-export interface ScratchData {
+interface ScratchData {
   settings: { DATA_DIR: string; DATABASE_URL?: string };
   remove(): Promise<void>;
 }

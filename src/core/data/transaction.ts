@@ -17,7 +17,7 @@ import { validateWrite, type WriteFailure } from '../sync/validate';
 import { getRecord, putRecords, type Catalogue } from './catalogue';
 
 /** Who is acting, and when. */
-export interface Actor {
+interface Actor {
   readonly now: number;
   readonly userId: string;
   readonly deviceId: string;

@@ -2,7 +2,7 @@ import type { Catalogue } from '../data/catalogue';
 import type { Condition, Item } from '../records/registry';
 import { lostSinceOk } from '../stock/losses';
 
-export interface Fault {
+interface Fault {
   condition: Condition;
   /** How many units were lost this way, or 0 when the state was set by hand. */
   units: number;

@@ -9,13 +9,13 @@ import { fail, ok, type Result } from '../result';
 import { itemTally } from '../stock/tally';
 import { livePlacement } from './placement';
 
-export interface InUse {
+interface InUse {
   kind: 'itemInUse';
   item: Item;
   borrowers: string[];
 }
 
-export interface Restored {
+interface Restored {
   /** Items whose code had been given to something else. */
   lostCode: Item[];
   /** Items whose place had been deleted. */

@@ -11,13 +11,13 @@ import { livePlacement } from './placement';
 import { awaitsQuantity } from './quantityRule';
 import { tagsOf } from './taxonomy';
 
-export interface FormFailure {
+interface FormFailure {
   kind: 'badForm';
   problems: FormProblems;
 }
 
 /** An item and its form, as they were when the editor opened. */
-export interface Opened {
+interface Opened {
   item: Item;
   form: ItemForm;
 }

@@ -7,7 +7,7 @@ import { fail, ok, type Result } from '../result';
 import { checkName, type NameFailure } from '../storage/names';
 import { nameKey, sortByText } from '../text/fold';
 
-export type NamedFailure = NameFailure | { kind: 'nameTaken' };
+type NamedFailure = NameFailure | { kind: 'nameTaken' };
 type Target = Pick<Named, 'type' | 'id'>;
 
 const itemIndexes = {

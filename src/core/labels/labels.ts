@@ -41,7 +41,7 @@ function locationsUnder(db: Catalogue, parent: Place | null): Coded[] {
   );
 }
 
-export type LabelGroup = CodedType | 'uncoded';
+type LabelGroup = CodedType | 'uncoded';
 
 /** Locations come in walking order, and the rest by name. */
 export function labelGroup(db: Catalogue, group: LabelGroup): Coded[] {

@@ -13,7 +13,7 @@ export interface SheetLayout {
 }
 
 export const labelSizes = ['small', 'medium', 'large'] as const;
-export type LabelSize = (typeof labelSizes)[number];
+type LabelSize = (typeof labelSizes)[number];
 
 // prettier-ignore
 export const sheetLayouts: Record<Paper, Record<LabelSize, SheetLayout>> = {

@@ -10,7 +10,7 @@ import { qrSpan, qrSvg } from './qr';
 /** Phones do not read finer print than this from an office printer. */
 const FINEST_MODULE_MM = 0.3;
 
-export interface Sheets {
+interface Sheets {
   title: string;
   labels: readonly Label[];
   layout: SheetLayout;

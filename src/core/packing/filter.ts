@@ -5,7 +5,7 @@ import type { Result } from '../result';
 import { stockOf } from '../stock/stock';
 import { addPackingRows, rowsOfList } from './rows';
 
-export type PackingFilter = PackingList['filter'];
+type PackingFilter = PackingList['filter'];
 
 /** Items not yet on the list that are in any of the categories or carry any of the tags. */
 export function unlistedMatches(db: Catalogue, listId: string, filter: PackingFilter): Item[] {

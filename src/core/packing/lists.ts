@@ -7,7 +7,7 @@ import { fail, ok, type Result } from '../result';
 import { checkName, type NameFailure } from '../storage/names';
 import { tidy } from '../text/fold';
 
-export type ListFailure = NameFailure | { kind: 'labelTooLong' } | { kind: 'notFound' };
+type ListFailure = NameFailure | { kind: 'labelTooLong' } | { kind: 'notFound' };
 
 /** Makes a list, or with `base`, edits the one that the form showed. */
 export function savePackingList(

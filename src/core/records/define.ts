@@ -15,7 +15,7 @@ export type RecordBase<Type extends string = string> = {
   readonly updatedBy: string | null;
 };
 
-export interface RecordRules<Field extends string = string> {
+interface RecordRules<Field extends string = string> {
   /** Fields that merge as one. In an exclusive pair, writing one alone clears the other. */
   pairs?: readonly { fields: readonly [Field, Field]; exclusive?: boolean }[];
   /** Arrays that merge element by element. Elements are ids, or objects with an `id`. */

@@ -57,7 +57,7 @@ const HEADINGS = {
 export type Target = keyof typeof HEADINGS;
 export const targets = Object.keys(HEADINGS) as Target[];
 
-export interface Meaning {
+interface Meaning {
   target: Target;
   /** Of two columns for one field, the lower rank is read first. */
   rank: number;

@@ -13,7 +13,7 @@ export interface ItemTally {
   readonly broken: number;
 }
 
-export interface SessionTally {
+interface SessionTally {
   readonly out: number;
   /** How many times something was lent. It never falls, not even on an undo. */
   readonly lends: number;

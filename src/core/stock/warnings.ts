@@ -4,7 +4,7 @@ import { addDays, calendarDate, type CalendarDate } from '../dates';
 import type { Item } from '../records/registry';
 import { stockOf } from './stock';
 
-export interface ExpiryWindow {
+interface ExpiryWindow {
   today: CalendarDate;
   warnUntil: CalendarDate;
 }

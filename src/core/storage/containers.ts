@@ -7,7 +7,7 @@ import { checkName, type NameFailure } from './names';
 
 export type ContainerFailure =
   NameFailure | CodeFailure | { kind: 'placeGone' } | { kind: 'notFound' };
-export type ContainerDraft = DraftOf<'container'>;
+type ContainerDraft = DraftOf<'container'>;
 
 type Outcome = Result<Container, ContainerFailure>;
 

@@ -18,7 +18,7 @@ export type LocationFailure =
   | { kind: 'wrongParent' }
   | { kind: 'nameTaken'; holder: Location };
 
-export interface LocationDraft {
+interface LocationDraft {
   name: string;
   kind: LocationKind;
   parentId?: string | null;

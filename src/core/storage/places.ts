@@ -11,8 +11,7 @@ import { isLocationKind, type PlaceKind } from './hierarchy';
 import { addLocation, moveLocation, renameLocation, type LocationFailure } from './locations';
 
 export type PlaceRef = Pick<Place, 'type' | 'id'>;
-export type DeleteFailure =
-  { kind: 'forbidden' } | { kind: 'notEmpty'; place: Place; holds: PlaceCounts };
+type DeleteFailure = { kind: 'forbidden' } | { kind: 'notEmpty'; place: Place; holds: PlaceCounts };
 export type PlaceFailure = LocationFailure | ContainerFailure;
 
 type Outcome = Result<Place, PlaceFailure>;

@@ -15,7 +15,7 @@ export interface PushSource extends RecordSource {
   remembered(changeIds: string[]): Promise<ChangeResult[]>;
 }
 
-export interface Push {
+interface Push {
   changes: readonly { changeId: string }[];
   actor: { userId: string; orgId: string; role: Role };
   /** The newest stamp that the organisation has accepted. */
@@ -25,7 +25,7 @@ export interface Push {
   restoredAt: number;
 }
 
-export interface Accepted {
+interface Accepted {
   results: ChangeResult[];
   /** To be stored, each under a new sequence number. */
   written: AnyRecord[];

@@ -3,7 +3,7 @@ import { getRow } from '@/core/data/table';
 import type { Note } from '@/core/guides/manuals';
 import { useStoreSelector, useWorkspace } from '@/hooks/useWorkspace';
 
-export type Manual =
+type Manual =
   | ({ state: 'note' } & Note)
   | { state: 'here'; fileName: string; path: string }
   | { state: 'onServer' | 'notUploaded'; fileName: string };

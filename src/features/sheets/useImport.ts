@@ -21,7 +21,7 @@ import { nextFrame } from './nextFrame';
 
 export type Finished = Imported & { fileName: string };
 
-export type Stage =
+type Stage =
   | { kind: 'start' | 'reading' }
   | { kind: 'unreadable'; fileName: string; message: string }
   | { kind: 'review'; fileName: string; tables: [Table, ...Table[]] }

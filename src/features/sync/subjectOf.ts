@@ -3,7 +3,7 @@ import { getRecord, type Catalogue } from '@/core/data/catalogue';
 import type { Change } from '@/core/sync/change';
 import { recordNames } from '@/i18n/sync';
 
-export interface Subject {
+interface Subject {
   name: string;
   href?: Href;
 }

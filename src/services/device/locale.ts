@@ -11,7 +11,7 @@ const NATIONAL_CURRENCIES =
     ' ',
   );
 
-export interface DeviceLocale {
+interface DeviceLocale {
   languageTag: string;
   timeZone: string;
   currency: string;

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { readBytes } from '../files/read';
 
-export interface PickedDocument {
+interface PickedDocument {
   fileName: string;
   mimeType: string;
   uri: string;

@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { readBase64, readText } from '../files/read';
 
-export interface LoadedPdf {
+interface LoadedPdf {
   html: string;
   base64: string;
 }

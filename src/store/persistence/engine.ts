@@ -5,7 +5,7 @@ import { replayQueue } from '../sync/rebase';
 import { BATCH_KEYS, decode, EMPTY_ENTRY, encode } from './entries';
 
 /** A redux-persist storage engine that writes only the pages that changed. */
-export interface Engine {
+interface Engine {
   getItem(): Promise<{ data: DeviceData }>;
   setItem(key: string, state: { data: DeviceData }): Promise<void>;
   removeItem(): Promise<void>;

@@ -13,7 +13,7 @@ interface LoopEvents {
   onSignedOut(): void;
 }
 
-export interface SyncLoop {
+interface SyncLoop {
   /** Also renews the long poll, whose connection dies unnoticed when the network changes. */
   syncNow(): Promise<void>;
   stop(): void;

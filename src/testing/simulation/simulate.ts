@@ -7,7 +7,7 @@ const EVENTS = 200;
 /** One round to send everything, one to receive it, and one for a reply that was already on its way. */
 const CLOSING_ROUNDS = 3;
 
-export interface Report {
+interface Report {
   /** Empty when all is well. */
   faults: string[];
   happened: string[];

@@ -10,7 +10,7 @@ import {
 import { proposalText } from '@/i18n/itemEditor';
 import { useToast, type Form } from '@/ui';
 
-export interface SuggestionReview {
+interface SuggestionReview {
   /** The highlighted fields. The form cannot be saved while there are any. */
   pending: SuggestedField[];
   offer(suggestion: Suggestion): void;

@@ -61,7 +61,18 @@ module.exports = [
           { object: 'Map', property: 'groupBy' },
           { object: 'Array', property: 'fromAsync' },
           { object: 'crypto' },
+          { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
         ].map((missing) => ({ ...missing, message: 'Hermes lacks it.' })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          '[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]',
+          '[object.callee.property.name="matchAll"]',
+        ].map((iterator) => ({
+          selector: `MemberExpression${iterator}[property.name!="next"]`,
+          message: 'Hermes lacks the iterator helpers. Spread it into an array first.',
+        })),
       ],
     },
   },

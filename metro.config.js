@@ -9,4 +9,9 @@ const config = getDefaultConfig(__dirname);
 // The web app serves its own barcode decoder.
 config.resolver.assetExts.push('wasm');
 
+// A module is run when it is first used, so a start pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

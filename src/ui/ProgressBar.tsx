@@ -1,15 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Stretching } from './motion/views';
 import { radii, space, useColors } from './theme';
 
 /** `value` runs from 0 to 1. The bar turns green when it is full. */
 export function ProgressBar({ label, value }: { label: string; value: number }): ReactElement {
   const colors = useColors();
   const percent = Math.min(100, Math.max(0, value * 100 || 0));
-  const shown = useSharedValue(percent);
-  useEffect(() => shown.set(withTiming(percent)), [percent, shown]);
-  const width = useAnimatedStyle(() => ({ width: `${shown.get()}%` }));
   const backgroundColor = percent === 100 ? colors.green : colors.accent;
   return (
     <View
@@ -21,7 +18,7 @@ export function ProgressBar({ label, value }: { label: string; value: number }):
       aria-valuenow={Math.round(percent)}
       style={[styles.bar, { backgroundColor: colors.outline }]}
     >
-      <Animated.View style={[styles.bar, { backgroundColor }, width]} />
+      <Stretching percent={percent} style={[styles.bar, { backgroundColor }]} />
     </View>
   );
 }

@@ -9,9 +9,11 @@ const KEY = 'sign-in';
 const secrets = createAsyncStorage('secrets');
 
 // Only the working tab may switch versions. Offline the attempt fails, and the last version stays.
-tabLock.subscribe(() => {
+function installOnceHeld(): void {
   if (!__DEV__ && tabLock.getState() === 'held') startServiceWorker().catch(() => undefined);
-});
+}
+installOnceHeld();
+tabLock.subscribe(installOnceHeld);
 
 export const host: Host = {
   ...sharedHost,

@@ -1,9 +1,9 @@
-import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlatRows, useCardSurface } from '../Card';
 import { AboveKeyboard } from '../keyboard';
+import { Entering } from '../motion/views';
 import { space, useColors } from '../theme';
 import { Layer } from './Layer';
 
@@ -31,9 +31,6 @@ export function Overlay({
   const { scrim } = useColors();
   const insets = useSafeAreaInsets();
   const surface = useCardSurface();
-  const offset = useSharedValue<number>(space.xxl);
-  useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);
-  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const docked = !centred && [styles.docked, { paddingBottom: insets.bottom }];
 
   return (
@@ -47,14 +44,15 @@ export function Overlay({
         <View
           style={[styles.stage, centred && styles.centred, { paddingTop: insets.top + space.xl }]}
         >
-          <Animated.View
+          <Entering
+            entrance="rise"
             onAccessibilityEscape={onClose}
-            style={[surface, styles.panel, { maxWidth }, docked, tall && styles.tall, rise]}
+            style={[surface, styles.panel, { maxWidth }, docked, tall && styles.tall]}
           >
             <OverlayDepth value={use(OverlayDepth) + 1}>
               <FlatRows value={false}>{children}</FlatRows>
             </OverlayDepth>
-          </Animated.View>
+          </Entering>
         </View>
       </AboveKeyboard>
     </Layer>

@@ -4,9 +4,15 @@ import { html, type Html } from '../text/html';
 /** The white border that readers need, in modules. */
 const QUIET = 3;
 
-// Any mask gives a valid code, and trying all eight is most of the work on a large sheet.
+/** These fit the smallest code as they stand, as the app's own codes do. */
+const SHORT_AND_PLAIN = /^[A-Z\d-]{1,20}$/;
+
+// Trying all eight masks, and every way to split the text, is most of the work on a large sheet.
 const encode = (content: string): ReturnType<typeof create>['modules'] =>
-  create(content, { errorCorrectionLevel: 'M', maskPattern: 0 }).modules;
+  create(SHORT_AND_PLAIN.test(content) ? [{ data: content, mode: 'alphanumeric' }] : content, {
+    errorCorrectionLevel: 'M',
+    maskPattern: 0,
+  }).modules;
 
 /** Modules across, with the border. */
 export function qrSpan(content: string): number {
@@ -18,10 +24,13 @@ export function qrSvg(content: string): Html {
   const { size, data } = encode(content);
   let path = '';
   for (let y = 0; y < size; y++) {
-    for (let x = 0; x < size; x++) {
+    path += `M0 ${y + QUIET}.5`;
+    for (let x = 0, pen = -QUIET; x < size; x++) {
       const from = x;
       while (x < size && data[y * size + x]) x++;
-      if (x > from) path += `M${from + QUIET} ${y + QUIET}.5h${x - from}`;
+      if (x === from) continue;
+      path += `m${from - pen} 0h${x - from}`;
+      pen = x;
     }
   }
   const span = size + 2 * QUIET;

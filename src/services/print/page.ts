@@ -9,8 +9,11 @@ export interface Printout {
   marginMm: number;
 }
 
+/** A browser prints from a frame with no size, where laying the page out would be wasted. */
+const UNSEEN = '@media screen and (max-width:0px){body{display:none}}';
+
 export function withPageRule({ html, paper, marginMm }: Printout): string {
   const { width, height } = paperSizes[paper];
-  const rule = `<style>@page{size:${width}mm ${height}mm;margin:${marginMm}mm}</style>`;
+  const rule = `<style>@page{size:${width}mm ${height}mm;margin:${marginMm}mm}${UNSEEN}</style>`;
   return html.replace(/<\/head>|$/, (end) => rule + end);
 }

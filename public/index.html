@@ -33,10 +33,18 @@
       /*
        * The navigator takes a covered screen out of the layout. Its list would then measure each row
        * as zero high and draw thousands of them, so the screen keeps its size and is only hidden.
+       * So is a tab behind another, which would otherwise be painted and take the keyboard's focus.
        */
-      [aria-hidden='true'][style*='display: none'] {
+      [aria-hidden='true'][style*='display: none'],
+      [style*='z-index: -1'] > [aria-hidden='true'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+      }
+      @media (prefers-reduced-motion) {
+        * {
+          animation-duration: 0s !important;
+          transition-duration: 0s !important;
+        }
       }
     </style>
   </head>

@@ -1,5 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useFocusedFieldInView } from './keyboard';
 import { contentColumn, space } from './theme';
@@ -31,17 +36,21 @@ export function List<Item>({
   flush,
   ...list
 }: Props<Item>): ReactElement {
+  const [atTop, setAtTop] = useState(true);
+  const renderItem: ListRenderItem<Item> = useCallback(
+    ({ item, index }) => <View style={!flush && styles.row}>{renderRow(item, index)}</View>,
+    [flush, renderRow],
+  );
   const block = (content: ReactNode): ReactElement | null =>
     content ? <View style={styles.block}>{content}</View> : null;
   return (
     <FlashList
       {...list}
       keyExtractor={keyOf}
-      // As on phones. The web's default draws twice as far past the view.
-      drawDistance={250}
-      renderItem={({ item, index }) => (
-        <View style={!flush && styles.row}>{renderRow(item, index)}</View>
-      )}
+      // At the top, where a new screen or filter starts, both margins are drawn below the view.
+      drawDistance={atTop ? 100 : 250}
+      onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
+      renderItem={renderItem}
       ListHeaderComponent={block(header)}
       ListFooterComponent={block(footer)}
       ListEmptyComponent={block(empty)}

@@ -1,10 +1,11 @@
+import { useCallback } from 'react';
 import { warningCounts } from '@/core/checks/warningCounts';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { useNow } from '@/hooks/useNow';
 
 export function useWarningCounts(): ReturnType<typeof warningCounts> {
   const now = useNow();
-  return useCatalogueValue((db) => warningCounts(db, now));
+  return useCatalogueValue(useCallback((db) => warningCounts(db, now), [now]));
 }
 
 /** The figure on the Check tab: expiry and restock warnings together. */

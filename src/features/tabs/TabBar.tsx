@@ -64,12 +64,7 @@ export function TabBar({ current, onPick }: Props): ReactElement {
       )}
       <View role="tablist" style={wide ? styles.column : styles.row}>
         {tabs.map((tab) => (
-          <TabButton
-            key={tab.name}
-            tab={tab}
-            selected={tab.name === current}
-            onPress={() => onPick(tab.name)}
-          />
+          <TabButton key={tab.name} tab={tab} selected={tab.name === current} onPick={onPick} />
         ))}
       </View>
     </View>

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tabText } from '@/i18n/shell';
 import {
@@ -23,10 +24,14 @@ export interface Tab {
 interface Props {
   tab: Tab;
   selected: boolean;
-  onPress(): void;
+  onPick(name: Tab['name']): void;
 }
 
-export function TabButton({ tab: { name, icons, badge }, selected, onPress }: Props): ReactElement {
+export const TabButton = memo(function TabButton({
+  tab: { name, icons, badge },
+  selected,
+  onPick,
+}: Props): ReactElement {
   const wide = useIsWide();
   const colors = useColors();
   const title = tabText.names[name];
@@ -44,7 +49,7 @@ export function TabButton({ tab: { name, icons, badge }, selected, onPress }: Pr
       role="tab"
       aria-selected={selected}
       label={count ? `${title}, ${badge.label}` : title}
-      onPress={onPress}
+      onPress={() => onPick(name)}
       style={wide ? [styles.inRail, wash] : styles.inBar}
     >
       <View style={!wide && [styles.pill, wash]}>
@@ -63,7 +68,7 @@ export function TabButton({ tab: { name, icons, badge }, selected, onPress }: Pr
       {wide && count}
     </Touchable>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   inBar: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm - 2 },

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { InTabs } from '@/features/shell/Screen';
 import { useIsWide } from '@/ui';
+import { DrawAhead } from './DrawAhead';
 import { TabBar } from './TabBar';
 
 export function TabsLayout(): ReactElement {
@@ -11,9 +12,14 @@ export function TabsLayout(): ReactElement {
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false }}
-        tabBar={({ state, navigation }) =>
-          !wide && <TabBar current={state.routes[state.index]?.name} onPick={navigation.navigate} />
-        }
+        tabBar={({ state, navigation }) => (
+          <>
+            {!wide && (
+              <TabBar current={state.routes[state.index]?.name} onPick={navigation.navigate} />
+            )}
+            <DrawAhead state={state} navigation={navigation} />
+          </>
+        )}
       />
     </InTabs>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { common } from '@/i18n/common';
 import { IconButton, type Action } from '../Button';
 import { Icon } from '../Icon';
@@ -12,7 +12,7 @@ import { DISMISSAL_MS } from './useTurnToShow';
 
 /** iOS drops a picker or a second sheet that is presented while the first is still leaving. */
 export function afterDismissal(present: () => void): void {
-  setTimeout(present, DISMISSAL_MS);
+  setTimeout(present, Platform.OS === 'web' ? 0 : DISMISSAL_MS);
 }
 
 interface SheetProps {

@@ -50,8 +50,10 @@ interface Showing {
   toast?: ToastMessage;
 }
 
+const NOTHING: Showing = {};
+
 const ControlsContext = createContext<Controls | null>(null);
-export const ShowingContext = createContext<Showing>({});
+export const ShowingContext = createContext(NOTHING);
 
 /**
  * Holds the toast and the open questions. The topmost `MessageOutlet` draws them: nothing else
@@ -93,11 +95,13 @@ export function MessageProvider({ children }: { children: ReactNode }): ReactEle
     return () => clearTimeout(timer);
   }, [toast, controls]);
 
+  const [question] = questions;
+  // Otherwise every change of screen would send a new value down the whole tree.
+  const showing = question || toast ? { outletId: outlets[0]?.id, question, toast } : NOTHING;
+
   return (
     <ControlsContext value={controls}>
-      <ShowingContext value={{ outletId: outlets[0]?.id, question: questions[0], toast }}>
-        {children}
-      </ShowingContext>
+      <ShowingContext value={showing}>{children}</ShowingContext>
     </ControlsContext>
   );
 }

@@ -10,7 +10,7 @@ const deviceScaleFactor = 3;
 async function choose(page: Page, what: string) {
   await expect(page.getByRole('button', { name: 'Synced' })).toBeVisible();
   await page.getByRole('button', { name: 'What to label' }).click();
-  await page.getByText(what).click();
+  await page.getByRole('radio', { name: what }).click();
 }
 
 /** Presses Print, and opens what the printer was given. */

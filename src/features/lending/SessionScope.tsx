@@ -6,6 +6,7 @@ import { NotFound } from '@/features/shell/NotFound';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useNow } from '@/hooks/useNow';
 import { sessionText } from '@/i18n/lending';
+import { LargeTextProvider } from '@/ui';
 
 export interface SessionView {
   db: Catalogue;
@@ -45,7 +46,7 @@ export function SessionScope({ id, children }: { id: string; children: ReactNode
   return (
     <ScopeContext value={scope}>
       {children}
-      {sheet}
+      <LargeTextProvider>{sheet}</LargeTextProvider>
     </ScopeContext>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Icon, radii, space, Text, useFill, type Action } from '@/ui';
+import { Button, Icon, radii, space, Text, textGrowth, useFill, type Action } from '@/ui';
 import { Entering } from '@/ui/motion/views';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
@@ -19,7 +19,7 @@ export function ScanBanner({ tone, message, action }: ScanFeedback): ReactElemen
   return (
     <Entering entrance="pop" role="alert" style={[styles.banner, useFill(tone)]}>
       <Icon name={icons[tone]} color="onFill" />
-      <Text variant="strong" color="onFill" maxFontSizeMultiplier={1.4} grow>
+      <Text variant="strong" color="onFill" maxFontSizeMultiplier={textGrowth.bar} grow>
         {message}
       </Text>
       {action && <Button {...action} variant="secondary" compact style={styles.action} />}

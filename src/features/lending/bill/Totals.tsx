@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { billOrQuoteOf } from '@/core/lending/bill';
 import { formatMoney } from '@/core/numbers';
-import { Column, Inline, Text } from '@/ui';
+import { Column, Inline, Text, textGrowth } from '@/ui';
 import { useSession } from '../SessionScope';
 import { totalNames } from './rows';
 
@@ -25,7 +25,7 @@ export function Totals(): ReactElement {
         >
           <Text variant="meta">{label}</Text>
           <Inline gap="xs" align="baseline">
-            <Text variant="title" tabular maxFontSizeMultiplier={1.3}>
+            <Text variant="title" tabular maxFontSizeMultiplier={textGrowth.bar}>
               {formatMoney(amount)}
             </Text>
             <Text variant="meta">{session.currency}</Text>

@@ -10,7 +10,7 @@ import { Thumbnail } from '@/features/photos/Thumbnail';
 import { formatCount } from '@/i18n/common';
 import { countText, joinParts, unitsOf } from '@/i18n/lending';
 import { scanText as text } from '@/i18n/lendingScan';
-import { Badge, List, Row, SectionHeading, Text, useToast, type Action } from '@/ui';
+import { Badge, Column, List, Row, SectionHeading, Text, useToast, type Action } from '@/ui';
 import { describeEntries } from '../history/describe';
 import { useSession } from '../SessionScope';
 import { useLedger } from '../useLedger';
@@ -101,9 +101,12 @@ export function TallyList({ mode, steps, all, onAsk }: Props): ReactElement {
       getItemType={({ type }) => type}
       renderRow={renderRow}
       footer={
-        <Text variant="meta" align="center">
-          {idle ? text.nothingOut : text.help[mode]}
-        </Text>
+        // With no rows, this is what lets a keyboard scroll the list.
+        <Column tabIndex={data.length === 0 ? 0 : undefined}>
+          <Text variant="meta" align="center">
+            {idle ? text.nothingOut : text.help[mode]}
+          </Text>
+        </Column>
       }
     />
   );

@@ -15,6 +15,7 @@ import {
   Text,
   TextField,
   useForm,
+  useLargeText,
   type Rule,
 } from '@/ui';
 import { explain } from '../failures';
@@ -46,6 +47,8 @@ export function ReturnSheet({ item, replaces = [], onMoved }: MoveSheetProps): R
   const [okTyped, setOkTyped] = useState(false);
   const [wantsEvidence, setWantsEvidence] = useState(false);
   const [busy, setBusy] = useState(false);
+  const stacked = useLargeText();
+  const Harms = stacked ? Column : Inline;
   const harmed = sumOf(HARMS, (state) => countSoFar(form.values[state]));
   const left = out - countSoFar(form.values.ok) - harmed;
   const hasEvidence = busy || form.values.note !== '' || form.values.photoIds.length > 0;
@@ -87,19 +90,19 @@ export function ReturnSheet({ item, replaces = [], onMoved }: MoveSheetProps): R
         onSubmit={save}
       />
       <Column gap="sm">
-        <Inline align="flex-start">
+        <Harms align={stacked ? undefined : 'flex-start'}>
           {HARMS.map((state) => (
             <CountField
               key={state}
               label={text.states[state]}
               placeholder="0"
-              grow
+              grow={!stacked}
               {...form.field(state)}
               onChange={(typed) => setHarm(state, typed)}
               onSubmit={save}
             />
           ))}
-        </Inline>
+        </Harms>
         {harmed > 0 && <Text variant="meta">{text.effect}</Text>}
       </Column>
       {harmed > 0 || hasEvidence || wantsEvidence ? (

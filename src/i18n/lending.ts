@@ -92,7 +92,7 @@ export const sessionText = {
   noun: 'session',
   views: { label: 'Part of the session', items: 'Items', bill: 'Bill', history: 'History' },
   kind: (isRental: boolean): string => (isRental ? 'Rental' : 'Loan'),
-  extended: (times: number): string => (times === 1 ? 'Extended' : `Extended ${times} times`),
+  extended: (times: number): string => (times === 1 ? 'Extended' : `Extended ×${times}`),
   from: (when: string): string => `From ${when}`,
   progress: (out: number, lent: number): string =>
     out > 0

@@ -42,7 +42,7 @@ dt{color:#4a5563}
 dd{text-align:right}
 table{width:100%;margin-top:7mm;border-spacing:0}
 tr,footer{break-inside:avoid}
-th,td{padding:1.6mm 0 1.6mm 6mm;border-bottom:.5pt solid #c9d0d9;text-align:right;vertical-align:top;white-space:nowrap}
+th,td{padding:1.1mm 0 1.1mm 6mm;border-bottom:.5pt solid #c9d0d9;text-align:right;vertical-align:top;white-space:nowrap}
 th:first-child{width:100%;padding-left:0;text-align:left;white-space:normal}
 thead th{border-bottom:1pt solid #12161c}
 tbody th{font-weight:400}

@@ -9,7 +9,7 @@ import { pathText } from '@/features/places/wording';
 import { useCatalogueValue } from '@/hooks/useCatalogue';
 import { itemText } from '@/i18n/items';
 import { packingRowText as text } from '@/i18n/packing';
-import { Badge, Button, CheckRow, sizes, space, Text } from '@/ui';
+import { Badge, Button, CheckRow, sizes, space, Text, useLargeText } from '@/ui';
 
 interface Props extends PackingLine {
   onTick(packed: boolean): void;
@@ -24,13 +24,14 @@ export function PackingLineRow({ row, item, onTick, onEdit }: Props): ReactEleme
     pathText(placeTrail(db, item).slice(item.containerId ? -3 : -2)),
   );
   const short = !row.packed && available < row.qtyNeeded && text.onlyAvailable(available);
+  const largeText = useLargeText();
   const quantity = itemText.quantityPill(row.qtyNeeded);
   return (
     <CheckRow
       title={item.title}
       meta={place}
       label={[item.title, text.needed(row.qtyNeeded), short].filter(Boolean).join(', ')}
-      leading={<Thumbnail photoId={item.photoIds[0]} size={sizes.glyph} />}
+      leading={!largeText && <Thumbnail photoId={item.photoIds[0]} size={sizes.glyph} />}
       value={row.packed}
       onChange={onTick}
       trailing={!onEdit && <Badge large label={quantity} />}

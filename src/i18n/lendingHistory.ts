@@ -62,7 +62,7 @@ export const attentionText = {
     title: 'More came back than went out',
     message: 'Either a return was recorded twice, or some units went out unrecorded.',
     missingGoFirst:
-      'Removing the extra returns clears the missing units first. If they really are missing, undo the wrong return in the session’s history.',
+      'Removing the extra returns clears the missing units first, unless both phones reported them. If they really are missing, undo the wrong return in the session’s history.',
     mistake: 'Remove the extra returns',
     happened: 'More went out',
   },

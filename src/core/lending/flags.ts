@@ -36,11 +36,13 @@ export function sessionFlags(db: Catalogue, session: BorrowSession): SessionFlag
     duplicates.map(({ extra }) => extra.type === 'movement' && extra.lineId),
   );
   const others = linesOf(db, session.id).filter(({ id }) => !explained.has(id));
-  const lines = others.filter((line) => countsOf(db, line).excess > 0);
-  if (lines.length > 0) flags.push({ kind: 'overReturned', key: session.id, session, lines });
   const loads = others.flatMap((line) => overloadOn(db, line) ?? []);
   if (loads.length > 0)
     flags.push({ kind: 'overLoaded', key: `load ${session.id}`, session, loads });
+  const lines = others.filter(
+    (line) => countsOf(db, line).excess > 0 && !loads.some((load) => load.line === line),
+  );
+  if (lines.length > 0) flags.push({ kind: 'overReturned', key: session.id, session, lines });
   for (const extension of idleExtensions(db, session)) {
     flags.push({ kind: 'idleExtension', key: extension.id, session, extension });
   }

@@ -10,7 +10,8 @@ import type { Duplicate } from './duplicates';
 import { byAge, type Entry } from './entries';
 import { reopenSession } from './lifecycle';
 import { countsOf, move, movementsOn } from './lines';
-import { acceptLoad, type Overload } from './overloads';
+import { sumOf } from './lists';
+import { acceptLoad, overlapOn, type Overload } from './overloads';
 import { moveCharges, proposalsFor } from './proposals';
 import { recover } from './takeBack';
 import { retract } from './undo';
@@ -44,7 +45,18 @@ function trim(tx: Tx, line: BorrowLine, movements: readonly Movement[], units: n
   }
 }
 
+/** Where one phone accounted for the whole line, another's reports of harm are of the same units. */
+function trimRepeats(tx: Tx, line: BorrowLine): void {
+  const overlaps = SURPLUS_ORDER.map((kind) => ({ kind, ...overlapOn(tx.db, line, kind) }));
+  const harmRepeats = overlaps.some(
+    ({ kind, movements }) => kind !== 'return' && movements.length > 0,
+  );
+  if (!harmRepeats || sumOf(overlaps, ({ by }) => by) > countsOf(tx.db, line).excess) return;
+  for (const { movements, by } of overlaps) trim(tx, line, movements, by);
+}
+
 function trimReturns(tx: Tx, line: BorrowLine): void {
+  trimRepeats(tx, line);
   const returns = SURPLUS_ORDER.flatMap((kind) => newestOf(tx.db, line, kind));
   trim(tx, line, returns, countsOf(tx.db, line).excess);
 }
@@ -70,9 +82,9 @@ function settleDuplicate(tx: Tx, { kept, extra }: Duplicate, verdict: Verdict): 
   else trimReturns(tx, tx.need('borrowLine', extra.lineId));
 }
 
-function settleOverload(tx: Tx, { line, lends, by }: Overload, verdict: Verdict): void {
+function settleOverload(tx: Tx, { line, movements, by }: Overload, verdict: Verdict): void {
   if (verdict === 'mistake') {
-    trim(tx, line, lends, by);
+    trim(tx, line, movements, by);
     trimReturns(tx, line);
   }
   acceptLoad(tx, line.id);

@@ -1,8 +1,7 @@
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Calendar from 'react-native-calendars/src/calendar';
-import type { DateData } from 'react-native-calendars/src/types';
+import { Calendar, type DateData } from 'react-native-calendars';
 import { formatDate, type CalendarDate } from '@/core/dates';
 import { dateText } from '@/i18n/common';
 import { IconButton } from '../Button';

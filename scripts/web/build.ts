@@ -1,6 +1,7 @@
 import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expoExport, projectRoot } from '../expo';
+import { escapeScripts } from './ascii';
 import { sourceFingerprint } from './fingerprint';
 import { writeManifest, writeServiceWorker } from './installable';
 
@@ -18,6 +19,7 @@ export async function ensureWebBuild(): Promise<void> {
   // Built aside, so that a failure leaves the last build in place.
   const draft = `${webDir}-next`;
   expoExport(draft, ['--platform=web']);
+  await escapeScripts(draft);
   await writeManifest(draft);
   await writeServiceWorker(draft);
   await writeFile(join(draft, FINGERPRINT_FILE), fingerprint);

@@ -19,7 +19,7 @@ export async function writeManifest(folder: string): Promise<void> {
     id: '/',
     name: expo.name,
     short_name: 'Inventory',
-    start_url: '/',
+    start_url: '/items',
     display: 'standalone',
     background_color: '#f6f7f9',
     theme_color: '#ffffff',

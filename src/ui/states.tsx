@@ -71,10 +71,18 @@ export function Failed({
   );
 }
 
-export function Loading({ label = common.loading }: { label?: string }): ReactElement {
+export function Loading({
+  label = common.loading,
+  spinning = true,
+}: {
+  label?: string;
+  spinning?: boolean;
+}): ReactElement {
   return (
     <Column style={styles.state}>
-      <ActivityIndicator size={space.xxl} aria-label={label} />
+      <Column style={styles.spinner}>
+        {spinning && <ActivityIndicator size={space.xxl} aria-label={label} />}
+      </Column>
       <Text color="quiet" align="center">
         {label}
       </Text>
@@ -83,6 +91,7 @@ export function Loading({ label = common.loading }: { label?: string }): ReactEl
 }
 
 const styles = StyleSheet.create({
+  spinner: { height: space.xxl },
   state: {
     flexGrow: 1,
     alignItems: 'center',

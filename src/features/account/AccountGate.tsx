@@ -4,9 +4,10 @@ import { useAccount } from '@/hooks/useAccount';
 import { useStoreSelector } from '@/hooks/useWorkspace';
 import { accountText } from '@/i18n/account';
 import { WorkspaceProvider } from '@/providers/WorkspaceProvider';
-import { Failed, Loading } from '@/ui';
+import { Failed } from '@/ui';
 import { JoinScreen } from './JoinScreen';
 import { LockedScreen } from './LockedScreen';
+import { Opening } from './Opening';
 import { SignInScreen } from './SignInScreen';
 
 /** Shows what must come first in place of the app, so a link still leads where it should afterwards. */
@@ -14,11 +15,7 @@ export function AccountGate({ children }: { children: ReactElement }): ReactElem
   const { state, manager } = useAccount();
   switch (state.phase) {
     case 'loading':
-      return (
-        <PlainPage title={accountText.opening}>
-          <Loading label={accountText.opening} />
-        </PlainPage>
-      );
+      return <Opening />;
     case 'failed': {
       const text = accountText.cannotOpen[state.failure.kind];
       return (

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { AccessibilityProps, Role, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useColors } from './theme';
 
 export interface TouchableProps extends AccessibilityProps {
   /** What a screen reader says for the whole control. */
@@ -22,10 +23,14 @@ export function Touchable({
   children,
   ...rest
 }: TouchableProps): ReactElement {
+  // Paper's own shade, which it would work out again at every render.
+  const pressed = `${useColors().ink}1F`;
   return (
     <TouchableRipple
       {...rest}
       borderless
+      rippleColor={pressed}
+      underlayColor={pressed}
       role={role}
       aria-label={label}
       onPress={() => onPress()}

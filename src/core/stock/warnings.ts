@@ -9,11 +9,18 @@ interface ExpiryWindow {
   warnUntil: CalendarDate;
 }
 
-/** Work this out once for a whole list. "Today" is the organisation's. */
+/** The tab bar and each row ask again at every change, and time zones are slow. */
+let last: { key: string; window: ExpiryWindow } | undefined;
+
+/** "Today" is the organisation's. */
 export function expiryWindow(db: Catalogue, now: number): ExpiryWindow {
   const { timeZone, expiryWarnDays } = settingsOf(db);
-  const today = calendarDate(now, timeZone);
-  return { today, warnUntil: addDays(today, expiryWarnDays) };
+  const key = `${Math.floor(now / 60_000)} ${timeZone} ${expiryWarnDays}`;
+  if (last?.key !== key) {
+    const today = calendarDate(now, timeZone);
+    last = { key, window: { today, warnUntil: addDays(today, expiryWarnDays) } };
+  }
+  return last.window;
 }
 
 export function expiryWarning(

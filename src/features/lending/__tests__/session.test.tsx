@@ -1,6 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { recordCount } from '@/core/checks/restock';
+import { extend } from '@/core/lending/extend';
+import { closeSession } from '@/core/lending/lifecycle';
+import { acceptProposals, proposalsFor } from '@/core/lending/proposals';
 import { takeBack } from '@/core/lending/takeBack';
 import { addSession, addWeddingStock, twoAtFifteenADay } from '@/testing/lending';
 import { renderApp } from '@/testing/renderApp';
@@ -77,6 +80,38 @@ test('marking units found after a count that rose asks whether they were in it',
   await press(/^Mark found/, 'Put back in stock');
   expect(await findButton('We own 202')).toBeOnTheScreen();
   await press('We own 200');
+  expect(await screen.findByText('Nothing needs attention')).toBeOnTheScreen();
+});
+
+test('finding charged units on a closed rental leads to their credit', async () => {
+  await renderApp({
+    async seed(team) {
+      const { chair } = await team.seed(addWeddingStock);
+      const session = await team.seed((tx) =>
+        addSession(tx, { isRental: true, lent: [[chair, 2]] }),
+      );
+      const sessionId = session.id;
+      await team.run(takeBack, { sessionId, itemId: chair.id, units: { missing: 2 } });
+      const proposals = proposalsFor(await team.read(), session, session.startAt);
+      await team.run(acceptProposals, { sessionId, proposals });
+      await team.run(closeSession, { sessionId });
+      return `/session/${sessionId}`;
+    },
+  });
+  await press(/^Mark found/, 'Put back in stock');
+  expect(await screen.findByText(/Harbour gala has a credit waiting/)).toBeOnTheScreen();
+  await press(/^1 proposal for the bill/, 'Take 90.00 off the bill');
+  expect(await screen.findByLabelText('Balance 27.00 USD')).toBeOnTheScreen();
+});
+
+test('an extension that an edited due date takes in is removed with one tap', async () => {
+  await openSession((tx) => {
+    const session = twoAtFifteenADay(tx);
+    const dueAt = session.dueAt + 60_000;
+    extend(tx, { sessionId: session.id, newDue: dueAt, fee: 5_00 });
+    return tx.edit('borrowSession', session.id, { dueAt });
+  });
+  await press(/^Needs attention/, 'Remove the extension');
   expect(await screen.findByText('Nothing needs attention')).toBeOnTheScreen();
 });
 

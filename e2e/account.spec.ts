@@ -137,7 +137,7 @@ test('a sticker that two devices both used turns the indicator red until it is d
   await expect(page.getByText('S-100 to Cake stand')).toBeVisible();
   await expectAccessible(page);
   expect(await titles(team)).toEqual(['Cake stand', 'Brass lantern']);
-  await button(page, 'Discard').click();
+  await button(page, 'Dismiss').click();
   await expect(button(page, 'Synced')).toBeVisible();
 });
 

@@ -107,6 +107,7 @@ export const refusalText = {
     `Another device gave the code ${code} to ${holder} first. Everything else was saved.`,
   relabel: 'Relabel',
   open: 'Open',
+  dismiss: 'Dismiss',
   discardRecord: (
     name: string,
   ): Record<'title' | 'message' | 'confirmLabel', string> & { danger: true } => ({

@@ -42,7 +42,9 @@ export function RefusedChange({
     device.store.dispatch(refusalDiscarded(refusal.id));
   }
 
-  const actions: Action[] = [{ label: common.discard, onPress: discard }];
+  const actions: Action[] = [
+    { label: refusal.localOnly ? common.discard : text.dismiss, onPress: discard },
+  ];
   if (reason !== 'duplicate_code') {
     if (href && !onOwnScreen)
       actions.unshift({ label: text.open, onPress: () => router.push(href) });

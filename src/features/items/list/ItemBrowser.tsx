@@ -17,7 +17,7 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useNow } from '@/hooks/useNow';
 import { itemListText, selectionText } from '@/i18n/itemList';
 import { itemText } from '@/i18n/items';
-import { Empty, Group, Inline, List, SearchField, space, Text } from '@/ui';
+import { Empty, Group, Inline, List, SearchField, space, Text, useIsWide } from '@/ui';
 import { ItemRow } from '../ItemRow';
 import { useScrollToTop } from '../useScrollToTop';
 import { FilterChips } from './FilterChips';
@@ -47,6 +47,7 @@ export function ItemBrowser({ scope, empty, footer, ...header }: Props): ReactEl
   const db = useCatalogue();
   const now = useNow();
   const selection = useSelection();
+  const wide = useIsWide();
   const [asked, setAsked] = useState<Query>({ text: '', filters: {}, sort: 'title' });
   const ask = (patch: Partial<Query>): void => setAsked((current) => ({ ...current, ...patch }));
   // The field shows each key at once, and the rows follow.
@@ -72,6 +73,8 @@ export function ItemBrowser({ scope, empty, footer, ...header }: Props): ReactEl
 
   if (all.length === 0) return <Screen {...header}>{empty}</Screen>;
 
+  // Above a phone's keyboard, the matches need the buttons' room.
+  const finding = !wide && query.text.trim() !== '' && shown.length > 0;
   const select = {
     label: selectionText.start,
     icon: 'checkbox-multiple-marked-outline',
@@ -99,7 +102,7 @@ export function ItemBrowser({ scope, empty, footer, ...header }: Props): ReactEl
         ticked ? (
           <SelectionBar db={db} selection={selection} items={ticked} shown={shown} />
         ) : (
-          footer?.(selection)
+          !finding && footer?.(selection)
         )
       }
     >

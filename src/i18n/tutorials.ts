@@ -18,7 +18,7 @@ export const tutorialsText = {
 export const tutorialEditorText = {
   edit: 'Edit tutorial',
   name: 'Title',
-  nameExample: 'Build the flower arch',
+  nameExample: 'Such as Build the flower arch',
   step: (number: number): string => `Step ${number}`,
   stepPlaceholder: 'What to do',
   photo: (number: number): string => `Photo for step ${number}`,

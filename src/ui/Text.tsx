@@ -25,7 +25,9 @@ export const Text = memo(function Text({
 }: Props): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={textGrowth[variant === 'title' ? 'control' : 'content']}
+      maxFontSizeMultiplier={
+        variant === 'title' || variant === 'label' ? textGrowth.control : textGrowth.content
+      }
       {...rest}
       style={[
         styles.plain,

@@ -13,8 +13,10 @@ interface Props {
 export function Welcome({ title, message, children }: Props): ReactElement {
   return (
     <PlainPage title={title}>
-      <Column align="center" gap="md">
-        <AppMark size={64} />
+      <Column gap="md">
+        <Column align="center">
+          <AppMark size={64} />
+        </Column>
         <Text variant="title" role="heading" align="center">
           {title}
         </Text>

@@ -40,7 +40,7 @@ export function UnitTile({ unit, open, actions, onToggle }: Props): ReactElement
       >
         <Icon name={placeIcon(unit)} size={sizes.glyph} color={ink} />
         <View>
-          <Text variant="strong" color={ink} numberOfLines={3}>
+          <Text variant="heading" color={ink} numberOfLines={3}>
             {unit.name}
           </Text>
           <Text variant="metaStrong" color={ink}>

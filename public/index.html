@@ -38,7 +38,7 @@
       [aria-hidden='true'][style*='display: none'],
       [style*='z-index: -1'] > [aria-hidden='true'] {
         display: flex !important;
-        content-visibility: hidden;
+        visibility: hidden;
       }
       @media (prefers-reduced-motion) {
         * {

@@ -8,6 +8,7 @@ test('the demo opens a stocked warehouse with work under way', async ({ server, 
   const { page } = await openDevice();
   await signInByCode(page, server, demo.admin);
 
+  await page.getByRole('searchbox').fill('arch pole');
   const pole = itemRow(page, 'Arch pole – birch');
   await expect(pole).toContainText('0 available · 4 out');
   await expect(pole.locator('img')).toBeAttached();

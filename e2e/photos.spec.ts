@@ -63,6 +63,7 @@ test('photos are taken in a row, reordered and removed, and a bad file is explai
   await page.getByLabel('Title').fill('Arch');
   await press('Take photo');
   await press('Take the picture');
+  await expect(page.getByText('1 photo added')).toBeVisible();
   await press('Take the picture');
   await expect(page.getByText('2 photos added')).toBeVisible();
   await expectAccessible(page);

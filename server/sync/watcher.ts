@@ -30,7 +30,7 @@ interface Waiter {
 export function createWatcher({ db, log }: Services): Watcher {
   const waiting = new Map<string, Set<Waiter>>();
   let nextLook: ReturnType<typeof setTimeout> | undefined;
-  let polls = 0;
+  let lastTurn = -Infinity;
   let closed = false;
 
   const headsOf = (ids: string[]): Promise<Head[]> =>
@@ -82,10 +82,13 @@ export function createWatcher({ db, log }: Services): Watcher {
     announce,
     async wait(orgId, since, signal) {
       // Each answer brings a pull and a new poll, so a write costs as much as the crew is large.
-      // In a crowd, a new poll therefore rests first, and one pull collects several writes.
-      const rest = Math.min(pacing.longestMs, (++polls - pacing.freePolls) * pacing.msPerPoll);
+      // In a crowd, new polls therefore take turns, and one pull collects several writes.
+      const arrived = performance.now();
+      const ahead = Math.max(lastTurn - arrived, -pacing.freePolls * pacing.msPerPoll);
+      const rest = Math.min(ahead + pacing.msPerPoll, pacing.longestMs);
+      lastTurn = arrived + rest;
       if (rest > 0) await new Promise((resolve) => setTimeout(resolve, rest));
-      return hold(orgId, since, signal).finally(() => polls--);
+      return hold(orgId, since, signal);
     },
     close() {
       closed = true;

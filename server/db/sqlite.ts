@@ -18,6 +18,8 @@ export function openSqlite(file: string): Promise<Database> {
   connection.pragma('synchronous = FULL');
   // At the default of 1,000 pages, every bulk edit would wait for its pages to be written twice.
   connection.pragma('wal_autocheckpoint = 8000');
+  // A statement that writes many rows keeps their old pages, by default in a file.
+  connection.pragma('temp_store = MEMORY');
 
   const statements = new Map<string, SqliteStatement>();
   const prepare = (text: string): SqliteStatement => {

@@ -101,6 +101,7 @@ test('a founder brings back an organisation newer than the backup, and the crew 
   await restore();
   await di.setOnline(true);
   await di.signIn('di@example.com');
+  await cy.signIn('di@example.com');
   await cy.signIn('cy@example.com');
   await cy.restart();
   expect([cy.state.lost, di.state.lost]).toMatchObject([[{ orgName: 'Stages' }], []]);

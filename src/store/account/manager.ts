@@ -182,8 +182,7 @@ export function createAccountManager(host: Host): AccountManager {
       if (result.ok) {
         const { token, ...account } = result.value;
         // A restore ends every sign-in, so this is where a loss shows.
-        const last = current?.serverUrl === serverUrl ? current : null;
-        const earlier = last?.account.memberships.concat(last.lost ?? []) ?? [];
+        const earlier = await vault.earlierSeats(serverUrl, account).catch(() => []);
         await change({ serverUrl, token, account, lost: lostAmong(earlier, account) });
       }
       return result;

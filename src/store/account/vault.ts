@@ -7,10 +7,11 @@ const PROFILE_KEY = 'profile';
 const MOST_RETIRED = 8;
 
 const retiredToken = z.object({ serverUrl: z.string(), token: z.string() });
+const storedSeats = accountReply.shape.memberships;
 const storedProfile = z.object({
   serverUrl: z.string(),
   account: accountReply,
-  lost: accountReply.shape.memberships.optional(),
+  lost: storedSeats.optional(),
 });
 const storedSecret = z.object({
   serverUrl: z.string(),
@@ -37,9 +38,13 @@ export interface Vault {
   read(): Promise<SignIn | null>;
   /** Retires the token that this drops or replaces, in the same write. */
   write(signIn: SignIn): Promise<void>;
+  /** The organisations that this user last had here, whoever has signed in since. */
+  earlierSeats(serverUrl: string, account: Account): Promise<Seat[]>;
   retired(): Promise<RetiredToken[]>;
   forget(revoked: RetiredToken): Promise<void>;
 }
+
+const seatsKey = (serverUrl: string, { user }: Account): string => `seats ${user.id} ${serverUrl}`;
 
 export function openVault(host: Host): Vault {
   const storage = host.openStorage('account');
@@ -77,7 +82,14 @@ export function openVault(host: Host): Vault {
         }
         return { serverUrl, userId: account.user.id, token, retired: retired.slice(-MOST_RETIRED) };
       });
-      await storage.setMany({ [PROFILE_KEY]: JSON.stringify({ serverUrl, account, lost }) });
+      await storage.setMany({
+        [PROFILE_KEY]: JSON.stringify({ serverUrl, account, lost }),
+        [seatsKey(serverUrl, account)]: JSON.stringify(account.memberships.concat(lost ?? [])),
+      });
+    },
+    async earlierSeats(serverUrl, account) {
+      const key = seatsKey(serverUrl, account);
+      return storedSeats.parse(JSON.parse((await storage.getMany([key]))[key] ?? '[]'));
     },
     retired: async () => (await readSecret())?.retired ?? [],
     forget: (revoked) =>

@@ -18,6 +18,7 @@ import {
   Touchable,
   useColors,
 } from '@/ui';
+import { useLayerCoversPickers } from '@/ui/overlays/Layer';
 import { CameraHelp } from '../camera/CameraHelp';
 import { TorchButton, VeiledButton, VeiledText } from '../camera/overPicture';
 import { useCamera } from '../camera/useCamera';
@@ -38,6 +39,7 @@ interface Props {
 export function PhotoCapture({ title, longEdge, most = 1, onPhoto, onClose }: Props): ReactElement {
   const camera = useCamera();
   const { page } = useColors();
+  const offersLibrary = !useLayerCoversPickers();
   const lens = useRef<Shutter>(null);
   const [ready, setReady] = useState(false);
   const [lit, setLit] = useState(false);
@@ -88,12 +90,14 @@ export function PhotoCapture({ title, longEdge, most = 1, onPhoto, onClose }: Pr
       </View>
       <Inline style={styles.controls}>
         <Column grow align="center">
-          <VeiledButton
-            icon="image-multiple-outline"
-            label={text.library}
-            disabled={room <= 0}
-            onPress={choose}
-          />
+          {offersLibrary && (
+            <VeiledButton
+              icon="image-multiple-outline"
+              label={text.library}
+              disabled={room <= 0}
+              onPress={choose}
+            />
+          )}
         </Column>
         <Touchable
           label={text.shutter}

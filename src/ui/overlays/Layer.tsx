@@ -25,9 +25,14 @@ interface Props {
  */
 export function Layer(props: Props): ReactElement | null {
   const below = use(ModalBelow);
-  if (Platform.OS !== 'ios' || below === 'none') return <ModalLayer {...props} />;
+  if (!useLayerCoversPickers()) return <ModalLayer {...props} />;
   // Added to the window any sooner, it would lie under the modal.
   return below === 'shown' ? <WindowLayer {...props} /> : null;
+}
+
+/** Whether a layer opened here is no modal, and so would lie over the system's own pickers too. */
+export function useLayerCoversPickers(): boolean {
+  return use(ModalBelow) !== 'none' && Platform.OS === 'ios';
 }
 
 function ModalLayer({ label, onClose, transparent, children }: Props): ReactElement {

@@ -70,15 +70,16 @@ export const attentionText = {
     title: 'One load recorded twice?',
     message:
       'Two phones lent these, and together they come to more than was planned or owned. All of it counts until you decide.',
-    owned: (qty: number): string => `${formatCount(qty)} owned`,
+    stockFor: (qty: number): string => `stock for ${formatCount(qty)}`,
     mistake: (by: number): string => `Take off the extra ${formatCount(by)}`,
     happened: 'All of it went out',
   },
   idleExtension: {
     title: 'Days billed twice?',
-    message: (due: string): string =>
-      `The due date was changed to ${due}, so the rent already covers the days of this extension.`,
-    mistake: 'Remove the extension',
+    message: (due: string, inPart: boolean): string =>
+      `The due date was changed to ${due}, so the rent already covers ${inPart ? 'some' : 'the'} days of this extension.`,
+    remove: 'Remove the extension',
+    lower: (fee: string): string => `Lower its fee to ${fee}`,
     happened: 'Keep its fee',
   },
   overLent: {

@@ -4,9 +4,9 @@ import { groupBy } from '../data/indexes';
 import type { BorrowLine, BorrowSession, Item, Movement } from '../records/registry';
 import { sinceCount } from '../stock/counts';
 import { stockOf } from '../stock/stock';
-import { byAge, standing } from './entries';
+import { byAge, madeUnaware, standing } from './entries';
 import { sessionFlags, type SessionFlag } from './flags';
-import { movementsOn } from './lines';
+import { countsOf, movementsOn } from './lines';
 import { openSessions } from './sessions';
 import { stillOutByItem, type ItemOut } from './stillOut';
 
@@ -48,6 +48,19 @@ export function sessionsIn(flag: Flag): BorrowSession[] {
 export function concerns(flag: Flag, { sessionId, itemId }: Subject): boolean {
   if (itemId) return 'item' in flag && flag.item.id === itemId;
   return !sessionId || sessionsIn(flag).some(({ id }) => id === sessionId);
+}
+
+/**
+ * Whether missing units are the likeliest of a line's surplus returns: they could be all of it, or
+ * another phone's return contradicts them.
+ */
+export function missingInDoubt(db: Catalogue, line: BorrowLine): boolean {
+  const { qtyMissing, excess } = countsOf(db, line);
+  const back = standing(movementsOn(db, line)).filter(
+    (one) => one.kind !== 'lend' && !one.resolves,
+  );
+  const isContested = (lost: Movement): boolean => back.some((one) => madeUnaware(lost, one));
+  return qtyMissing >= excess || newestOf(db, line, 'missing').some(isContested);
 }
 
 export function newestOf(db: Catalogue, line: BorrowLine, kind: Movement['kind']): Movement[] {

@@ -5,6 +5,7 @@ import {
   actionKey,
   byAge,
   deviceOf,
+  dismissalsAbout,
   dismissalsOf,
   entriesOf,
   extensionsOf,
@@ -44,15 +45,14 @@ function likeness(entry: Exclude<Entry, Extension>): string {
 }
 
 export function isDismissed(db: Catalogue, entry: Entry, otherId: string): boolean {
-  return dismissalsOf(db, entry.sessionId).some(
-    ({ entryIds }) => entryIds.includes(entry.id) && entryIds.includes(otherId),
-  );
+  return dismissalsAbout(db, entry.id).some(({ entryIds }) => entryIds.includes(otherId));
 }
 
 /** Each phone's extensions run on from the same due date, so the longest run covers the others. */
 function rivalExtensions(db: Catalogue, sessionId: string): Duplicate[] {
   const run: Extension[] = [];
   return standing(extensionsOf(db, sessionId))
+    .filter(isOwn)
     .sort((a, b) => b.newDue - a.newDue || byAge(a, b))
     .flatMap((extra) => {
       const kept = run.find((longer) => madeUnaware(longer, extra));

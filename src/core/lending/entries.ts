@@ -19,12 +19,22 @@ export const extensionsOf = groupBy('extension', bySession);
 const chargesMade = groupBy('charge', bySession);
 export const paymentsOf = groupBy('payment', bySession);
 export const dismissalsOf = groupBy('dismissal', bySession);
+export const dismissalsAbout = groupBy('dismissal', ({ entryIds }) => entryIds);
 
 export function chargesOf(db: Catalogue, sessionId: string): readonly Charge[] {
   const made = chargesMade(db, sessionId);
   if (made.length < 2) return made;
   const voided = new Set(made.map(({ supersedes }) => supersedes));
+  for (const { id, follows } of [...made].sort(byAge)) {
+    if (follows && voided.has(follows)) voided.add(id);
+  }
   return made.filter(({ id }) => !voided.has(id));
+}
+
+/** The same on every phone that knows of the same charges. */
+export function nextChargeId(db: Catalogue, sessionId: string, sourceId: string): string {
+  const made = chargesMade(db, sessionId).filter((charge) => charge.sourceId === sourceId);
+  return derivedId('charge', sourceId, made.length);
 }
 
 export function entriesOf(db: Catalogue, sessionId: string): Entry[] {
@@ -57,10 +67,14 @@ export function seenOf(entries: readonly Entry[]): Entry['seen'] {
   return gather(entries.filter(isOwn), deviceOf).map((made) => [deviceOf(made[0]), made.length]);
 }
 
+/** How many of a device's entries came before this one, as far as its own phone knew. */
+export function countSeen({ seen }: Entry, device: string): number {
+  return seen.find(([id]) => id === device)?.[1] ?? 0;
+}
+
 function hadSeen(viewer: Entry, other: Entry): boolean {
   const device = deviceOf(other);
-  const countIn = ({ seen }: Entry): number => seen.find(([id]) => id === device)?.[1] ?? 0;
-  return countIn(viewer) > countIn(other);
+  return countSeen(viewer, device) > countSeen(other, device);
 }
 
 /** For two entries of one line or ledger. */
@@ -77,11 +91,18 @@ export function undoId(entry: Entry): string {
   return derivedId('undo', entry.id);
 }
 
-export function reverse(tx: Tx, entry: Entry, { retyped = false } = {}): void {
+/** For what a remedy leaves of an entry. If two phones leave different amounts, the earlier holds. */
+export function restId(entry: Entry): string {
+  return derivedId('rest', entry.id);
+}
+
+export type UndoMarks = Partial<Pick<Movement, 'retyped' | 'remedy'>>;
+
+export function reverse(tx: Tx, entry: Entry, marks?: UndoMarks): void {
   const undo = { sessionId: entry.sessionId, at: tx.now, reverses: entry.id };
   if (entry.type === 'movement') {
     const { kind, lineId, itemId, resolves, qty } = entry;
-    const draft = { ...undo, kind, lineId, itemId, resolves, retyped, qty: -qty };
+    const draft = { ...undo, ...marks, kind, lineId, itemId, resolves, qty: -qty };
     tx.create('movement', draft, undoId(entry));
   } else if (entry.type === 'extension') {
     // Subtracting from 0 avoids -0, which JSON would turn into 0 on other devices only.

@@ -28,9 +28,10 @@ export const extend = whileOpen(
     terms: OnSession & { newDue: number; fee: number; note?: string },
   ): Result<Extension, ExtendFailure> => {
     const session = tx.need('borrowSession', terms.sessionId);
-    if (terms.newDue <= dueOf(tx.db, session)) return fail({ kind: 'notLater' });
+    const oldDue = dueOf(tx.db, session);
+    if (terms.newDue <= oldDue) return fail({ kind: 'notLater' });
     if (terms.fee < 0) return fail({ kind: 'noAmount' });
     const seen = seenOf(extensionsOf(tx.db, session.id));
-    return ok(tx.create('extension', { ...terms, at: tx.now, seen }));
+    return ok(tx.create('extension', { ...terms, oldDue, at: tx.now, seen }));
   },
 );

@@ -7,6 +7,7 @@ import { stockOf } from '../stock/stock';
 import { sortByText } from '../text/fold';
 import { whileOpen, type OnSession } from './lifecycle';
 import { countsOf, ensureLine, findLine, linesOf, move } from './lines';
+import { allowForStock } from './overloads';
 import { undoEntries, type UndoFailure } from './undo';
 
 export interface OnLine extends OnSession {
@@ -34,11 +35,12 @@ export const lend = whileOpen(
     const undone = undoEntries(tx, { entries: replaces, retyped: true });
     if (!undone.ok) return undone;
     const item = tx.need('item', itemId);
-    const { available } = stockOf(tx.db, item);
+    const { available, quantity } = stockOf(tx.db, item);
     if (qty > available) return fail({ kind: 'notAvailable', available });
     const line = ensureLine(tx, sessionId, item);
     // Surplus returns would swallow this lend, and its units would seem to be on the shelf.
     if (countsOf(tx.db, line).excess > 0) return fail({ kind: 'flagged' });
+    allowForStock(tx, line, quantity);
     return ok(move(tx, line, { kind: 'lend', qty }));
   },
 );

@@ -98,8 +98,8 @@ export function ensureLine(
   };
   const line = findLine(tx.db, sessionId, item.id);
   if (line) return wasFalseStart(tx, line) ? tx.edit('borrowLine', line.id, price) : line;
-  const qtyOwned = stockOf(tx.db, item).quantity;
-  const draft = { sessionId, itemId: item.id, containerId, qtyOwned, ...price };
+  const qtyPossible = stockOf(tx.db, item).quantity;
+  const draft = { sessionId, itemId: item.id, containerId, qtyPossible, ...price };
   return tx.create('borrowLine', draft, lineId(sessionId, item.id));
 }
 

@@ -38,13 +38,13 @@ function take(queue: readonly Units[], wanted: number): Units[] {
 function timesOf(entries: Movement[]): Units[] {
   const moved = new Map<string, Units[]>();
   const undone: (Units & { undoneAt: number })[] = [];
-  for (const { id, reverses, qty, at } of entries.sort(byAge)) {
+  for (const { id, reverses, remedy, qty, at } of entries.sort(byAge)) {
     if (reverses === null) {
       const recent = undone.filter(
         ({ undoneAt }) => at >= undoneAt && at - undoneAt <= CORRECTION_MS,
       );
       moved.set(id, take([...recent, { qty, at }], qty));
-    } else {
+    } else if (!remedy) {
       for (const units of moved.get(reverses) ?? []) undone.push({ ...units, undoneAt: at });
     }
   }

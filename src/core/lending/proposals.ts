@@ -6,7 +6,7 @@ import type { BorrowSession, Charge, Movement } from '../records/registry';
 import { fail, ok, type Result } from '../result';
 import { isLoss, sessionTally, stillLost } from '../stock/tally';
 import { effectOf } from './bill';
-import { byAge, chargesOf, movementsOf, reverse, standing } from './entries';
+import { byAge, chargesOf, movementsOf, nextChargeId, reverse, standing } from './entries';
 import type { OnSession, SessionClosed } from './lifecycle';
 import { sumOf } from './lists';
 import type { NoAmount } from './money';
@@ -20,6 +20,7 @@ export interface Proposal {
   sourceId: string;
   covers: number;
   supersedes?: string;
+  follows?: string;
   /** Null when there is nothing to go by, and a person has to name it. */
   amount: number | null;
 }
@@ -30,10 +31,6 @@ interface Source {
   kind: Proposal['kind'];
   owed: number;
   rate: number | null;
-}
-
-function nextChargeId(sourceId: string, made: readonly Charge[]): string {
-  return derivedId('charge', sourceId, made.length);
 }
 
 function harmIn(db: Catalogue, sessionId: string): Source[] {
@@ -71,11 +68,11 @@ export function proposalsFor(db: Catalogue, session: BorrowSession, now: number)
     const open = owed - covered;
     const covers = kind === 'late' && open > 0 ? Math.max(0, open - lateByHand) : open;
     if (covers === 0) return [];
-    const next = nextChargeId(id, made);
+    const next = nextChargeId(db, session.id, id);
     // A late fee agreed with everything back beats one from a phone that thought it was still running.
     const isFinal = kind === 'late' && sessionTally(db, session.id).out === 0;
     const ids = isFinal ? { id: derivedId('final', next), supersedes: next } : { id: next };
-    const target = { ...ids, sourceId: id, covers };
+    const target = { ...ids, follows: made.sort(byAge).at(-1)?.id, sourceId: id, covers };
     if (covers > 0) return [{ ...target, kind, amount: rate === null ? null : covers * rate }];
     const amount = Math.round((sumOf(inForce, effectOf) * -covers) / covered);
     return amount > 0 ? [{ ...target, kind: 'credit', amount }] : [];
@@ -123,11 +120,10 @@ export function moveCharges(tx: Tx, from: Movement, to?: Movement): void {
   const [first] = made.sort(byAge);
   const covered = sumOf(made, ({ covers }) => covers);
   if (!to || !first || covered <= 0) return;
-  const isFor = ({ sourceId }: Charge): boolean => sourceId === to.id;
-  if (standing(charges).some(isFor)) return;
+  if (standing(charges).some(({ sourceId }) => sourceId === to.id)) return;
   const covers = Math.min(covered, to.qty);
   const amount = Math.max(0, Math.round((sumOf(made, effectOf) * covers) / covered));
   const { kind, at, note } = first;
   const draft = { sessionId, kind, at, note, amount, covers, sourceId: to.id };
-  tx.create('charge', draft, nextChargeId(to.id, charges.filter(isFor)));
+  tx.create('charge', draft, nextChargeId(tx.db, sessionId, to.id));
 }

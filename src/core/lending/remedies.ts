@@ -1,17 +1,18 @@
 /** What each answer to a flag writes. Two phones that give the same answer write the same records. */
 import type { Tx } from '../data/transaction';
 import { derivedId } from '../ids';
-import type { BorrowLine, BorrowSession, Movement } from '../records/registry';
+import type { BorrowLine, BorrowSession, Extension, Movement } from '../records/registry';
 import { ok, type Result } from '../result';
 import { countStock, stockOf } from '../stock/stock';
 import { stillLost } from '../stock/tally';
-import { allFlags, newestOf, type OverLent } from './attention';
+import { allFlags, missingInDoubt, newestOf, type OverLent } from './attention';
 import type { Duplicate } from './duplicates';
-import { byAge, type Entry } from './entries';
+import { byAge, restId, type Entry } from './entries';
 import { reopenSession } from './lifecycle';
 import { countsOf, move, movementsOn } from './lines';
 import { sumOf } from './lists';
-import { acceptLoad, overlapOn, type Overload } from './overloads';
+import { overlapOn } from './overlap';
+import { acceptLoad, type Overload } from './overloads';
 import { moveCharges, proposalsFor } from './proposals';
 import { recover } from './takeBack';
 import { retract } from './undo';
@@ -19,8 +20,9 @@ import { retract } from './undo';
 /** Either the records are a mistake and the surplus comes off, or they are true and stay. */
 export type Verdict = 'mistake' | 'happened';
 
-/** If more came back than went out, nothing is missing. Reports of harm are the last to go. */
-const SURPLUS_ORDER = ['missing', 'return', 'damaged', 'broken'] as const;
+/** The order in which surplus returns come off. Reports of harm are the last to go. */
+const MISSING_FIRST = ['missing', 'return', 'damaged', 'broken'] as const;
+const RETURNS_FIRST = ['return', 'missing', 'damaged', 'broken'] as const;
 
 /** Undoes a movement. What was found of it, and charged for it, passes to the one that stands. */
 function supersede(tx: Tx, wrong: Movement, right?: Movement): void {
@@ -29,7 +31,7 @@ function supersede(tx: Tx, wrong: Movement, right?: Movement): void {
     if (recovered > 0) recover(tx, { lossId: right.id, qty: recovered });
   }
   moveCharges(tx, wrong, right);
-  retract(tx, wrong);
+  retract(tx, wrong, { remedy: true });
 }
 
 /** Takes units off these movements in turn, by undoing each and writing again what is left. */
@@ -37,17 +39,17 @@ function trim(tx: Tx, line: BorrowLine, movements: readonly Movement[], units: n
   let surplus = units;
   for (const movement of movements) {
     if (surplus <= 0) return;
-    const { id, kind, at, note, photoId } = movement;
+    const { kind, at, note, photoId } = movement;
     const qty = movement.qty - surplus;
     const rest = { kind, qty, at, note, photoId };
-    supersede(tx, movement, qty > 0 ? move(tx, line, rest, derivedId('rest', id, qty)) : undefined);
+    supersede(tx, movement, qty > 0 ? move(tx, line, rest, restId(movement)) : undefined);
     surplus -= movement.qty;
   }
 }
 
 /** Where one phone accounted for the whole line, another's reports of harm are of the same units. */
 function trimRepeats(tx: Tx, line: BorrowLine): void {
-  const overlaps = SURPLUS_ORDER.map((kind) => ({ kind, ...overlapOn(tx.db, line, kind) }));
+  const overlaps = MISSING_FIRST.map((kind) => ({ kind, ...overlapOn(tx.db, line, kind) }));
   const harmRepeats = overlaps.some(
     ({ kind, movements }) => kind !== 'return' && movements.length > 0,
   );
@@ -56,8 +58,9 @@ function trimRepeats(tx: Tx, line: BorrowLine): void {
 }
 
 function trimReturns(tx: Tx, line: BorrowLine): void {
+  const order = missingInDoubt(tx.db, line) ? MISSING_FIRST : RETURNS_FIRST;
   trimRepeats(tx, line);
-  const returns = SURPLUS_ORDER.flatMap((kind) => newestOf(tx.db, line, kind));
+  const returns = order.flatMap((kind) => newestOf(tx.db, line, kind));
   trim(tx, line, returns, countsOf(tx.db, line).excess);
 }
 
@@ -88,6 +91,15 @@ function settleOverload(tx: Tx, { line, movements, by }: Overload, verdict: Verd
     trimReturns(tx, line);
   }
   acceptLoad(tx, line.id);
+}
+
+/** What is left of the extension runs from the edited due date. */
+function lowerFee(tx: Tx, extension: Extension, fee: number): void {
+  const { sessionId, newDue, at, note } = extension;
+  const oldDue = tx.need('borrowSession', sessionId).dueAt;
+  retract(tx, extension);
+  if (newDue <= oldDue) return;
+  tx.create('extension', { sessionId, oldDue, newDue, fee, at, note }, restId(extension));
 }
 
 /** A closed session that a flag opened would close again, and hide what is now to be charged. */
@@ -123,7 +135,7 @@ export function settleFlag(
   } else if (flag?.kind === 'overLoaded') {
     for (const load of flag.loads) settleOverload(tx, load, verdict);
   } else if (flag?.kind === 'idleExtension') {
-    if (verdict === 'mistake') retract(tx, flag.extension);
+    if (verdict === 'mistake') lowerFee(tx, flag.extension, flag.feeLeft);
     else dismiss(tx, flag.extension, flag.session.id);
   } else if (flag?.kind === 'overLent') {
     if (verdict === 'mistake') trimLends(tx, flag);

@@ -7,7 +7,7 @@ import { stockOf } from '../stock/stock';
 import { isLoss, lineTally, stillLost, stillOut } from '../stock/tally';
 import { depositOf } from './bill';
 import { liftCondition } from './conditions';
-import { byAge, chargesOf, reverse, standing, undoId, type Entry } from './entries';
+import { byAge, chargesOf, reverse, standing, undoId, type Entry, type UndoMarks } from './entries';
 import type { SessionClosed } from './lifecycle';
 import { countsOf } from './lines';
 import { sumOf } from './lists';
@@ -21,8 +21,8 @@ export type UndoFailure =
     };
 
 /** Undoes an entry, and the change of condition that came with it. */
-export function retract(tx: Tx, entry: Entry, options?: { retyped: boolean }): void {
-  reverse(tx, entry, options);
+export function retract(tx: Tx, entry: Entry, marks?: UndoMarks): void {
+  reverse(tx, entry, marks);
   if (entry.type !== 'movement') return;
   if (entry.resolves === null) return liftCondition(tx, entry);
   const condition = entry.kind === 'found' ? 'missing' : 'broken';

@@ -28,8 +28,8 @@ export const borrowLine = defineRecord(
     /** The box or kit that it went out with, as a group. */
     containerId: field.optional(field.id),
     qtyPlanned: field.count.default(0),
-    /** The item's quantity when the line was added, or 0 if that is not known. */
-    qtyOwned: field.count.default(0),
+    /** The most that it can have lent: the units owned, and again those that came back. 0 if unknown. */
+    qtyPossible: field.count.default(0),
     unitPrice: field.optional(field.amount),
     rentalUnit: field.optional(field.rentalUnit),
   },
@@ -61,12 +61,20 @@ export const movement = defineRecord(
     resolves: field.optional(field.id),
     /** On an undo: a corrected movement takes the place of the one undone. */
     retyped: field.flag,
+    /** On an undo: it settles a flag, so what is entered next is no correction of it. */
+    remedy: field.flag,
   },
   { appendOnly: true, parents: ['itemId'] },
 );
 
 export const extension = defineRecord(
-  { ...entry, newDue: field.instant, fee: field.signedAmount.default(0) },
+  {
+    ...entry,
+    /** The due date that its fee runs from. */
+    oldDue: field.optional(field.instant),
+    newDue: field.instant,
+    fee: field.signedAmount.default(0),
+  },
   { appendOnly: true },
 );
 
@@ -81,6 +89,8 @@ export const charge = defineRecord(
     covers: z.int().default(0),
     /** A charge that another phone may have made on less knowledge, and that this one voids. */
     supersedes: field.optional(field.id),
+    /** The charge before it for the same source. If that one is voided, so is this. */
+    follows: field.optional(field.id),
   },
   { appendOnly: true },
 );

@@ -229,3 +229,19 @@ test.each([
     expect(isClosed(ana.db, sessionId)).toBe(closed);
   },
 );
+
+test('a late fee waived at the return holds over all that the office added day by day', () => {
+  const { crew, ana, ben, session, sessionId } = rentChairs(10);
+  for (const day of ['03', '04']) {
+    crew.now = wallTime(`2026-11-${day} 09:00`);
+    ben.must(acceptProposals, { sessionId, proposals: proposalsFor(ben.db, session, crew.now) });
+  }
+  ana.must(returnAll, { sessionId });
+  const [late] = proposalsFor(ana.db, session, crew.now);
+  ana.must(acceptProposals, { sessionId, proposals: [{ ...late, amount: 0 }] });
+  crew.syncAll();
+  expect([billOn(ben, session).total, proposalsFor(ben.db, session, crew.now)]).toEqual([
+    135_00,
+    [],
+  ]);
+});

@@ -3,6 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { recordCount } from '@/core/checks/restock';
 import { extend } from '@/core/lending/extend';
 import { closeSession } from '@/core/lending/lifecycle';
+import { daysOn } from '@/core/lending/periods';
 import { acceptProposals, proposalsFor } from '@/core/lending/proposals';
 import { takeBack } from '@/core/lending/takeBack';
 import { addSession, addWeddingStock, twoAtFifteenADay } from '@/testing/lending';
@@ -104,16 +105,21 @@ test('finding charged units on a closed rental leads to their credit', async () 
   expect(await screen.findByLabelText('Balance 27.00 USD')).toBeOnTheScreen();
 });
 
-test('an extension that an edited due date takes in is removed with one tap', async () => {
-  await openSession((tx) => {
-    const session = twoAtFifteenADay(tx);
-    const dueAt = session.dueAt + 60_000;
-    extend(tx, { sessionId: session.id, newDue: dueAt, fee: 5_00 });
-    return tx.edit('borrowSession', session.id, { dueAt });
-  });
-  await press(/^Needs attention/, 'Remove the extension');
-  expect(await screen.findByText('Nothing needs attention')).toBeOnTheScreen();
-});
+test.each([
+  [3, 'Remove the extension'],
+  [2, 'Lower its fee to 30.00'],
+])(
+  'an edited due date that takes in %i days of a three-day extension offers: %s',
+  async (days, remedy) => {
+    await openSession((tx) => {
+      const { id, dueAt, timeZone } = twoAtFifteenADay(tx);
+      extend(tx, { sessionId: id, newDue: daysOn(dueAt, 3, timeZone), fee: 90_00 });
+      return tx.edit('borrowSession', id, { dueAt: daysOn(dueAt, days, timeZone) });
+    });
+    await press(/^Needs attention/, remedy);
+    expect(await screen.findByText('Nothing needs attention')).toBeOnTheScreen();
+  },
+);
 
 test('a statement that cannot be made into a PDF says so', async () => {
   jest.mocked(printToFileAsync).mockRejectedValue(new Error('No space left'));

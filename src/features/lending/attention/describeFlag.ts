@@ -2,11 +2,12 @@ import { settingsOf } from '@/core/catalogue/organisation';
 import { stampTime } from '@/core/clock';
 import { getRecord, type Catalogue } from '@/core/data/catalogue';
 import { formatInstant } from '@/core/dates';
-import { newestOf, type Flag } from '@/core/lending/attention';
+import { missingInDoubt, newestOf, type Flag } from '@/core/lending/attention';
 import { type Verdict } from '@/core/lending/remedies';
 import { byAge, standing, type Entry } from '@/core/lending/entries';
 import { sumOf } from '@/core/lending/lists';
 import type { Overload } from '@/core/lending/overloads';
+import { formatMoney } from '@/core/numbers';
 import type { BorrowLine } from '@/core/records/registry';
 import { lossLedgerOf } from '@/core/stock/losses';
 import { stockOf } from '@/core/stock/stock';
@@ -50,7 +51,7 @@ function describeOverReturned(db: Catalogue, lines: readonly BorrowLine[]): Flag
     const counts = joinParts(describeCounts(db, line), ...describeHarm(lineTally(db, line.id)));
     return text.line(titleOf(db, line), counts);
   });
-  const anyMissing = lines.some(({ id }) => lineTally(db, id).missing > 0);
+  const anyMissing = lines.some((line) => missingInDoubt(db, line));
   return {
     ...wording,
     message: anyMissing ? `${wording.message} ${wording.missingGoFirst}` : wording.message,
@@ -60,11 +61,10 @@ function describeOverReturned(db: Catalogue, lines: readonly BorrowLine[]): Flag
 
 function describeOverLoaded(db: Catalogue, loads: readonly Overload[]): FlagWording {
   const wording = text.overLoaded;
-  const facts = loads.map(({ line }) => {
-    const { qtyPlanned, qtyOwned } = line;
-    const limit = qtyPlanned > 0 ? countText.planned(qtyPlanned) : wording.owned(qtyOwned);
+  const facts = loads.map(({ line, limit }) => {
+    const passed = limit === line.qtyPlanned ? countText.planned(limit) : wording.stockFor(limit);
     const lent = countText.lent(lineTally(db, line.id).lend);
-    return text.line(titleOf(db, line), joinParts(lent, limit));
+    return text.line(titleOf(db, line), joinParts(lent, passed));
   });
   return {
     ...wording,
@@ -75,12 +75,15 @@ function describeOverLoaded(db: Catalogue, loads: readonly Overload[]): FlagWord
 
 function describeIdle(
   db: Catalogue,
-  { session, extension }: Extract<Flag, { kind: 'idleExtension' }>,
+  { session, extension, feeLeft }: Extract<Flag, { kind: 'idleExtension' }>,
 ): FlagWording {
+  const wording = text.idleExtension;
   const { title } = describeEntries(db, session, [extension]);
+  const inPart = extension.newDue > session.dueAt;
   return {
-    ...text.idleExtension,
-    message: text.idleExtension.message(formatInstant(session.dueAt, session.timeZone)),
+    ...wording,
+    message: wording.message(formatInstant(session.dueAt, session.timeZone), inPart),
+    mistake: inPart ? wording.lower(formatMoney(feeLeft)) : wording.remove,
     evidence: [{ fact: title, detail: whoAndWhen(db, session, extension) }],
   };
 }

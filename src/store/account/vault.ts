@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountReply, type Account, type Seat } from '@/core/account/wire';
 import type { Host } from '@/services/device/types';
+import { lostAmong } from './lost';
 
 const PROFILE_KEY = 'profile';
 /** Some iPhones refuse a secret of more than 2 kB. */
@@ -8,11 +9,7 @@ const MOST_RETIRED = 8;
 
 const retiredToken = z.object({ serverUrl: z.string(), token: z.string() });
 const storedSeats = accountReply.shape.memberships;
-const storedProfile = z.object({
-  serverUrl: z.string(),
-  account: accountReply,
-  lost: storedSeats.optional(),
-});
+const storedProfile = z.object({ serverUrl: z.string(), account: accountReply });
 const storedSecret = z.object({
   serverUrl: z.string(),
   userId: z.string(),
@@ -63,16 +60,21 @@ export function openVault(host: Host): Vault {
     return changed;
   }
 
+  async function earlierSeats(serverUrl: string, account: Account): Promise<Seat[]> {
+    const key = seatsKey(serverUrl, account);
+    return storedSeats.parse(JSON.parse((await storage.getMany([key]))[key] ?? '[]'));
+  }
+
   return {
     async read() {
       const { [PROFILE_KEY]: text } = await storage.getMany([PROFILE_KEY]);
       if (!text) return null;
-      const profile = storedProfile.parse(JSON.parse(text));
+      const { serverUrl, account } = storedProfile.parse(JSON.parse(text));
       const secret = await readSecret();
       // The two are stored apart. A token must never go to another server or open another's data.
-      const matches =
-        secret?.serverUrl === profile.serverUrl && secret.userId === profile.account.user.id;
-      return { ...profile, token: matches ? secret.token : null };
+      const matches = secret?.serverUrl === serverUrl && secret.userId === account.user.id;
+      const lost = lostAmong(await earlierSeats(serverUrl, account), account);
+      return { serverUrl, account, lost, token: matches ? secret.token : null };
     },
     async write({ serverUrl, account, token, lost }) {
       await changeSecret((old) => {
@@ -83,14 +85,11 @@ export function openVault(host: Host): Vault {
         return { serverUrl, userId: account.user.id, token, retired: retired.slice(-MOST_RETIRED) };
       });
       await storage.setMany({
-        [PROFILE_KEY]: JSON.stringify({ serverUrl, account, lost }),
+        [PROFILE_KEY]: JSON.stringify({ serverUrl, account }),
         [seatsKey(serverUrl, account)]: JSON.stringify(account.memberships.concat(lost ?? [])),
       });
     },
-    async earlierSeats(serverUrl, account) {
-      const key = seatsKey(serverUrl, account);
-      return storedSeats.parse(JSON.parse((await storage.getMany([key]))[key] ?? '[]'));
-    },
+    earlierSeats,
     retired: async () => (await readSecret())?.retired ?? [],
     forget: (revoked) =>
       changeSecret(

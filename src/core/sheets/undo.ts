@@ -1,8 +1,8 @@
-import { groupBy } from '../data/indexes';
 import equal from 'fast-deep-equal';
 import { checkCode } from '../catalogue/codes';
 import { setCondition } from '../catalogue/condition';
 import type { Catalogue } from '../data/catalogue';
+import { groupBy } from '../data/indexes';
 import type { Patch, Tx } from '../data/transaction';
 import { livePlacement } from '../items/placement';
 import { itemsUnder } from '../items/taxonomy';

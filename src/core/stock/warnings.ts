@@ -1,6 +1,6 @@
 import { settingsOf } from '../catalogue/organisation';
 import type { Catalogue } from '../data/catalogue';
-import { addDays, calendarDate, type CalendarDate } from '../dates';
+import { addDays, calendarDate, MINUTE_MS, type CalendarDate } from '../dates';
 import type { Item } from '../records/registry';
 import { stockOf } from './stock';
 
@@ -15,7 +15,7 @@ let last: { key: string; window: ExpiryWindow } | undefined;
 /** "Today" is the organisation's. */
 export function expiryWindow(db: Catalogue, now: number): ExpiryWindow {
   const { timeZone, expiryWarnDays } = settingsOf(db);
-  const key = `${Math.floor(now / 60_000)} ${timeZone} ${expiryWarnDays}`;
+  const key = `${Math.floor(now / MINUTE_MS)} ${timeZone} ${expiryWarnDays}`;
   if (last?.key !== key) {
     const today = calendarDate(now, timeZone);
     last = { key, window: { today, warnUntil: addDays(today, expiryWarnDays) } };

@@ -11,7 +11,7 @@ import { StyleSheet, View, type TextInput as NativeInput, type TextInputProps } 
 import { TextInput } from 'react-native-paper';
 import { Inline } from '../layout';
 import { Text } from '../Text';
-import { radii, sizes, space, useColors } from '../theme';
+import { radii, sizes, space, textGrowth, useColors } from '../theme';
 import { Field, type FieldProps } from './Field';
 import { selectOnFocus } from './selectOnFocus';
 
@@ -102,7 +102,7 @@ export function TextField({
           />
           {suffix ? (
             <View style={styles.suffix}>
-              <Text variant="meta" maxFontSizeMultiplier={1.3}>
+              <Text variant="meta" maxFontSizeMultiplier={textGrowth.bar}>
                 {suffix}
               </Text>
             </View>

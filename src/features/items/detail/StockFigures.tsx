@@ -4,7 +4,7 @@ import type { Stock } from '@/core/stock/stock';
 import { formatCount } from '@/i18n/common';
 import { detailText } from '@/i18n/itemDetail';
 import { itemFieldNames } from '@/i18n/itemEditor';
-import { Column, Inline, space, Text } from '@/ui';
+import { Column, Inline, space, Text, textGrowth } from '@/ui';
 
 export function StockFigures({ stock }: { stock: Stock }): ReactElement {
   const figures = [
@@ -27,7 +27,7 @@ export function StockFigures({ stock }: { stock: Stock }): ReactElement {
           <Text variant="title" tabular>
             {formatCount(count)}
           </Text>
-          <Text variant="meta" maxFontSizeMultiplier={1.5}>
+          <Text variant="meta" maxFontSizeMultiplier={textGrowth.control}>
             {label}
           </Text>
         </Column>

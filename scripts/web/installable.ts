@@ -45,6 +45,7 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     inlineWorkboxRuntime: true,
     cleanupOutdatedCaches: true,
     clientsClaim: true,
+    importScripts: ['claim.js'],
     sourcemap: false,
     mode: 'production',
   });

@@ -5,7 +5,12 @@
 export async function startServiceWorker(): Promise<void> {
   const { serviceWorker } = navigator;
   const update = (await serviceWorker.getRegistration())?.waiting;
-  if (!update) return void (await serviceWorker.register('/sw.js'));
-  serviceWorker.addEventListener('controllerchange', () => window.location.reload());
-  update.postMessage({ type: 'SKIP_WAITING' });
+  if (update) {
+    serviceWorker.addEventListener('controllerchange', () => window.location.reload());
+    return update.postMessage({ type: 'SKIP_WAITING' });
+  }
+  await serviceWorker.register('/sw.js');
+  const { active } = await serviceWorker.ready;
+  // A forced reload, or one just as the worker starts, leaves the page without the stored files.
+  if (!serviceWorker.controller) active?.postMessage({ type: 'CLAIM' });
 }
